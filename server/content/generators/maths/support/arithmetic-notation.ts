@@ -34,10 +34,13 @@ export function formatFraction(numerator: number, denominator: number): string {
   return denominator === hcf ? `${numerator / hcf}` : `${numerator / hcf}/${denominator / hcf}`;
 }
 
+export function formatSuperscript(exponent: number): string {
+  return String(exponent).replace(/\d/g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)]);
+}
+
 /** Formats 7 and 23 as 7²³, and omits an `exponent` of 1. */
 export function formatPower(base: number, exponent: number): string {
-  const superscript = String(exponent).replace(/\d/g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)]);
-  return exponent === 1 ? String(base) : `${base}${superscript}`;
+  return exponent === 1 ? String(base) : `${base}${formatSuperscript(exponent)}`;
 }
 
 /** Formats 360 as 2³ × 3² × 5. */

@@ -12,6 +12,10 @@ export function getSum(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
+export function getDigits(value: number): number[] {
+  return String(value).split('').map(Number);
+}
+
 export function reduceRatio(terms: number[]): number[] {
   const hcf = getHcf(...terms);
   return terms.map((term) => term / hcf);
