@@ -1,0 +1,43 @@
+// Expo's own fetch needs a native module, which Jest lacks.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@rn-primitives',
+  '@gorhom',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.ts'],
+    moduleNameMapper: {
+      '\\.svg$': '<rootDir>/dev/testing/stub-svg.ts',
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('android', ['**/*.test.{ts,tsx}']),
+    createProject('ios', ['**/routes.test.tsx']),
+  ],
+};

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../theme/theme';
+import { radii, spacing, tones, type Tone } from '../theme/tokens';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+
+const defaultIcons: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  primary: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  /** Adds the screen gutter, for a banner outside `ScreenContent`. */
+  inset?: boolean;
+}
+
+export function Banner({
+  message,
+  tone = 'primary',
+  icon = defaultIcons[tone],
+  action,
+  inset = false,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, inset && styles.inset, { backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} size={20} color={foreground} />
+      <Text variant="small" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.md, borderRadius: radii.md },
+  inset: { marginHorizontal: spacing.md, marginVertical: spacing.xs },
+  message: { flex: 1, paddingVertical: spacing.sm },
+  action: { maxWidth: '45%', marginRight: -spacing.sm },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import type { ColorName } from '../theme/tokens';
+import { Column } from './layout';
+import { Text } from './text';
+
+interface StatisticProps {
+  value: string;
+  label: string;
+  color?: ColorName;
+}
+
+/** A figure above its label. Several share a `Row` equally. */
+export function Statistic({ value, label, color }: StatisticProps): ReactElement {
+  return (
+    <Column fill align="center" accessible role="group" aria-label={`${label}: ${value}`}>
+      <Text variant="large" bold color={color} align="center">
+        {value}
+      </Text>
+      <Text variant="caption" color="textMuted" align="center">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+/** A bold figure followed by muted text on the same line, as in "110 / 200". */
+export function ValueWithSuffix({
+  value,
+  suffix,
+}: {
+  value: string;
+  suffix: string;
+}): ReactElement {
+  return (
+    <Text variant="large" bold>
+      {value}{' '}
+      <Text variant="small" color="textMuted">
+        {suffix}
+      </Text>
+    </Text>
+  );
+}

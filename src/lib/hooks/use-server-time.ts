@@ -1,0 +1,31 @@
+import { useSyncExternalStore } from 'react';
+import { SECOND_MS } from '../i18n/format';
+import { useServerClock } from '../services/server-clock';
+
+const POLL_INTERVAL_MS = 250;
+
+function subscribeToTicks(onTick: () => void): () => void {
+  const intervalId = setInterval(onTick, POLL_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}
+
+/**
+ * Returns `select(serverTimeMs)` and re-renders the caller only when that value changes.
+ * `select` must return a primitive that is constant for about a second or longer.
+ */
+export function useServerTimeSelector<Value>(select: (serverTimeMs: number) => Value): Value {
+  const serverClock = useServerClock();
+  return useSyncExternalStore(subscribeToTicks, () => select(serverClock.getTimeMs()));
+}
+
+/** Returns the server's time rounded down to `resolutionMs`, and re-renders at that interval. */
+export function useServerTime(resolutionMs: number): number {
+  return useServerTimeSelector((timeMs) => timeMs - (timeMs % resolutionMs));
+}
+
+/** Returns the time until `endTimeMs`, rounded up to a second and never negative. */
+export function useRemainingMs(endTimeMs: number): number {
+  return useServerTimeSelector(
+    (timeMs) => Math.max(0, Math.ceil((endTimeMs - timeMs) / SECOND_MS)) * SECOND_MS,
+  );
+}
