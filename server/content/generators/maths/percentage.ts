@@ -91,14 +91,14 @@ const problemTypes: ProblemType[] = [
       const goods = random.pick(GOODS);
       return {
         parameters: { rise, fall },
-        ...buildSignedChoices(random, change, [rise - fall, rise - fall + product], formatChange),
+        ...buildSignedChoices(change, [rise - fall, rise - fall + product], formatChange),
         stem: {
           en: formatEn`The price of a ${goods} is raised by ${rise}% and then reduced by ${fall}%. What is the net change in the price?`,
           hi: formatHi`एक ${goods} के मूल्य में पहले ${rise}% की वृद्धि और फिर ${fall}% की कमी की जाती है। मूल्य में कुल कितना परिवर्तन होता है?`,
         },
         solution: formatSteps`
-          [Let the original price be ₹100.|माना आरंभिक मूल्य ₹100 है।]
-          [Final price|अंतिम मूल्य] = ${100 + rise} × ${100 - fall}/100 = ₹${100 + change}
+          [Let the original price|माना आरंभिक मूल्य] = 100
+          [Final price|अंतिम मूल्य] = ${100 + rise} × ${100 - fall}/100 = ${100 + change}
           [Net change|कुल परिवर्तन] = ${formatChange(change)}
           [The reduction applies to the raised price, not the original price.|कमी बढ़े हुए मूल्य पर होती है, आरंभिक मूल्य पर नहीं।]`,
       };
@@ -239,7 +239,6 @@ const problemTypes: ProblemType[] = [
       return {
         parameters: { spent, incomeRise, spendingRise },
         ...buildSignedChoices(
-          random,
           change,
           [incomeRise - spendingRise, newSavings - oldSavings],
           formatChange,

@@ -22,7 +22,7 @@ const problemTypes: ProblemType[] = [
       const difference = Math.abs(price - cost);
       return {
         parameters: { cost, price },
-        ...buildSignedChoices(random, percent, [(difference * 100) / price], formatProfit),
+        ...buildSignedChoices(percent, [(difference * 100) / price], formatProfit),
         stem: {
           en: formatEn`${name} bought a ${goods} for ₹${cost} and sold it for ₹${price}. Find the profit or loss percentage.`,
           hi: formatHi`${name} ने एक ${goods} ₹${cost} में खरीदा और ₹${price} में बेच दिया। लाभ या हानि प्रतिशत ज्ञात कीजिए।`,
@@ -145,7 +145,7 @@ const problemTypes: ProblemType[] = [
       if (Math.abs(percent) > 50) return undefined;
       return {
         parameters: { boughtCount, soldCount },
-        ...buildSignedChoices(random, percent, [(percent * soldCount) / boughtCount], formatProfit),
+        ...buildSignedChoices(percent, [(percent * soldCount) / boughtCount], formatProfit),
         stem: {
           en: formatEn`The cost price of ${boughtCount} pens equals the selling price of ${soldCount} pens. Find the profit or loss percentage.`,
           hi: formatHi`${boughtCount} कलमों का क्रय मूल्य ${soldCount} कलमों के विक्रय मूल्य के बराबर है। लाभ या हानि प्रतिशत ज्ञात कीजिए।`,
@@ -250,7 +250,7 @@ const problemTypes: ProblemType[] = [
       const grams = random.pick([750, 800, 840, 850, 875, 900, 950]);
       const revenue = ((100 + markup) * (100 - discount)) / 10;
       const profit = ((revenue - grams) * 100) / grams;
-      if (!isExact(profit, 1)) return undefined;
+      if (!isExact(revenue)) return undefined;
       return {
         parameters: { markup, discount, grams },
         ...buildChoices(
@@ -329,6 +329,8 @@ const problemTypes: ProblemType[] = [
             [100 - discount, 100 + profit],
             [paidCount * 100, totalCount * (100 + profit)],
             [(paidCount - freeCount) * (100 - discount), paidCount * (100 + profit)],
+            [cost + 2, marked],
+            [cost - 2, marked],
           ],
         ),
         stem: {

@@ -43,6 +43,7 @@ const problemTypes: ProblemType[] = [
       ];
       const [factor, last] = [random.integer(2, 6), random.integer(3, 19)];
       const [dividend, product] = [divisor * quotient, quotient * factor];
+      if (divisor === factor) return undefined;
       return {
         ...buildValuePrompt(`${a} + ${dividend} ÷ ${divisor} × ${factor} − ${last}`),
         ...buildChoices(random, a + product - last, [

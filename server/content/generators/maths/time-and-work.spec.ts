@@ -36,6 +36,11 @@ verifyKeys(generator, {
     );
     return [getSum(dailyWork), 1];
   }),
+  'pipe-closed-early': verifyEquation(({ a, b, total }, minutes) => [total / a + minutes / b, 1]),
+  'outlet-from-schedule': verifyEquation(({ a, b, openHours, closedHours }, c) => [
+    openHours * (1 / a + 1 / b - 1 / c) + closedHours * (1 / a + 1 / b),
+    1,
+  ]),
   'tank-capacity': verifyEquation(({ leak, slowed, inflow }, capacity) => [
     capacity + slowed * 60 * inflow,
     (capacity / leak) * slowed,

@@ -1,8 +1,7 @@
-import type { Random } from 'random-js';
 import { formatRupees, isExact } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
 import { buildChoices } from './support/arithmetic-choices.js';
-import { formatDays, formatLitres, formatMinutes } from './support/arithmetic-notation.js';
+import { formatDays, formatFraction } from './support/arithmetic-notation.js';
 import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
 import {
   drawAscending,
@@ -11,20 +10,9 @@ import {
   getLcm,
   reduceRatio,
 } from './support/integer-math.js';
+import { PIPE_PROBLEM_TYPES, PIPE_TOPIC_ID } from './support/pipe-problem-types.js';
 import { NAMES } from './support/word-problem-nouns.js';
-
-const DURATIONS = [6, 8, 9, 10, 12, 14, 15, 16, 18, 20, 21, 24, 28, 30, 35, 36, 40, 42, 45, 48, 60];
-
-/** Draws distinct ascending durations, with their LCM as the work and the resulting rates. */
-function drawWorkers(
-  random: Random,
-  count: number,
-): { times: number[]; work: number; rates: number[] } {
-  const times = random.sample(DURATIONS, count).sort((left, right) => left - right);
-  const work = getLcm(...times);
-  if (work > 240) return drawWorkers(random, count);
-  return { times, work, rates: times.map((time) => work / time) };
-}
+import { DURATIONS, drawWorkers } from './support/work-rates.js';
 
 const problemTypes: ProblemType[] = [
   {
@@ -73,30 +61,6 @@ const problemTypes: ProblemType[] = [
         solution: formatSteps`
           [Workers and days are inversely proportional.|मज़दूरों और दिनों की संख्या व्युत्क्रमानुपाती होती है।]
           [Time|समय] = ${count} × ${days} ÷ ${newCount} = ${formatDays(newDays)}`,
-      };
-    },
-  },
-  {
-    id: 'inlet-and-outlet',
-    level: 'easy',
-    generate(random) {
-      const {
-        times: [a, b],
-        work,
-        rates: [p, q],
-      } = drawWorkers(random, 2);
-      if (work / (p - q) > 90) return undefined;
-      return {
-        parameters: { a, b },
-        ...buildChoices(random, work / (p - q), [work / (p + q), b - a, a + b], formatMinutes),
-        stem: {
-          en: formatEn`One pipe fills a tank in ${a} minutes and another empties it in ${b} minutes. If both are opened together, how long will the empty tank take to fill?`,
-          hi: formatHi`एक पाइप किसी टंकी को ${a} मिनट में भरता है और दूसरा पाइप उसे ${b} मिनट में खाली करता है। दोनों को एक साथ खोलने पर खाली टंकी कितने समय में भरेगी?`,
-        },
-        solution: formatSteps`
-          [Capacity (LCM)|टंकी की धारिता (ल.स.)] = ${work} [units|इकाई]
-          [Net filling per minute|प्रति मिनट कुल भराव] = ${p} − ${q} = ${p - q}
-          [Time|समय] = ${work} ÷ ${p - q} = ${formatMinutes(work / (p - q))}`,
       };
     },
   },
@@ -242,39 +206,8 @@ const problemTypes: ProblemType[] = [
         solution: formatSteps`
           [Total work|कुल काम] = ${work}; [work per day|प्रतिदिन काम]: A = ${p}, B = ${q}
           [Work in ${2 * cycleCount} days|${2 * cycleCount} दिन का काम] = ${cycleCount} × ${p + q} = ${work - remaining}; [remaining|शेष] = ${remaining}
-          [It is A's turn next. Further days|अगली बारी A की है। अतिरिक्त दिन] = ${remaining <= p ? `${remaining}/${p}` : `1 + ${remaining - p}/${q}`}
+          [It is A's turn next. Further days|अगली बारी A की है। अतिरिक्त दिन] = ${remaining <= p ? formatFraction(remaining, p) : `1 + ${formatFraction(remaining - p, q)}`}
           [Total time|कुल समय] = ${formatDays(2 * cycleCount + extraDays)}`,
-      };
-    },
-  },
-  {
-    id: 'tank-capacity',
-    level: 'hard',
-    generate(random) {
-      const {
-        times: [leak, slowed],
-        work,
-        rates: [p, q],
-      } = drawWorkers(random, 2);
-      const inflow = random.integer(3, 12);
-      const hours = work / (p - q);
-      if (!isExact(hours) || slowed > 30) return undefined;
-      return {
-        parameters: { leak, slowed, inflow },
-        ...buildChoices(
-          random,
-          hours * 60 * inflow,
-          [slowed * 60 * inflow, leak * 60 * inflow, (work / (p + q)) * 60 * inflow],
-          formatLitres,
-        ),
-        stem: {
-          en: formatEn`A leak empties a full tank in ${leak} hours. With an inlet that admits ${inflow} litres a minute also open, the full tank empties in ${slowed} hours. What is the capacity of the tank?`,
-          hi: formatHi`एक रिसाव से भरी हुई टंकी ${leak} घंटे में खाली हो जाती है। यदि ${inflow} लीटर प्रति मिनट पानी भरने वाला नल भी खुला हो, तो भरी टंकी ${slowed} घंटे में खाली होती है। टंकी की धारिता कितनी है?`,
-        },
-        solution: formatSteps`
-          [Part filled by the inlet per hour|नल द्वारा प्रति घंटा भरा भाग] = 1/${leak} − 1/${slowed} = 1/${hours}
-          [The inlet alone fills the tank in ${hours} hours.|नल अकेला टंकी को ${hours} घंटे में भरता है।]
-          [Capacity|धारिता] = ${hours} × 60 × ${inflow} = ${formatLitres(hours * 60 * inflow)}`,
       };
     },
   },
@@ -377,6 +310,7 @@ const problemTypes: ProblemType[] = [
       };
     },
   },
+  ...PIPE_PROBLEM_TYPES,
 ];
 
 const title = { en: 'Time and Work', hi: 'समय और कार्य' };
@@ -385,6 +319,9 @@ export default {
   id: 'time-and-work',
   subjectId: 'maths',
   title,
-  topics: [{ id: 'time-and-work', title }],
+  topics: [
+    { id: 'time-and-work', title },
+    { id: PIPE_TOPIC_ID, title: { en: 'Pipes and Cisterns', hi: 'पाइप और टंकी' } },
+  ],
   problemTypes,
 } satisfies ChapterGenerator;

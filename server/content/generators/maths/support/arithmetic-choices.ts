@@ -31,12 +31,8 @@ function getDefaultStep(key: number): number {
   return Math.max(step, key >= 8 && isExact(key / 2) ? 2 : 1);
 }
 
-/**
- * Prefers `mistakes` that have the precision and magnitude of `key`, and fills up with neighbouring
- * values. The first usable mistake is always included; the rank of the key is otherwise random.
- */
-function selectDistractors(
-  random: Random,
+/** Lists the `mistakes` that have the precision and magnitude of `key`, then its neighbours. */
+function listCandidates(
   key: number,
   mistakes: number[],
   { decimalCount = 0, step = getDefaultStep(key), min = 0, max = Infinity }: ChoiceSettings,
@@ -50,14 +46,17 @@ function selectDistractors(
     (value) => isExact(value, keyDecimalCount) && value >= key / 3 && value <= key * 3,
   );
   const neighbours = [1, -1, 2, -2, 3, -3].map((offset) => key + offset * step);
-  const candidates = [...new Set([...plausibleMistakes, ...neighbours].map(roundValue))].filter(
+  return [...new Set([...plausibleMistakes, ...neighbours].map(roundValue))].filter(
     (value) => value !== roundValue(key) && isInRange(value),
   );
+}
+
+/** Draws the rank of `key` among the options uniformly, as far as `candidates` allow. */
+function selectDistractors(random: Random, key: number, candidates: number[]): number[] {
   const lowerCount = random.integer(0, DISTRACTOR_COUNT);
   const lower = candidates.filter((value) => value < key).slice(0, lowerCount);
   const upper = candidates.filter((value) => value > key).slice(0, DISTRACTOR_COUNT - lowerCount);
-  const selected = candidates.filter((value) => lower.includes(value) || upper.includes(value));
-  return [...new Set([...candidates.slice(0, 1), ...selected, ...candidates])];
+  return [...new Set([...lower, ...upper, ...candidates])].slice(0, DISTRACTOR_COUNT);
 }
 
 export function buildChoices(
@@ -67,19 +66,18 @@ export function buildChoices(
   format: (value: number) => OptionText = formatNumber,
   settings: ChoiceSettings = {},
 ): Choices {
-  const distractors = selectDistractors(random, key, mistakes, settings);
-  return { answer: format(key), distractors: distractors.slice(0, DISTRACTOR_COUNT).map(format) };
+  const distractors = selectDistractors(random, key, listCandidates(key, mistakes, settings));
+  return { answer: format(key), distractors: distractors.map(format) };
 }
 
 /** Choices for a signed percentage: two magnitudes, each in both directions. */
 export function buildSignedChoices(
-  random: Random,
   key: number,
   mistakes: number[],
   format: (value: number) => BilingualText,
 ): Choices {
   const magnitudes = mistakes.map(Math.abs);
-  const [other] = selectDistractors(random, Math.abs(key), magnitudes, { decimalCount: 2 });
+  const [other] = listCandidates(Math.abs(key), magnitudes, { decimalCount: 2 });
   return { answer: format(key), distractors: other ? [-key, other, -other].map(format) : [] };
 }
 
@@ -89,9 +87,13 @@ export function buildRangeChoices(random: Random, key: number, min: number, max:
   return { answer: String(key), distractors: random.shuffle(values).map(String) };
 }
 
+/** Omits `mistakes` whose terms are so large that the key would stand out. */
 export function buildRatioChoices(key: number[], mistakes: number[][]): Choices {
-  const positiveMistakes = mistakes.filter((terms) => terms.every((term) => term > 0));
-  return { answer: formatRatio(key), distractors: positiveMistakes.map(formatRatio) };
+  const maxTerm = Math.max(15, 2 * Math.max(...reduceRatio(key)));
+  const plausibleMistakes = mistakes.filter((terms) =>
+    reduceRatio(terms).every((term) => term > 0 && term <= maxTerm),
+  );
+  return { answer: formatRatio(key), distractors: plausibleMistakes.map(formatRatio) };
 }
 
 /** Formats integer `terms` in lowest terms: 2 : 3 : 5 */
