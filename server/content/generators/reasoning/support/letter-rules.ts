@@ -1,0 +1,119 @@
+import type { Random } from 'random-js';
+import type { BilingualText } from '../../../../src/common/localized-text.js';
+import { getPositions, getShift, shiftLetters, toOppositeLetters } from './alphabet.js';
+import { composeText, joinLines } from './bilingual-text.js';
+import { createRange, drawSigned, formatSigned } from './integers.js';
+
+interface Transform {
+  apply(word: string): string;
+  description: BilingualText;
+}
+
+/** Applies the transforms in order, then shifts each letter. */
+export interface LetterRule {
+  transforms: Transform[];
+  shifts: number[];
+}
+
+export type LetterRuleFactory = (random: Random, letterCount: number) => LetterRule;
+
+function reverseWord(word: string): string {
+  return word.split('').reverse().join('');
+}
+
+const REVERSE: Transform = {
+  apply: reverseWord,
+  description: { en: 'Reverse the order of the letters', hi: 'अक्षरों का क्रम उलटिए' },
+};
+const SWAP_PAIRS: Transform = {
+  apply: (word) => word.replace(/(.)(.)/g, '$2$1'),
+  description: { en: 'Swap the letters in each pair', hi: 'हर जोड़े के अक्षर आपस में बदलिए' },
+};
+const REVERSE_HALVES: Transform = {
+  apply: (word) =>
+    reverseWord(word.slice(0, word.length / 2)) + reverseWord(word.slice(word.length / 2)),
+  description: { en: 'Reverse each half', hi: 'दोनों आधे भागों को अलग-अलग उलटिए' },
+};
+const OPPOSITE: Transform = {
+  apply: toOppositeLetters,
+  description: {
+    en: 'Take the opposite letters (A ↔ Z, B ↔ Y)',
+    hi: 'विपरीत अक्षर लिखिए (A ↔ Z, B ↔ Y)',
+  },
+};
+
+const COMMON_TRANSFORM_CHAINS = [[], [REVERSE], [SWAP_PAIRS], [REVERSE_HALVES]].flatMap((chain) => [
+  chain,
+  [...chain, OPPOSITE],
+]);
+
+export const LETTER_RULES = {
+  uniformShift: (random) => ({ transforms: [], shifts: [drawSigned(random, 1, 4)] }),
+  rearrangement: (random) => ({ transforms: [random.pick([REVERSE, SWAP_PAIRS])], shifts: [0] }),
+  alternatingShift: (random) => ({
+    transforms: [],
+    shifts: random.shuffle([random.integer(1, 4), -random.integer(1, 4)]),
+  }),
+  opposite: () => ({ transforms: [OPPOSITE], shifts: [0] }),
+  progressiveShift: (random, letterCount) => {
+    const firstShift = random.integer(1, 3);
+    const sign = random.pick([1, -1]);
+    const magnitudes = createRange(firstShift, firstShift + letterCount - 1);
+    return { transforms: [], shifts: magnitudes.map((magnitude) => sign * magnitude) };
+  },
+  reversedShift: (random) => ({ transforms: [REVERSE], shifts: [drawSigned(random, 1, 4)] }),
+  rearrangedShift: (random) => ({
+    transforms: [random.pick([SWAP_PAIRS, REVERSE_HALVES])],
+    shifts: [drawSigned(random, 1, 3)],
+  }),
+  oppositeShift: (random) => ({
+    transforms: random.pick([[OPPOSITE], [REVERSE, OPPOSITE]]),
+    shifts: [drawSigned(random, 1, 2)],
+  }),
+} satisfies Record<string, LetterRuleFactory>;
+
+function applyTransforms(transforms: Transform[], word: string): string {
+  return transforms.reduce((text, transform) => transform.apply(text), word);
+}
+
+export function applyLetterRule({ transforms, shifts }: LetterRule, word: string): string {
+  return shiftLetters(applyTransforms(transforms, word), shifts);
+}
+
+/** One line per step of `rule`, each applied to all `words`. */
+export function explainLetterRule(rule: LetterRule, words: string[]): BilingualText {
+  const steps = [...rule.transforms];
+  if (rule.shifts.some((shift) => shift !== 0)) {
+    const shiftList = createRange(0, words[0].length - 1)
+      .map((index) => formatSigned(rule.shifts[index % rule.shifts.length]))
+      .join(', ');
+    steps.push({
+      apply: (word) => shiftLetters(word, rule.shifts),
+      description: {
+        en: `Move the letters in the alphabet by ${shiftList}`,
+        hi: `अक्षरों को वर्णमाला में क्रमशः ${shiftList} स्थान खिसकाइए`,
+      },
+    });
+  }
+  return joinLines(
+    ...steps.flatMap((step, stepIndex) => [
+      composeText`${step.description}:`,
+      ...words.map((word) => {
+        const input = applyTransforms(steps.slice(0, stepIndex), word);
+        return `${input} → ${step.apply(input)}`;
+      }),
+    ]),
+  );
+}
+
+/** True when one common transform chain with fixed per-index shifts explains all `pairs`. */
+export function fitsCommonLetterRule(pairs: string[][]): boolean {
+  const [firstWord, firstCode] = pairs[0];
+  const codePositions = getPositions(firstCode);
+  return COMMON_TRANSFORM_CHAINS.some((transforms) => {
+    const shifts = getPositions(applyTransforms(transforms, firstWord)).map((position, index) =>
+      getShift(position, codePositions[index]),
+    );
+    return pairs.every(([word, code]) => applyLetterRule({ transforms, shifts }, word) === code);
+  });
+}
