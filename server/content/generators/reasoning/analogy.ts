@@ -2,14 +2,14 @@ import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import { LEVELS, type Level } from '../../../src/questions/question-content.js';
 import type { ChapterGenerator, Problem } from '../problem-type.js';
-import { drawCluster, drawMiscountedVariants } from './support/alphabet.js';
+import { drawCluster } from './support/alphabet.js';
 import { composeText, joinLines, joinTexts, stateAnswer } from './support/bilingual-text.js';
 import { drawNumberDistractors, drawSigned } from './support/integers.js';
 import {
   LETTER_RULES,
   applyLetterRule,
+  drawWrongCodes,
   explainLetterRule,
-  fitsCommonLetterRule,
   type LetterRuleFactory,
 } from './support/letter-rules.js';
 import { createLevelTypes, type Generate } from './support/level-types.js';
@@ -64,8 +64,8 @@ function createLetterAnalogy(createRule: LetterRuleFactory, letterCount: number)
     const pairs = words.map((word) => [word, applyLetterRule(rule, word)]);
     const examples = pairs.slice(0, 2);
     const [word, answer] = pairs[2];
-    const distractors = drawMiscountedVariants(random, answer);
-    if (distractors.some((code) => fitsCommonLetterRule([...examples, [word, code]]))) return;
+    const distractors = drawWrongCodes(random, pairs);
+    if (!distractors) return;
     return {
       parameters: { examples, word },
       stem: joinLines(

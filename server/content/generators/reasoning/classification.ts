@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { Level } from '../../../src/questions/question-content.js';
@@ -10,7 +11,6 @@ import {
   drawSigned,
   formatAddend,
   formatSigned,
-  getSum,
   isConstant,
   isPrime,
 } from './support/integers.js';
@@ -164,9 +164,9 @@ function generatePrimeOutlier(random: Random): Problem | undefined {
 function generateDigitSumOutlier(random: Random): Problem | undefined {
   const digitSum = random.pick([13, 14, 16, 17, 19, 20, 22, 23]);
   const sums = [digitSum + drawSigned(random, 1, 2), digitSum, digitSum, digitSum];
-  const digitLists = sums.map((sum) => {
+  const digitLists = sums.map((target) => {
     const leadingDigits = Array.from({ length: 3 }, () => random.integer(1, 9));
-    return [...leadingDigits, sum - getSum(leadingDigits)];
+    return [...leadingDigits, target - sum(leadingDigits)];
   });
   if (digitLists.some((digits) => digits[3] < 0 || digits[3] > 9)) return;
   const values = digitLists.map((digits) => Number(digits.join('')));
@@ -200,7 +200,7 @@ function createGapOutlier(drawGaps: (random: Random) => number[], allowsWrap: bo
     const outlierGaps = gaps.with(changedIndex, gaps[changedIndex] + random.pick([1, -1]));
     const positionLists = random.sample(createRange(1, 26), 4).map((start, index) => {
       const steps = index === 0 ? outlierGaps : gaps;
-      return createRange(0, steps.length).map((count) => start + getSum(steps.slice(0, count)));
+      return createRange(0, steps.length).map((count) => start + sum(steps.slice(0, count)));
     });
     const hasWrap = positionLists.flat().some((position) => position < 1 || position > 26);
     const clusters = positionLists.map(toLetters);

@@ -1,12 +1,14 @@
+import { sum, uniqBy } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { ChapterGenerator, Problem } from '../problem-type.js';
-import { drawMiscountedVariants, getPositions, toOppositeLetters } from './support/alphabet.js';
+import { getPositions, toOppositeLetters } from './support/alphabet.js';
 import { joinLines, joinList, stateAnswer } from './support/bilingual-text.js';
-import { createRange, drawNumberDistractors, getSum } from './support/integers.js';
+import { createRange, drawNumberDistractors } from './support/integers.js';
 import {
   LETTER_RULES,
   applyLetterRule,
+  drawWrongCodes,
   explainLetterRule,
   fitsCommonLetterRule,
   type LetterRuleFactory,
@@ -34,6 +36,11 @@ function getWords(letterCount: number): string[] {
   return WORDS.filter((word) => word.length === letterCount);
 }
 
+/** Three words with different initials, so that no example gives away the start of the answer. */
+function drawWords(random: Random, letterCount: number): string[] {
+  return uniqBy(random.shuffle(getWords(letterCount)), (word) => word[0]).slice(0, 3);
+}
+
 function createStem(examples: string[][], question: BilingualText): BilingualText {
   const given = joinList(
     examples.map(([word, code]) => ({
@@ -57,12 +64,12 @@ function askForCode(word: string): BilingualText {
 function createEncoding(createRule: LetterRuleFactory, letterCount: number): Generate {
   return (random) => {
     const rule = createRule(random, letterCount);
-    const words = random.sample(getWords(letterCount), 3);
+    const words = drawWords(random, letterCount);
     const pairs = words.map((word) => [word, applyLetterRule(rule, word)]);
     const examples = pairs.slice(0, 2);
     const [word, answer] = pairs[2];
-    const distractors = drawMiscountedVariants(random, answer);
-    if (distractors.some((code) => fitsCommonLetterRule([...examples, [word, code]]))) return;
+    const distractors = drawWrongCodes(random, pairs);
+    if (!distractors) return;
     return {
       parameters: { examples, word },
       stem: createStem(examples, askForCode(word)),
@@ -75,7 +82,7 @@ function createEncoding(createRule: LetterRuleFactory, letterCount: number): Gen
 
 function generateDecoding(random: Random): Problem | undefined {
   const rule = random.pick([LETTER_RULES.opposite, LETTER_RULES.uniformShift])(random);
-  const words = random.sample(getWords(5), 3);
+  const words = drawWords(random, 5);
   const pairs = words.map((word) => [word, applyLetterRule(rule, word)]);
   const examples = pairs.slice(0, 2);
   const [answer, code] = pairs[2];
@@ -144,7 +151,7 @@ function fitsCommonSumRule(pairs: [string, number][]): boolean {
   return [false, true].some((isReversed) =>
     [1, 2, 3].some((factor) => {
       const constants = pairs.map(
-        ([word, code]) => code - factor * getSum(getLetterValues(word, isReversed)),
+        ([word, code]) => code - factor * sum(getLetterValues(word, isReversed)),
       );
       return new Set(constants).size === 1;
     }),
@@ -154,10 +161,10 @@ function fitsCommonSumRule(pairs: [string, number][]): boolean {
 function createPositionSum(rules: SumRule[]): Generate {
   return (random) => {
     const { isReversed, factor } = random.pick(rules);
-    const words = random.sample(getWords(4), 3);
+    const words = drawWords(random, 4);
     const pairs = words.map((word): [string, number] => [
       word,
-      factor * getSum(getLetterValues(word, isReversed)),
+      factor * sum(getLetterValues(word, isReversed)),
     ]);
     const examples = pairs.slice(0, 2);
     const [word, answer] = pairs[2];
@@ -178,8 +185,8 @@ function createPositionSum(rules: SumRule[]): Generate {
           hi: `${valueList} लेकर अक्षरों के मान जोड़िए।`,
         },
         ...pairs.map(([text, code]) => {
-          const sum = getLetterValues(text, isReversed).join(' + ');
-          return `${text}: ${factor === 1 ? sum : `(${sum}) × ${factor}`} = ${code}`;
+          const sumText = getLetterValues(text, isReversed).join(' + ');
+          return `${text}: ${factor === 1 ? sumText : `(${sumText}) × ${factor}`} = ${code}`;
         }),
         stateAnswer(answer),
       ),

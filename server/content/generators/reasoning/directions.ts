@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { ChapterGenerator, OptionText, Problem } from '../problem-type.js';
@@ -17,7 +18,7 @@ import {
   getDisplacement,
   type Leg,
 } from './support/compass.js';
-import { drawNumberDistractors, getModulo, getSum } from './support/integers.js';
+import { drawNumberDistractors, getModulo } from './support/integers.js';
 import { createLevelTypes, type Generate } from './support/level-types.js';
 import { drawPersons, type NamedPerson } from './support/named-persons.js';
 import {
@@ -236,7 +237,7 @@ function createRouteProblem(createRoute: RouteFactory, ask: Ask): Generate {
     if (hasRepeatedPoint(route.legs)) return;
     const choices = createChoices(random, ask, route.legs);
     const squares = [north ** 2, east ** 2];
-    const pythagorasStep = composeText`${{ en: 'Distance', hi: 'दूरी' }} = √(${Math.abs(north)}² + ${Math.abs(east)}²) = √${getSum(squares)} = ${formatMetres(distance)}`;
+    const pythagorasStep = composeText`${{ en: 'Distance', hi: 'दूरी' }} = √(${Math.abs(north)}² + ${Math.abs(east)}²) = √${sum(squares)} = ${formatMetres(distance)}`;
     return {
       parameters: route.parameters,
       stem: joinLines(route.text, createQuestion(ask, route)),

@@ -142,7 +142,7 @@ function generateEitherOr(random: Random): Problem | undefined {
   const chains = drawChains(random, [3, 3]);
   const path = random.pick(listPaths(chains));
   const derived = combineSigns(path.signs);
-  if (path.signs.length < 3 || (!derived && random.bool(0.8))) return;
+  if (path.signs.length < 3 || (!derived && random.bool(0.93))) return;
   const strictSign = derived === '<' || derived === '≤' ? '<' : '>';
   const claims = random.shuffle(
     listClaims([path]).filter(
@@ -224,6 +224,10 @@ function createMissingSigns(linkCount: number, blankCount: number): Generate {
     const goals = random.shuffle(listClaims([chain]).filter((claim) => claim.follows)).slice(0, 2);
     if (goals.length < 2 || goals[0].pairId === goals[1].pairId) return;
     const blankIndexes = random.sample([...chain.signs.keys()], blankCount).sort((a, b) => a - b);
+    const spansLink = ({ path }: Claim, index: number): boolean =>
+      chain.labels.slice(index, index + 2).every((label) => path.labels.includes(label));
+    if (!blankIndexes.every((index) => goals.some((goal) => spansLink(goal, index)))) return;
+    if (!goals.every((goal) => blankIndexes.some((index) => spansLink(goal, index)))) return;
     const fillBlanks = <Fill extends string>(fill: Fill[]): (Fill | Sign)[] =>
       chain.signs.map((sign, index) => fill[blankIndexes.indexOf(index)] ?? sign);
     const provesGoals = (fill: Sign[]): boolean => {

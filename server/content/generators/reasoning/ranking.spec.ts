@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import generator from './ranking.js';
 import { createRange } from './support/integers.js';
 import { verifyKeysByPrefix } from './support/verify-by-prefix.test-support.js';
@@ -15,8 +16,12 @@ function listPermutations(items) {
   );
 }
 
+const getOrders = memoize(listPermutations, {
+  getCacheKey: (labels) => labels.toSorted().join(),
+});
+
 function isOnlyHolderOfRank(labels, isValidOrder, rank, option) {
-  const orders = listPermutations(labels).filter(isValidOrder);
+  const orders = getOrders(labels).filter(isValidOrder);
   return orders.length === 1 && orders[0][rank - 1] === option;
 }
 

@@ -6,6 +6,23 @@ import { createComparisonChain, createScorePuzzle } from './support/comparison-p
 import { drawNumberDistractors } from './support/integers.js';
 import { createLevelTypes } from './support/level-types.js';
 import { drawPersons } from './support/named-persons.js';
+import {
+  BOTTOM,
+  LEFT,
+  RIGHT,
+  ROW_INTRODUCTION,
+  TOP,
+  TOTAL,
+  TOTAL_QUESTION,
+  askForRank,
+  formatPosition,
+  formatStep,
+  introduceRow,
+  labelRank,
+  stateGap,
+  stateInterchange,
+  stateRank,
+} from './support/rank-wording.js';
 
 interface CountProblem {
   parameters: Problem['parameters'];
@@ -16,20 +33,6 @@ interface CountProblem {
   mistakes?: number[];
   isRank?: boolean;
 }
-
-const LEFT: BilingualText = { en: 'the left end', hi: 'बाएँ छोर' };
-const RIGHT: BilingualText = { en: 'the right end', hi: 'दाएँ छोर' };
-const TOP: BilingualText = { en: 'the top', hi: 'ऊपर' };
-const BOTTOM: BilingualText = { en: 'the bottom', hi: 'नीचे' };
-const TOTAL: BilingualText = { en: 'Total', hi: 'कुल संख्या' };
-const ROW_INTRODUCTION: BilingualText = {
-  en: 'Some students stand in a row facing north.',
-  hi: 'कुछ विद्यार्थी एक पंक्ति में उत्तर की ओर मुख करके खड़े हैं।',
-};
-const TOTAL_QUESTION: BilingualText = {
-  en: 'How many students are there in the row?',
-  hi: 'पंक्ति में कुल कितने विद्यार्थी हैं?',
-};
 
 function createProblem(random: Random, problem: CountProblem): Problem {
   const { parameters, sentences, steps, answer, mistakes = [], isRank = false } = problem;
@@ -42,52 +45,6 @@ function createProblem(random: Random, problem: CountProblem): Problem {
     distractors: drawNumberDistractors(random, answer, mistakes).map(formatOption),
     solution: joinLines(...steps),
   };
-}
-
-/** "12th", "12वाँ". All ranks in options are above 4, so each has a numeral. */
-function formatPosition(rank: number): BilingualText {
-  const { en, hi } = formatOrdinal(rank);
-  return { en, hi: hi.replace('वें', 'वाँ') };
-}
-
-function introduceRow(total: number): BilingualText {
-  return {
-    en: `${total} students stand in a row facing north.`,
-    hi: `${total} विद्यार्थी एक पंक्ति में उत्तर की ओर मुख करके खड़े हैं।`,
-  };
-}
-
-function stateRank(person: BilingualText, rank: number, end: BilingualText): BilingualText {
-  const { en, hi } = formatOrdinal(rank);
-  return {
-    en: `${person.en} is ${en} from ${end.en}.`,
-    hi: `${person.hi} ${end.hi} से ${hi} स्थान पर है।`,
-  };
-}
-
-function labelRank(person: BilingualText, end: BilingualText): BilingualText {
-  return { en: `${person.en}’s position from ${end.en}`, hi: `${end.hi} से ${person.hi} का स्थान` };
-}
-
-function askForRank(person: BilingualText, end: BilingualText): BilingualText {
-  const { en, hi } = labelRank(person, end);
-  return { en: `What is ${en}?`, hi: `${hi} कौन-सा है?` };
-}
-
-function formatStep(label: BilingualText, expression: string, value: number): BilingualText {
-  return joinTexts([label, expression, String(value)], ' = ');
-}
-
-function stateGap(first: BilingualText, second: BilingualText, count: number): BilingualText {
-  return {
-    en: `There are ${count} students between ${first.en} and ${second.en}.`,
-    hi: `${first.hi} और ${second.hi} के बीच ${count} विद्यार्थी हैं।`,
-  };
-}
-
-function stateInterchange(person: BilingualText, rank: number): BilingualText {
-  const { en, hi } = stateRank(person, rank, LEFT);
-  return { en: `After they swap places, ${en}`, hi: `आपस में स्थान बदलने के बाद ${hi}` };
 }
 
 function generateTotal(random: Random): Problem {
@@ -116,7 +73,7 @@ function generateTotal(random: Random): Problem {
 
 function generateOppositeRank(random: Random): Problem {
   const [person] = drawPersons(random, 1);
-  const [rank, answer] = [random.integer(6, 30), random.integer(9, 35)];
+  const [rank, answer] = [random.integer(6, 30), random.integer(11, 35)];
   const total = rank + answer - 1;
   const [from, to] = random.shuffle([TOP, BOTTOM]);
   return createProblem(random, {
@@ -280,7 +237,7 @@ function generateBoysBelow(random: Random): Problem {
     sentences: [
       {
         en: `A merit list of ${total} students, with no ties, has ${multiple.en} as many girls as boys. A boy, Kabir, is ${formatOrdinal(rank).en} from the top, and ${girlsAbove} girls are above him. How many boys are below him?`,
-        hi: `${total} विद्यार्थियों की मेरिट सूची में सबके स्थान अलग-अलग हैं और लड़कियों की संख्या लड़कों से ${multiple.hi} है। एक लड़का, कबीर, ऊपर से ${formatOrdinal(rank).hi} स्थान पर है और उससे ऊपर ${girlsAbove} लड़कियाँ हैं। उससे नीचे कितने लड़के हैं?`,
+        hi: `${total} विद्यार्थियों की मेरिट सूची में सबके स्थान अलग-अलग हैं और लड़कियों की संख्या लड़कों की संख्या की ${multiple.hi} है। एक लड़का, कबीर, ऊपर से ${formatOrdinal(rank).hi} स्थान पर है और उससे ऊपर ${girlsAbove} लड़कियाँ हैं। उससे नीचे कितने लड़के हैं?`,
       },
     ],
     steps: [

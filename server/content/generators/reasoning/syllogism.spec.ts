@@ -16,9 +16,9 @@ function parseSentence(sentence) {
   const [subject, predicate] = findNouns(sentence);
   const hasOverlap = (model) => model.some((item) => item.has(subject) && item.has(predicate));
   const hasRemainder = (model) => model.some((item) => item.has(subject) && !item.has(predicate));
-  if (/^Only a few/.test(sentence)) return (model) => hasOverlap(model) && hasRemainder(model);
+  if (sentence.startsWith('Only a few')) return (model) => hasOverlap(model) && hasRemainder(model);
   if (/\ball\b/i.test(sentence)) return (model) => !hasRemainder(model);
-  if (/^No /.test(sentence)) return (model) => !hasOverlap(model);
+  if (sentence.startsWith('No ')) return (model) => !hasOverlap(model);
   return sentence.includes(' not ') ? hasRemainder : hasOverlap;
 }
 

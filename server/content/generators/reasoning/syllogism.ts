@@ -1,16 +1,16 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { ChapterGenerator, Problem } from '../problem-type.js';
-import { appendFullStop, composeText, joinLines, joinTexts } from './support/bilingual-text.js';
+import { appendFullStop, composeText, joinLines } from './support/bilingual-text.js';
 import {
   STATEMENTS_HEADING,
   createConclusionProblem,
   drawConclusions,
-  type Conclusion,
 } from './support/conclusions.js';
 import { createRange } from './support/integers.js';
 import { createLevelTypes, type Generate } from './support/level-types.js';
 import {
+  CONCLUSION_FORMS,
   NOUNS,
   formatProposition,
   isEntailed,
@@ -18,32 +18,30 @@ import {
   listPropositions,
   negateProposition,
   type Form,
-  type Noun,
   type Proposition,
 } from './support/propositions.js';
+import {
+  explainCandidate,
+  explainEntailment,
+  formatCandidate,
+  toConclusion,
+  type Argument,
+  type Candidate,
+} from './support/syllogism-text.js';
 
 const BASIC_FORMS: Form[] = ['all', 'all', 'some', 'no'];
 const STANDARD_FORMS: Form[] = [...BASIC_FORMS, 'someNot'];
 const BANK_FORMS: Form[] = [...BASIC_FORMS, 'onlyFew'];
-const CONCLUSION_FORMS: Form[] = ['all', 'no', 'some', 'someNot'];
 
 const INSTRUCTION: BilingualText = {
   en: 'Take the statements as true, even if they differ from known facts.',
   hi: 'कथनों को सत्य मानिए, भले ही वे ज्ञात तथ्यों से भिन्न हों।',
 };
 
-interface Argument {
-  nouns: Noun[];
-  /** `statements[index]` links the terms `index` and `index + 1`. */
-  statements: Proposition[];
-}
-
-interface Candidate {
-  proposition: Proposition;
-  isPossibility: boolean;
-  pairId: string;
-  follows: boolean;
-}
+const COMPLEMENT_REASON: BilingualText = {
+  en: 'The two conclusions contradict each other, so exactly one of them is true in every diagram.',
+  hi: 'दोनों निष्कर्ष पूरक युग्म बनाते हैं, इसलिए हर आरेख में इनमें से ठीक एक सत्य होगा।',
+};
 
 /** An argument that uses the last of `forms`, which sets the difficulty, at least once. */
 function drawArgument(random: Random, statementCount: number, forms: Form[]): Argument | undefined {
@@ -60,75 +58,15 @@ function formatPremises({ nouns, statements }: Argument): BilingualText {
   return joinLines(INSTRUCTION, STATEMENTS_HEADING, ...sentences);
 }
 
-function quotePropositions(propositions: Proposition[], nouns: Noun[]): BilingualText {
-  return joinTexts(
-    propositions.map((proposition) => composeText`“${formatProposition(proposition, nouns)}”`),
-    ' + ',
-  );
+function getVerdict(
+  statements: Proposition[],
+  claim: Proposition,
+  isPossibility: boolean,
+): boolean {
+  return isPossibility ? isSatisfiable([...statements, claim]) : isEntailed(statements, claim);
 }
 
-/** Derives `goal` from the statements between its two terms, through one lemma if there are three. */
-function explainEntailment({ nouns, statements }: Argument, goal: Proposition): BilingualText {
-  const { subject, predicate } = goal;
-  const support = statements.slice(Math.min(subject, predicate), Math.max(subject, predicate));
-  const formatStep = (premises: Proposition[], result: Proposition): BilingualText =>
-    composeText`${quotePropositions(premises, nouns)} ⇒ ${quotePropositions([result], nouns)}`;
-  if (support.length < 3) return formatStep(support, goal);
-  for (const [first, second, third] of [support, support.toReversed()]) {
-    const lemma = listPropositions(nouns.length, CONCLUSION_FORMS).find(
-      (candidate) => isEntailed([first, second], candidate) && isEntailed([candidate, third], goal),
-    );
-    if (lemma) {
-      return joinTexts(
-        [formatStep([first, second], lemma), formatStep([lemma, third], goal)],
-        '; ',
-      );
-    }
-  }
-  return formatStep(support, goal);
-}
-
-function explainCandidate(argument: Argument, candidate: Candidate): BilingualText {
-  const { proposition, isPossibility, follows } = candidate;
-  const negation = negateProposition(proposition);
-  if (isEntailed(argument.statements, negation)) {
-    const { en, hi } = explainEntailment(argument, negation);
-    return { en: `${en}. So this cannot be true.`, hi: `${hi}। इसलिए यह सत्य नहीं हो सकता।` };
-  }
-  if (follows && !isPossibility) {
-    const { en, hi } = explainEntailment(argument, proposition);
-    return { en: `${en}. So this follows.`, hi: `${hi}। इसलिए यह अनुसरण करता है।` };
-  }
-  const { en, hi } = quotePropositions([isPossibility ? proposition : negation], argument.nouns);
-  const verdict = isPossibility
-    ? { en: 'the possibility follows', hi: 'यह संभावना सही है' }
-    : { en: 'this is not certain', hi: 'यह निश्चित नहीं है' };
-  return {
-    en: `A Venn diagram can satisfy all the statements together with ${en}. So ${verdict.en}.`,
-    hi: `ऐसा वेन आरेख बन सकता है जिसमें सभी कथनों के साथ ${hi} भी सत्य हो। इसलिए ${verdict.hi}।`,
-  };
-}
-
-function formatCandidate({ proposition, isPossibility }: Candidate, nouns: Noun[]): BilingualText {
-  const { en, hi } = formatProposition(proposition, nouns);
-  if (!isPossibility) return appendFullStop({ en, hi });
-  return {
-    en: `It is possible that ${en.toLowerCase()}.`,
-    hi: `यह संभव है कि ${hi.replace('है', 'हो')}।`,
-  };
-}
-
-function toConclusion(argument: Argument, candidate: Candidate): Conclusion {
-  return {
-    text: formatCandidate(candidate, argument.nouns),
-    follows: candidate.follows,
-    reason: explainCandidate(argument, candidate),
-  };
-}
-
-/**
- * Omits restated statements, and possibilities that are certain, on which answer keys disagree.
- */
+/** Omits restated statements, and possibilities that are certain, on which answer keys disagree. */
 function listCandidates({ nouns, statements }: Argument, isPossibility = false): Candidate[] {
   return listPropositions(nouns.length, isPossibility ? ['all', 'some'] : CONCLUSION_FORMS)
     .filter(({ subject, predicate }) =>
@@ -141,14 +79,20 @@ function listCandidates({ nouns, statements }: Argument, isPossibility = false):
       proposition,
       isPossibility,
       pairId: [proposition.subject, proposition.predicate].sort((a, b) => a - b).join(),
-      follows: isPossibility
-        ? isSatisfiable([...statements, proposition])
-        : isEntailed(statements, proposition),
+      follows: getVerdict(statements, proposition, isPossibility),
     }));
 }
 
 function needsChaining({ proposition }: Candidate): boolean {
   return Math.abs(proposition.subject - proposition.predicate) > 1;
+}
+
+/** True when reading "only a few" as "some" would change the verdict. */
+function dependsOnOnlyFew({ statements }: Argument, candidate: Candidate): boolean {
+  const weakened = statements.map((item): Proposition =>
+    item.form === 'onlyFew' ? { ...item, form: 'some' } : item,
+  );
+  return getVerdict(weakened, candidate.proposition, candidate.isPossibility) !== candidate.follows;
 }
 
 function serializeArgument({ nouns, statements }: Argument): Problem['parameters'] {
@@ -188,33 +132,38 @@ function createVerdicts(
     const candidates = drawConclusions(random, pool, conclusionCount);
     if (!candidates?.some(needsChaining)) return;
     if (candidates.some((candidate) => candidate.isPossibility) !== hasPossibility) return;
+    if (forms === BANK_FORMS && !candidates.some((item) => dependsOnOnlyFew(argument, item)))
+      return;
     return createVerdictProblem(random, argument, candidates);
   };
 }
 
+/** The key is "either" for a complementary pair; "All" and "No" only resemble such a pair. */
 function generateEitherOr(random: Random): Problem | undefined {
   const argument = drawArgument(random, 3, BASIC_FORMS);
   if (!argument) return;
   const pool = listCandidates(argument).filter(needsChaining);
-  const first = random.pick(pool);
-  const secondForm = negateProposition(first.proposition).form;
-  const pair = [
-    first,
-    ...pool.filter(
-      ({ proposition }) =>
-        proposition.form === secondForm &&
-        proposition.subject === first.proposition.subject &&
-        proposition.predicate === first.proposition.predicate,
-    ),
-  ];
-  if (pair.some((candidate) => candidate.follows)) {
-    return createVerdictProblem(random, argument, pair, 'distractor');
+  if (random.bool(0.25)) {
+    const candidates = drawConclusions(random, pool, 2);
+    return candidates && createVerdictProblem(random, argument, candidates, 'distractor');
   }
-  if (random.bool(0.6)) return;
-  return createVerdictProblem(random, argument, pair, {
-    en: 'The two conclusions contradict each other, so exactly one of them is true in every diagram.',
-    hi: 'दोनों निष्कर्ष पूरक युग्म बनाते हैं, इसलिए हर आरेख में इनमें से ठीक एक सत्य होगा।',
-  });
+  const { subject, predicate, form } = random.pick(pool).proposition;
+  const isComplementary = random.bool(0.7);
+  const forms = isComplementary
+    ? [form, negateProposition({ subject, predicate, form }).form]
+    : ['all', 'no'];
+  const pair = random
+    .shuffle(pool)
+    .filter(({ proposition }) => proposition.subject === subject)
+    .filter(({ proposition }) => proposition.predicate === predicate)
+    .filter(({ proposition }) => forms.includes(proposition.form));
+  if (pair.some((candidate) => candidate.follows)) return;
+  return createVerdictProblem(
+    random,
+    argument,
+    pair,
+    isComplementary ? COMPLEMENT_REASON : 'distractor',
+  );
 }
 
 /** Asks for the one option whose verdict is `follows`. */
@@ -226,6 +175,8 @@ function createSelection(statementCount: number, forms: Form[], follows: boolean
     const answer = pool.find((item) => item.follows === follows && needsChaining(item));
     const distractors = pool.filter((item) => item.follows !== follows).slice(0, 3);
     if (!answer) return;
+    if (forms === BANK_FORMS && !distractors.some((item) => dependsOnOnlyFew(argument, item)))
+      return;
     const formatOption = ({ proposition }: Candidate): BilingualText =>
       formatProposition(proposition, argument.nouns);
     return {

@@ -7,8 +7,8 @@ const CARDINALS = {
   hi: ['कोई नहीं', 'एक', 'दो', 'तीन', 'चार', 'पाँच', 'छह', 'सात', 'आठ'],
 };
 const SMALL_ORDINALS = {
-  en: ['first', 'second', 'third', 'fourth'],
-  hi: ['पहले', 'दूसरे', 'तीसरे', 'चौथे'],
+  en: ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'],
+  hi: ['पहले', 'दूसरे', 'तीसरे', 'चौथे', 'पाँचवें', 'छठे'],
 };
 const ORDINAL_SUFFIXES: Record<string, string> = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
 const ordinalRules = new Intl.PluralRules('en', { type: 'ordinal' });

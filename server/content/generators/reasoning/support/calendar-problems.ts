@@ -1,8 +1,9 @@
+import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { OptionText, Problem } from '../../problem-type.js';
 import { composeText, joinLines, stateAnswer } from './bilingual-text.js';
-import { createRange, drawNumberDistractors, getModulo, getSum } from './integers.js';
+import { createRange, drawNumberDistractors, getModulo } from './integers.js';
 import type { Generate } from './level-types.js';
 import { WEEKDAYS } from './weekdays.js';
 
@@ -56,10 +57,10 @@ function deriveWeekday({ year, month, day }: CalendarDate): {
   const yearCount = year - 1 - centuryYears;
   const leapCount = Math.floor(yearCount / 4);
   const dayCounts = [...getMonthLengths(year).slice(0, month), day];
-  const parts = [centuryOddDays, (yearCount + leapCount) % 7, getSum(dayCounts) % 7];
-  const oddDays = getSum(parts) % 7;
+  const parts = [centuryOddDays, (yearCount + leapCount) % 7, sum(dayCounts) % 7];
+  const oddDays = sum(parts) % 7;
   const weekday = getModulo(oddDays - 1, 7);
-  const daySum = month === 0 ? day : `${dayCounts.join(' + ')} = ${getSum(dayCounts)}`;
+  const daySum = month === 0 ? day : `${dayCounts.join(' + ')} = ${sum(dayCounts)}`;
   return {
     weekday,
     steps: {
@@ -134,7 +135,7 @@ export function createLaterDate(minMonthCount: number, maxMonthCount: number): G
     const month = start.month + random.integer(minMonthCount, maxMonthCount);
     const end = { ...start, month, day: random.integer(1, 28) };
     const monthLengths = getMonthLengths(start.year).slice(start.month, month);
-    const dayCount = getSum(monthLengths) + end.day - start.day;
+    const dayCount = sum(monthLengths) + end.day - start.day;
     if (month > 11 || dayCount < 9) return;
     const [firstLength, ...fullMonths] = monthLengths;
     const expression =
@@ -154,10 +155,10 @@ export function generateYearShift(random: Random): Problem {
   const firstFebruary = earlier.month < 2 ? earlier.year : earlier.year + 1;
   const leapYears = createRange(firstFebruary, firstFebruary + yearCount - 1).filter(isLeapYear);
   const shift = yearCount + leapYears.length;
-  const sum = `${yearCount} + ${leapYears.length} = ${shift}`;
+  const sumText = `${yearCount} + ${leapYears.length} = ${shift}`;
   const step = {
-    en: `Each year moves the day by 1, and each 29 February by 1 more.\n29 February falls between the dates in: ${leapYears.join(', ')}\nTotal shift = ${sum}`,
-    hi: `हर वर्ष दिन 1 खिसकता है और हर 29 फ़रवरी से 1 और।\nइन तिथियों के बीच 29 फ़रवरी वाले वर्ष: ${leapYears.join(', ')}\nकुल अंतर = ${sum}`,
+    en: `Each year moves the day by 1, and each 29 February by 1 more.\n29 February falls between the dates in: ${leapYears.join(', ')}\nTotal shift = ${sumText}`,
+    hi: `हर वर्ष दिन 1 खिसकता है और हर 29 फ़रवरी से 1 और।\nइन तिथियों के बीच 29 फ़रवरी वाले वर्ष: ${leapYears.join(', ')}\nकुल अंतर = ${sumText}`,
   };
   return random.bool()
     ? createRelativeDateProblem(random, [earlier, later], shift, step)
@@ -182,9 +183,9 @@ export function generateRepeatedCalendar(random: Random): Problem | undefined {
   const oddDays: number[] = [];
   do {
     oddDays.push(isLeapYear(year + oddDays.length) ? 2 : 1);
-  } while (getSum(oddDays) % 7 !== 0 || isLeapYear(year + oddDays.length));
+  } while (sum(oddDays) % 7 !== 0 || isLeapYear(year + oddDays.length));
   const answer = year + oddDays.length;
-  const sum = `${oddDays.join(' + ')} = ${getSum(oddDays)}`;
+  const sumText = `${oddDays.join(' + ')} = ${sum(oddDays)}`;
   return {
     parameters: { year },
     stem: {
@@ -196,8 +197,8 @@ export function generateRepeatedCalendar(random: Random): Problem | undefined {
       String,
     ),
     solution: {
-      en: `An ordinary year has 1 odd day and a leap year has 2. Add them until the sum is a multiple of 7 and the next year is ordinary, like ${year}.\n${year} to ${answer - 1}: ${sum}\nSo the calendar repeats in ${answer}.`,
-      hi: `साधारण वर्ष में 1 और लीप वर्ष में 2 विषम दिन होते हैं। इन्हें तब तक जोड़िए जब तक योग 7 का गुणज न हो जाए और अगला वर्ष भी ${year} की तरह साधारण न हो।\n${year} से ${answer - 1} तक: ${sum}\nअतः वही कैलेंडर ${answer} में आएगा।`,
+      en: `An ordinary year has 1 odd day and a leap year has 2. Add them until the sum is a multiple of 7 and the next year is ordinary, like ${year}.\n${year} to ${answer - 1}: ${sumText}\nSo the calendar repeats in ${answer}.`,
+      hi: `साधारण वर्ष में 1 और लीप वर्ष में 2 विषम दिन होते हैं। इन्हें तब तक जोड़िए जब तक योग 7 का गुणज न हो जाए और अगला वर्ष भी ${year} की तरह साधारण न हो।\n${year} से ${answer - 1} तक: ${sumText}\nअतः वही कैलेंडर ${answer} में आएगा।`,
     },
   };
 }

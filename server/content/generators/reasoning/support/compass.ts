@@ -1,7 +1,8 @@
+import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import { capitalizeText, joinLines } from './bilingual-text.js';
-import { getModulo, getSum } from './integers.js';
+import { getModulo } from './integers.js';
 
 /** Clockwise from north. A heading is an index into this list, taken modulo 8. */
 const DIRECTIONS: BilingualText[] = [
@@ -58,8 +59,8 @@ function getLengths(legs: Leg[], heading: number): number[] {
 }
 
 export function getDisplacement(legs: Leg[]): Displacement {
-  const east = getSum(getLengths(legs, EAST)) - getSum(getLengths(legs, WEST));
-  const north = getSum(getLengths(legs, NORTH)) - getSum(getLengths(legs, SOUTH));
+  const east = sum(getLengths(legs, EAST)) - sum(getLengths(legs, WEST));
+  const north = sum(getLengths(legs, NORTH)) - sum(getLengths(legs, SOUTH));
   const heading = Math.round(Math.atan2(Math.sign(east), Math.sign(north)) / (Math.PI / 4));
   return { east, north, distance: Math.sqrt(east ** 2 + north ** 2), heading };
 }
@@ -87,9 +88,9 @@ export function explainDisplacement(legs: Leg[]): BilingualText {
   const lines = [NORTH, EAST].flatMap((axisHeading) => {
     const [major, minor] = [axisHeading, axisHeading + HALF_TURN]
       .map((heading) => ({ heading, lengths: getLengths(legs, heading) }))
-      .sort((first, second) => getSum(second.lengths) - getSum(first.lengths));
+      .sort((first, second) => sum(second.lengths) - sum(first.lengths));
     if (major.lengths.length === 0) return [];
-    const netLength = getSum(major.lengths) - getSum(minor.lengths);
+    const netLength = sum(major.lengths) - sum(minor.lengths);
     const terms = [major.lengths.join(' + '), ...minor.lengths].join(' − ');
     const prefix = terms === String(netLength) ? '' : `${terms} = `;
     const net = netLength === 0 ? formatMetres(0) : formatLeg({ ...major, length: netLength });

@@ -1,7 +1,7 @@
+import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import { drawLabels } from './alphabet.js';
-import { getSum } from './integers.js';
 
 export const SIGNS = ['<', '≤', '=', '≥', '>'] as const;
 export type Sign = (typeof SIGNS)[number];
@@ -35,7 +35,7 @@ export function combineSigns(signs: Sign[]): Sign | undefined {
 
 /** Chains that form a tree: each later chain shares one label with an earlier one. */
 export function drawChains(random: Random, linkCounts: number[]): Chain[] {
-  const unusedLabels = drawLabels(random, getSum(linkCounts) + 1);
+  const unusedLabels = drawLabels(random, sum(linkCounts) + 1);
   const usedLabels = unusedLabels.splice(0, 1);
   return linkCounts.map((linkCount) => {
     const labels = [random.pick(usedLabels), ...unusedLabels.splice(0, linkCount)];

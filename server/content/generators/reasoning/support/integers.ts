@@ -1,8 +1,9 @@
+import { range } from 'es-toolkit';
 import type { Random } from 'random-js';
 
 /** The integers from `first` to `last`, both inclusive. */
 export function createRange(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+  return range(first, last + 1);
 }
 
 /** The remainder in [0, modulus), also for a negative `value`. */
@@ -12,10 +13,6 @@ export function getModulo(value: number, modulus: number): number {
 
 export function getDifferences(values: number[]): number[] {
   return values.slice(1).map((value, index) => value - values[index]);
-}
-
-export function getSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 export function isConstant(values: unknown[]): boolean {

@@ -1,6 +1,12 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { getPositions, getShift, shiftLetters, toOppositeLetters } from './alphabet.js';
+import {
+  drawMiscountedVariants,
+  getPositions,
+  getShift,
+  shiftLetters,
+  toOppositeLetters,
+} from './alphabet.js';
 import { composeText, joinLines } from './bilingual-text.js';
 import { createRange, drawSigned, formatSigned } from './integers.js';
 
@@ -16,6 +22,8 @@ export interface LetterRule {
 }
 
 export type LetterRuleFactory = (random: Random, letterCount: number) => LetterRule;
+
+const OFFENSIVE_PATTERN = /FU[CK]|SEX|CUM|ASS|NIG|FAG|HUMP|KKK/;
 
 function reverseWord(word: string): string {
   return word.split('').reverse().join('');
@@ -116,4 +124,34 @@ export function fitsCommonLetterRule(pairs: string[][]): boolean {
     );
     return pairs.every(([word, code]) => applyLetterRule({ transforms, shifts }, word) === code);
   });
+}
+
+function swapAdjacentLetters(word: string, index: number): string {
+  return word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
+}
+
+/** Three anagrams of `word`: one adjacent pair swapped, another pair swapped, and both. */
+function drawMisorderedVariants(random: Random, word: string): string[] {
+  const firstVariant = swapAdjacentLetters(word, random.integer(0, 1));
+  const secondIndex = random.integer(3, word.length - 2);
+  const [secondVariant, thirdVariant] = [word, firstVariant].map((text) =>
+    swapAdjacentLetters(text, secondIndex),
+  );
+  return [firstVariant, secondVariant, thirdVariant];
+}
+
+/**
+ * Wrong codes for the last of `pairs`. Returns undefined when a common rule leads to one of them,
+ * or when random letters spell something offensive.
+ */
+export function drawWrongCodes(random: Random, pairs: string[][]): string[] | undefined {
+  const [word, code] = pairs[pairs.length - 1];
+  const isAnagram = word.split('').sort().join() === code.split('').sort().join();
+  const wrongCodes =
+    isAnagram && code.length > 4
+      ? drawMisorderedVariants(random, code)
+      : drawMiscountedVariants(random, code);
+  if (OFFENSIVE_PATTERN.test([...pairs, wrongCodes].join())) return;
+  const isAmbiguous = wrongCodes.some((item) => fitsCommonLetterRule(pairs.with(-1, [word, item])));
+  return isAmbiguous ? undefined : wrongCodes;
 }

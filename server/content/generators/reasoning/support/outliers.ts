@@ -1,5 +1,6 @@
+import { sum } from 'es-toolkit';
 import { getPositions, getShift } from './alphabet.js';
-import { createRange, getSum, isConstant, isPrime } from './integers.js';
+import { createRange, isConstant, isPrime } from './integers.js';
 import { fitsCommonNumberRule } from './number-rules.js';
 
 /** Whether all the given items share one property. */
@@ -30,7 +31,7 @@ export const NUMBER_PROPERTIES: SharedPropertyTest<number>[] = [
     (value: number) => value % 2,
     (value: number) => value % 5 === 0,
     (value: number) => value % 10,
-    (value: number) => getSum(getDigits(value)),
+    (value: number) => sum(getDigits(value)),
   ].map(createEqualityTest),
   ...createRange(3, 19).map(
     (divisor) => (values: number[]) => values.every((value) => value % divisor === 0),
@@ -53,7 +54,7 @@ export const CLUSTER_PROPERTIES: SharedPropertyTest<string>[] = [
   createEqualityTest((cluster) => /[AEIOU]/.test(cluster)),
   createEqualityTest((cluster) => /^[AEIOU]/.test(cluster)),
   createEqualityTest((cluster) => new Set(cluster).size),
-  createEqualityTest((cluster) => getSum(getPositions(cluster))),
+  createEqualityTest((cluster) => sum(getPositions(cluster))),
   ...[0, 1, 2].map((gapIndex) => createEqualityTest<string>((text) => getGaps(text)[gapIndex])),
 ];
 

@@ -3,6 +3,8 @@ import { createRange } from './integers.js';
 
 export type Form = 'all' | 'no' | 'some' | 'someNot' | 'onlyFew';
 
+export const CONCLUSION_FORMS: Form[] = ['all', 'no', 'some', 'someNot'];
+
 /** `subject` and `predicate` are indexes into the nouns of a problem. */
 export interface Proposition {
   form: Form;

@@ -100,16 +100,16 @@ function createCircle(facing: BilingualText, readingOrder: BilingualText): Layou
 export const INWARD_CIRCLE = createCircle(
   { en: 'the centre', hi: 'केंद्र' },
   {
-    en: 'anticlockwise, which is towards each person’s right',
-    hi: 'वामावर्त (हर व्यक्ति के दाईं ओर बढ़ते हुए)',
+    en: 'anticlockwise, towards each person’s right (the last place is next to the first)',
+    hi: 'वामावर्त (हर व्यक्ति के दाईं ओर बढ़ते हुए; अंतिम स्थान पहले के बगल में है)',
   },
 );
 
 export const OUTWARD_CIRCLE = createCircle(
   { en: 'away from the centre', hi: 'बाहर' },
   {
-    en: 'clockwise, which is towards each person’s right',
-    hi: 'दक्षिणावर्त (हर व्यक्ति के दाईं ओर बढ़ते हुए)',
+    en: 'clockwise, towards each person’s right (the last place is next to the first)',
+    hi: 'दक्षिणावर्त (हर व्यक्ति के दाईं ओर बढ़ते हुए; अंतिम स्थान पहले के बगल में है)',
   },
 );
 

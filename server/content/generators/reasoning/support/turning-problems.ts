@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { Problem } from '../../problem-type.js';
@@ -12,7 +13,7 @@ import {
   formatDirectionOption,
   getDirection,
 } from './compass.js';
-import { createRange, drawSigned, getSum } from './integers.js';
+import { createRange, drawSigned } from './integers.js';
 import type { Generate } from './level-types.js';
 import { drawPersons } from './named-persons.js';
 
@@ -32,7 +33,7 @@ function formatRotation(turn: number): BilingualText {
 function explainTurns(start: number, turns: number[], formatTurn: TurnFormatter): BilingualText {
   return joinLines(
     ...turns.map((turn, index) => {
-      const heading = start + getSum(turns.slice(0, index));
+      const heading = start + sum(turns.slice(0, index));
       return composeText`${formatDirectionOption(heading)} → ${formatTurn(turn)} → ${formatDirectionOption(heading + turn)}`;
     }),
   );
@@ -64,7 +65,7 @@ export function createFinalFacing(kind: 'sides' | 'angles'): Generate {
         en: `${person.en} is facing ${direction.en} and turns ${turnList.en}. Which direction is ${person.pronoun} facing now?`,
         hi: `${person.hi} का मुख ${direction.hi} की ओर है। वह ${turnList.hi} मुड़${person.verbEnding} है। अब उसका मुख किस दिशा में है?`,
       },
-      ...createDirectionChoices(start + getSum(turns)),
+      ...createDirectionChoices(start + sum(turns)),
       solution: explainTurns(start, turns, formatTurn),
     };
   };
@@ -74,7 +75,7 @@ export function generateInitialFacing(random: Random): Problem {
   const [person] = drawPersons(random, 1);
   const start = random.integer(0, 7);
   const turns = createRange(1, 4).map(() => drawSigned(random, 1, 3));
-  const end = start + getSum(turns);
+  const end = start + sum(turns);
   const [direction, turnList] = [getDirection(end), listTurns(turns, formatRotation)];
   return {
     parameters: { end: direction.en, turns: turns.map((turn) => formatRotation(turn).en) },
