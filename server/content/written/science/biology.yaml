@@ -703,12 +703,12 @@ questions:
     topicId: cells-plants-animals
     level: advanced
     en:
-      stem: "Arrange these ranks from the broadest to the narrowest.\nP. Family\nQ. Class\nR. Genus\nS. Order"
-      options: [Q–S–P–R, S–Q–P–R, Q–P–S–R, Q–S–R–P]
+      stem: "Arrange these ranks from the broadest to the narrowest.\nP. Order\nQ. Family\nR. Genus\nS. Class"
+      options: [S–P–Q–R, P–S–Q–R, S–P–R–Q, P–S–R–Q]
       solution: The sequence is kingdom, phylum, class, order, family, genus and species. Members share more features at each lower rank.
     hi:
-      stem: "इन वर्गिकी श्रेणियों को सबसे बड़ी से सबसे छोटी के क्रम में रखिए।\nP. कुल\nQ. वर्ग\nR. वंश\nS. गण"
-      options: [Q–S–P–R, S–Q–P–R, Q–P–S–R, Q–S–R–P]
+      stem: "इन वर्गिकी श्रेणियों को सबसे बड़ी से सबसे छोटी के क्रम में रखिए।\nP. गण\nQ. कुल\nR. वंश\nS. वर्ग"
+      options: [S–P–Q–R, P–S–Q–R, S–P–R–Q, P–S–R–Q]
       solution: क्रम जगत, संघ, वर्ग, गण, कुल, वंश और जाति है। हर निचली श्रेणी में सदस्यों के समान लक्षण बढ़ते हैं।
   - id: biology-064
     topicId: cells-plants-animals
@@ -758,12 +758,12 @@ questions:
     topicId: human-body
     level: advanced
     en:
-      stem: "In what order does blood from the right atrium pass through these?\nP. Pulmonary vein\nQ. Left ventricle\nR. Pulmonary artery\nS. Right ventricle"
-      options: [S–R–P–Q, S–P–R–Q, Q–R–P–S, R–S–Q–P]
+      stem: "In what order does blood from the right atrium pass through these?\nP. Right ventricle\nQ. Pulmonary vein\nR. Pulmonary artery\nS. Left ventricle"
+      options: [P–R–Q–S, R–P–Q–S, P–R–S–Q, R–P–S–Q]
       solution: The right ventricle sends blood to the lungs by the pulmonary artery. It returns by the pulmonary vein to the left side of the heart.
     hi:
-      stem: "दाएँ अलिंद से चला रक्त इनमें से किस क्रम में गुजरता है?\nP. फुफ्फुस शिरा\nQ. बायाँ निलय\nR. फुफ्फुस धमनी\nS. दायाँ निलय"
-      options: [S–R–P–Q, S–P–R–Q, Q–R–P–S, R–S–Q–P]
+      stem: "दाएँ अलिंद से चला रक्त इनमें से किस क्रम में गुजरता है?\nP. दायाँ निलय\nQ. फुफ्फुस शिरा\nR. फुफ्फुस धमनी\nS. बायाँ निलय"
+      options: [P–R–Q–S, R–P–Q–S, P–R–S–Q, R–P–S–Q]
       solution: दायाँ निलय फुफ्फुस धमनी से रक्त फेफड़ों में भेजता है। वहाँ से वह फुफ्फुस शिरा द्वारा हृदय के बाएँ भाग में लौटता है।
   - id: biology-069
     topicId: human-body
@@ -780,12 +780,12 @@ questions:
     topicId: human-body
     level: advanced
     en:
-      stem: "Arrange the parts of a reflex arc in order.\nP. Motor neuron\nQ. Receptor\nR. Relay neuron in the spinal cord\nS. Sensory neuron"
-      options: [Q–S–R–P, Q–P–R–S, S–Q–R–P, Q–R–S–P]
+      stem: "Arrange the parts of a reflex arc in order.\nP. Receptor\nQ. Relay neuron in the spinal cord\nR. Motor neuron\nS. Sensory neuron"
+      options: [P–S–Q–R, S–P–Q–R, P–S–R–Q, S–P–R–Q]
       solution: The sensory neuron takes the receptor’s signal to the spinal cord. The motor neuron then drives the muscle without waiting for the brain.
     hi:
-      stem: "प्रतिवर्ती चाप के भागों को क्रम में रखिए।\nP. प्रेरक न्यूरॉन\nQ. ग्राही\nR. मेरुरज्जु का रिले न्यूरॉन\nS. संवेदी न्यूरॉन"
-      options: [Q–S–R–P, Q–P–R–S, S–Q–R–P, Q–R–S–P]
+      stem: "प्रतिवर्ती चाप के भागों को क्रम में रखिए।\nP. ग्राही\nQ. मेरुरज्जु का रिले न्यूरॉन\nR. प्रेरक न्यूरॉन\nS. संवेदी न्यूरॉन"
+      options: [P–S–Q–R, S–P–Q–R, P–S–R–Q, S–P–R–Q]
       solution: संवेदी न्यूरॉन ग्राही का संकेत मेरुरज्जु तक ले जाता है। फिर प्रेरक न्यूरॉन मस्तिष्क की प्रतीक्षा किए बिना पेशी को सक्रिय करता है।
   - id: biology-071
     topicId: human-body
@@ -825,11 +825,11 @@ questions:
     level: advanced
     en:
       stem: Which hormones raise blood sugar, raise blood calcium and contract the uterus, in that order?
-      options: ["Glucagon, parathormone, oxytocin", "Glucagon, calcitonin, prolactin", "Insulin, parathormone, oxytocin", "Adrenaline, calcitonin, progesterone"]
+      options: ["Glucagon, parathormone, oxytocin", "Glucagon, calcitonin, prolactin", "Insulin, parathormone, prolactin", "Insulin, calcitonin, oxytocin"]
       solution: Glucagon releases stored glucose, parathormone draws calcium from bone and oxytocin drives labour. Calcitonin lowers blood calcium.
     hi:
       stem: कौन-से हॉर्मोन क्रमशः रक्त शर्करा बढ़ाते, रक्त कैल्सियम बढ़ाते और गर्भाशय को संकुचित करते हैं?
-      options: ["ग्लूकागॉन, पैराथॉर्मोन, ऑक्सीटोसिन", "ग्लूकागॉन, कैल्सिटोनिन, प्रोलैक्टिन", "इंसुलिन, पैराथॉर्मोन, ऑक्सीटोसिन", "ऐड्रिनलीन, कैल्सिटोनिन, प्रोजेस्टेरोन"]
+      options: ["ग्लूकागॉन, पैराथॉर्मोन, ऑक्सीटोसिन", "ग्लूकागॉन, कैल्सिटोनिन, प्रोलैक्टिन", "इंसुलिन, पैराथॉर्मोन, प्रोलैक्टिन", "इंसुलिन, कैल्सिटोनिन, ऑक्सीटोसिन"]
       solution: ग्लूकागॉन संचित ग्लूकोज मुक्त करता है, पैराथॉर्मोन हड्डी से कैल्सियम लेता है और ऑक्सीटोसिन प्रसव कराता है। कैल्सिटोनिन रक्त कैल्सियम घटाता है।
   - id: biology-075
     topicId: health-and-heredity
@@ -869,11 +869,11 @@ questions:
     level: advanced
     en:
       stem: Which kinds of organism cause ringworm, elephantiasis and sleeping sickness, in that order?
-      options: ["Fungus, worm, protozoan", "Worm, fungus, protozoan", "Fungus, virus, bacterium", "Worm, protozoan, bacterium"]
+      options: ["Fungus, worm, protozoan", "Fungus, bacterium, virus", "Virus, worm, virus", "Virus, bacterium, protozoan"]
       solution: Despite its name, ringworm is a fungal infection. The worm Wuchereria causes elephantiasis, and the protozoan Trypanosoma causes sleeping sickness.
     hi:
       stem: दाद, हाथीपाँव और निद्रा रोग क्रमशः किनसे होते हैं?
-      options: ["कवक, कृमि, प्रोटोजोआ", "कृमि, कवक, प्रोटोजोआ", "कवक, विषाणु, जीवाणु", "कृमि, प्रोटोजोआ, जीवाणु"]
+      options: ["कवक, कृमि, प्रोटोजोआ", "कवक, जीवाणु, विषाणु", "विषाणु, कृमि, विषाणु", "विषाणु, जीवाणु, प्रोटोजोआ"]
       solution: दाद कवक का संक्रमण है। हाथीपाँव वुचेरेरिया कृमि से और निद्रा रोग ट्रिपैनोसोमा प्रोटोजोआ से होता है।
   - id: biology-079
     topicId: health-and-heredity

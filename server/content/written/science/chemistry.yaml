@@ -847,11 +847,11 @@ questions:
     level: advanced
     en:
       stem: Which metals come from cinnabar, galena and haematite, in that order?
-      options: ["Mercury, lead, iron", "Lead, mercury, iron", "Mercury, zinc, copper", "Copper, lead, manganese"]
+      options: ["Mercury, lead, iron", "Mercury, zinc, manganese", "Copper, lead, manganese", "Copper, zinc, iron"]
       solution: Cinnabar is HgS, galena PbS and haematite Fe₂O₃. Zinc comes from zinc blende and calamine.
     hi:
       stem: सिनेबार, गैलेना और हेमेटाइट से क्रमशः कौन-सी धातुएँ मिलती हैं?
-      options: ["पारा, सीसा, लोहा", "सीसा, पारा, लोहा", "पारा, जस्ता, ताँबा", "ताँबा, सीसा, मैंगनीज"]
+      options: ["पारा, सीसा, लोहा", "पारा, जस्ता, मैंगनीज", "ताँबा, सीसा, मैंगनीज", "ताँबा, जस्ता, लोहा"]
       solution: सिनेबार HgS, गैलेना PbS और हेमेटाइट Fe₂O₃ है। जस्ता जिंक ब्लेंड और कैलामाइन से मिलता है।
   - id: chemistry-077
     topicId: metals-and-carbon

@@ -780,12 +780,12 @@ questions:
     topicId: heat-light-sound
     level: advanced
     en:
-      stem: "Arrange in order of increasing wavelength.\nP. Infrared\nQ. X-rays\nR. Microwaves\nS. Ultraviolet"
-      options: [Q–S–P–R, S–Q–P–R, Q–P–S–R, Q–S–R–P]
+      stem: "Arrange in order of increasing wavelength.\nP. Microwaves\nQ. X-rays\nR. Ultraviolet\nS. Infrared"
+      options: [Q–R–S–P, Q–S–R–P, R–Q–P–S, R–P–Q–S]
       solution: Wavelength grows from gamma rays through X-rays, ultraviolet, visible light, infrared and microwaves to radio waves. Frequency falls in the same order.
     hi:
-      stem: "तरंगदैर्ध्य के बढ़ते क्रम में रखिए।\nP. अवरक्त\nQ. एक्स-किरणें\nR. सूक्ष्म तरंगें\nS. पराबैंगनी"
-      options: [Q–S–P–R, S–Q–P–R, Q–P–S–R, Q–S–R–P]
+      stem: "तरंगदैर्ध्य के बढ़ते क्रम में रखिए।\nP. सूक्ष्म तरंगें\nQ. एक्स-किरणें\nR. पराबैंगनी\nS. अवरक्त"
+      options: [Q–R–S–P, Q–S–R–P, R–Q–P–S, R–P–Q–S]
       solution: तरंगदैर्ध्य का बढ़ता क्रम गामा, एक्स, पराबैंगनी, दृश्य, अवरक्त, सूक्ष्म और रेडियो तरंगें है। आवृत्ति इसी क्रम में घटती है।
   - id: physics-071
     topicId: heat-light-sound
