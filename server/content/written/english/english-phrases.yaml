@@ -880,14 +880,14 @@ questions:
       stem: |-
         Which pairs give the right word for the description?
         I. One who walks while asleep – somnambulist
-        II. One who abandons a faith – apostle
+        II. One who abandons a faith – apostate
         III. One who is always anxious about being ill – hypochondriac
       options:
-        - I and III only
+        - I, II and III
         - I and II only
         - II and III only
-        - I, II and III
-      solution: One who abandons a faith is an apostate; an apostle spreads it. The other two words are correctly defined.
+        - I and III only
+      solution: All three are right. Do not confuse an apostate, who abandons a faith, with an apostle, who spreads it.
   - id: english-phrases-078
     topicId: one-word-substitution
     level: advanced

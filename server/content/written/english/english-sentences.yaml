@@ -463,16 +463,16 @@ questions:
     en:
       stem: |-
         Arrange the sentences to form a coherent paragraph.
-        P. These roots hold the mud together.
-        Q. Mangroves grow along tropical coasts.
-        R. As a result, waves cannot easily wash the shore away.
-        S. They have thick, tangled roots.
+        P. As a result, waves cannot easily wash the shore away.
+        Q. These roots hold the mud together.
+        R. They have thick, tangled roots.
+        S. Mangroves grow along tropical coasts.
       options:
-        - QSPR
-        - QPSR
-        - SQPR
-        - QRSP
-      solution: Q introduces mangroves and S their roots. ‘These roots’ (P) must follow S, and R states the result.
+        - SRQP
+        - SQRP
+        - RSQP
+        - SPRQ
+      solution: S introduces mangroves and R their roots. ‘These roots’ (Q) must follow R, and P states the result.
   - id: english-sentences-034
     topicId: sentence-order
     level: medium
@@ -511,32 +511,32 @@ questions:
     en:
       stem: |-
         Arrange the sentences to form a coherent paragraph.
-        P. Coins solved this problem because everyone accepted them.
-        Q. Long ago, people exchanged goods for other goods.
+        P. Long ago, people exchanged goods for other goods.
+        Q. But it was hard to find someone who wanted what you had.
         R. Later still, paper notes replaced the heavier coins.
-        S. But it was hard to find someone who wanted what you had.
+        S. Coins solved this problem because everyone accepted them.
       options:
-        - QSPR
-        - QPSR
-        - QRSP
-        - SQRP
-      solution: Barter (Q) has a difficulty (S), which is ‘this problem’ in P. ‘Later still’ places R at the end.
+        - PQSR
+        - PSQR
+        - PRQS
+        - QPRS
+      solution: Barter (P) has a difficulty (Q), which is ‘this problem’ in S. ‘Later still’ places R at the end.
   - id: english-sentences-037
     topicId: sentence-order
     level: medium
     en:
       stem: |-
         Arrange the sentences to form a coherent paragraph.
-        P. The other is to spend less.
-        Q. There are two ways to save more money.
-        R. Of the two, the second is usually easier.
-        S. One is to earn more.
+        P. One is to earn more.
+        Q. The other is to spend less.
+        R. There are two ways to save more money.
+        S. Of the two, the second is usually easier.
       options:
-        - QSPR
-        - QPSR
-        - SPQR
-        - QRPS
-      solution: Q announces two ways, ‘one’ (S) comes before ‘the other’ (P), and R compares them.
+        - RPQS
+        - RQPS
+        - PQRS
+        - RSQP
+      solution: R announces two ways, ‘one’ (P) comes before ‘the other’ (Q), and S compares them.
   - id: english-sentences-038
     topicId: sentence-order
     level: medium
@@ -544,14 +544,14 @@ questions:
       stem: |-
         Arrange the parts to form a meaningful sentence.
         P. will not be allowed
-        Q. who arrive after the bell
-        R. to enter the hall
+        Q. to enter the hall
+        R. who arrive after the bell
         S. those candidates
       options:
-        - SQPR
-        - SPQR
-        - QSPR
-        - SRQP
+        - SRPQ
+        - SPRQ
+        - RSPQ
+        - SQRP
       solution: "The who-clause follows the noun that it describes: ‘Those candidates who arrive after the bell will not be allowed to enter the hall.’"
   - id: english-sentences-039
     topicId: sentence-order
@@ -747,16 +747,16 @@ questions:
     en:
       stem: |-
         Arrange the sentences to form a coherent paragraph.
-        P. That relief, however, draws in people who earlier avoided driving.
-        Q. Widening a congested road seems an obvious cure for jams.
-        R. With these newcomers, the road is soon as crowded as before.
+        P. Widening a congested road seems an obvious cure for jams.
+        Q. With these newcomers, the road is soon as crowded as before.
+        R. That relief, however, draws in people who earlier avoided driving.
         S. For a few months, traffic does move faster.
       options:
-        - QSPR
-        - QPSR
-        - SQRP
-        - QRSP
-      solution: S concedes the gain promised in Q. ‘That relief’ (P) refers to S, and ‘these newcomers’ (R) to the people in P.
+        - PSRQ
+        - PRSQ
+        - SPQR
+        - PQSR
+      solution: S concedes the gain promised in P. ‘That relief’ (R) refers to S, and ‘these newcomers’ (Q) to the people in R.
   - id: english-sentences-054
     topicId: sentence-order
     level: hard
@@ -811,64 +811,64 @@ questions:
     en:
       stem: |-
         Arrange the sentences to form a coherent paragraph.
-        P. These survivors multiply and pass on their resistance.
-        Q. An antibiotic kills most of the bacteria that it meets.
+        P. An antibiotic kills most of the bacteria that it meets.
+        Q. These survivors multiply and pass on their resistance.
         R. In time, therefore, the same drug stops working.
         S. A few, though, happen to withstand it.
       options:
-        - QSPR
-        - QPSR
-        - QRSP
-        - SQPR
-      solution: ‘Most’ in Q is answered by ‘a few’ in S. They are ‘these survivors’ in P, and R gives the outcome.
+        - PSQR
+        - PQSR
+        - PRSQ
+        - SPQR
+      solution: ‘Most’ in P is answered by ‘a few’ in S. They are ‘these survivors’ in Q, and R gives the outcome.
   - id: english-sentences-058
     topicId: sentence-order
     level: hard
     en:
       stem: |-
         Arrange the sentences to form a coherent paragraph.
-        P. The latter, being unwritten, dies with its last speaker.
-        Q. Recording the elders who hold it is thus an urgent task.
-        R. The former can wait in a library for centuries.
+        P. Recording the elders who hold it is thus an urgent task.
+        Q. The former can wait in a library for centuries.
+        R. The latter, being unwritten, dies with its last speaker.
         S. A community has both written and oral knowledge.
       options:
-        - SRPQ
         - SQRP
-        - RPSQ
-        - SRQP
-      solution: S names two kinds of knowledge, taken up as ‘the former’ (R) and ‘the latter’ (P). Q concludes from the danger described in P.
+        - SPQR
+        - QRSP
+        - SQPR
+      solution: S names two kinds of knowledge, taken up as ‘the former’ (Q) and ‘the latter’ (R). P concludes from the danger described in R.
   - id: english-sentences-059
     topicId: sentence-order
     level: hard
     en:
       stem: |-
         Arrange the sentences to form a coherent paragraph.
-        P. The glut that follows sends the price crashing.
+        P. A poor harvest pushes onions to a record price.
         Q. Having burnt their fingers, they sow less, and the price climbs again.
         R. Tempted by it, thousands of farmers switch to the crop.
-        S. A poor harvest pushes onions to a record price.
+        S. The glut that follows sends the price crashing.
       options:
-        - SRPQ
-        - SPRQ
-        - RSQP
-        - SQPR
-      solution: The record price (S) tempts farmers (R), whose planting causes the glut (P). Their losses explain Q.
+        - PRSQ
+        - PSRQ
+        - RPQS
+        - PQSR
+      solution: The record price (P) tempts farmers (R), whose planting causes the glut (S). Their losses explain Q.
   - id: english-sentences-060
     topicId: sentence-order
     level: hard
     en:
       stem: |-
         Arrange the sentences to form a coherent paragraph.
-        P. Only when it was cleaned did a signature emerge.
-        Q. For decades a grimy painting hung in the school corridor.
+        P. Nobody in all those years gave it a second glance.
+        Q. Only when it was cleaned did a signature emerge.
         R. The name was that of a celebrated artist.
-        S. Nobody in all those years gave it a second glance.
+        S. For decades a grimy painting hung in the school corridor.
       options:
-        - QSPR
-        - QPSR
-        - SQRP
-        - QRPS
-      solution: ‘All those years’ (S) refers to the decades of Q. The signature appears in P, and ‘the name’ in R explains it.
+        - SPQR
+        - SQPR
+        - PSRQ
+        - SRQP
+      solution: ‘All those years’ (P) refers to the decades of S. The signature appears in Q, and ‘the name’ in R explains it.
   - id: english-sentences-061
     topicId: voice
     level: advanced
@@ -1077,7 +1077,7 @@ questions:
         Last: A geographer comparing the sizes of countries would not.
       options:
         - RQSP
-        - QRSP
+        - RQPS
         - RSPQ
         - SPRQ
       solution: R explains the opening, Q draws the consequence and S gives a case. ‘That price’ (P) is the loss of area, and the last sentence contrasts with P.
@@ -1201,16 +1201,16 @@ questions:
     en:
       stem: |-
         Arrange the sentences to form a coherent paragraph.
-        P. The pulp is then pressed into thin sheets.
+        P. The shreds are soaked until they turn into pulp.
         Q. Waste paper is first sorted and shredded.
-        R. Once dry, these are rolled up for sale.
-        S. The shreds are soaked until they turn into pulp.
+        R. The pulp is then pressed into thin sheets.
+        S. Once dry, these are rolled up for sale.
       options:
-        - QSPR
+        - QPRS
+        - QRPS
+        - PQSR
         - QPSR
-        - SQRP
-        - QSRP
-      solution: "Each step picks up the product of the one before: shreds (Q, S), pulp (S, P) and sheets (P, R)."
+      solution: "Each step picks up the product of the one before: shreds (Q, P), pulp (P, R) and sheets (R, S)."
   - id: english-sentences-084
     topicId: sentence-order
     level: hard
