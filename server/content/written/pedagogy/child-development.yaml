@@ -840,8 +840,10 @@ questions:
         1. Parent–teacher contact
         2. Cultural values
         3. Changes over time
-        a. Chronosystem  b. Mesosystem  c. Macrosystem
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. Mesosystem
+        b. Chronosystem
+        c. Macrosystem
+      options: ["1-a, 2-c, 3-b", "1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c"]
       solution: The mesosystem links the child's immediate settings, the macrosystem is the wider culture and the chronosystem is time.
     hi:
       stem: |-
@@ -849,8 +851,10 @@ questions:
         1. अभिभावक–शिक्षक संपर्क
         2. सांस्कृतिक मूल्य
         3. समय के साथ परिवर्तन
-        a. घटनामंडल  b. मध्यमंडल  c. बृहत् मंडल
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. मध्यमंडल
+        b. घटनामंडल
+        c. बृहत् मंडल
+      options: ["1-a, 2-c, 3-b", "1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c"]
       solution: मध्यमंडल बच्चे के निकट परिवेशों को जोड़ता है, बृहत् मंडल व्यापक संस्कृति है और घटनामंडल समय का आयाम है।
   - id: child-development-074
     topicId: growth-and-socialisation
@@ -1009,8 +1013,10 @@ questions:
         1. Infancy
         2. Play age
         3. Adolescence
-        a. Fidelity  b. Hope  c. Purpose
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. Purpose
+        b. Hope
+        c. Fidelity
+      options: ["1-b, 2-a, 3-c", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-a, 2-b, 3-c"]
       solution: Trust in infancy yields hope, initiative in the play age yields purpose, and identity in adolescence yields fidelity.
     hi:
       stem: |-
@@ -1018,8 +1024,10 @@ questions:
         1. शैशवावस्था
         2. खेल की आयु
         3. किशोरावस्था
-        a. निष्ठा  b. आशा  c. उद्देश्य
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. उद्देश्य
+        b. आशा
+        c. निष्ठा
+      options: ["1-b, 2-a, 3-c", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-a, 2-b, 3-c"]
       solution: शैशव के विश्वास से आशा, खेल की आयु की पहल से उद्देश्य और किशोरावस्था की पहचान से निष्ठा जन्म लेती है।
   - id: child-development-083
     topicId: development-theories
@@ -1068,8 +1076,10 @@ questions:
         1. Id
         2. Ego
         3. Superego
-        a. Reality  b. Morality  c. Pleasure
-      options: ["1-c, 2-a, 3-b", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c"]
+        a. Morality
+        b. Pleasure
+        c. Reality
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-a, 3-c"]
       solution: The id seeks instant pleasure and the superego holds moral standards. The ego balances both against reality.
     hi:
       stem: |-
@@ -1077,8 +1087,10 @@ questions:
         1. इदम्
         2. अहम्
         3. पराहम्
-        a. वास्तविकता  b. नैतिकता  c. सुख
-      options: ["1-c, 2-a, 3-b", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c"]
+        a. नैतिकता
+        b. सुख
+        c. वास्तविकता
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-a, 3-c"]
       solution: इदम् तुरंत सुख चाहता है और पराहम् नैतिक मानक रखता है। अहम् वास्तविकता देखकर दोनों में संतुलन बनाता है।
   - id: child-development-086
     topicId: intelligence-and-assessment
@@ -1100,8 +1112,10 @@ questions:
         1. Primary mental abilities
         2. PASS model
         3. Popularising emotional intelligence
-        a. Goleman  b. Thurstone  c. J. P. Das
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. J. P. Das
+        b. Goleman
+        c. Thurstone
+      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-a, 2-b, 3-c"]
       solution: Thurstone listed seven primary abilities. Das developed PASS with Naglieri and Kirby, and Goleman's book made emotional intelligence widely known.
     hi:
       stem: |-
@@ -1109,8 +1123,10 @@ questions:
         1. प्राथमिक मानसिक योग्यताएँ
         2. PASS मॉडल
         3. संवेगात्मक बुद्धि को लोकप्रिय बनाना
-        a. गोलमैन  b. थर्स्टन  c. जे. पी. दास
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. जे. पी. दास
+        b. गोलमैन
+        c. थर्स्टन
+      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-a, 2-b, 3-c"]
       solution: थर्स्टन ने सात प्राथमिक योग्यताएँ बताईं। दास ने नागलीरी और किर्बी के साथ PASS मॉडल दिया और गोलमैन की पुस्तक से संवेगात्मक बुद्धि चर्चित हुई।
   - id: child-development-088
     topicId: intelligence-and-assessment
@@ -1136,8 +1152,10 @@ questions:
         1. Rubric
         2. Checklist
         3. Sociogram
-        a. Presence or absence of a behaviour  b. Pattern of peer choices  c. Described levels of quality
-      options: ["1-c, 2-a, 3-b", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c"]
+        a. Pattern of peer choices
+        b. Presence or absence of a behaviour
+        c. Described levels of quality
+      options: ["1-c, 2-b, 3-a", "1-b, 2-c, 3-a", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c"]
       solution: A rubric describes each level of performance, a checklist records yes or no, and a sociogram maps who chooses whom.
     hi:
       stem: |-
@@ -1145,8 +1163,10 @@ questions:
         1. रूब्रिक
         2. जाँच-सूची
         3. समाज-आलेख
-        a. व्यवहार का होना या न होना  b. साथियों की पसंद का ढाँचा  c. गुणवत्ता के वर्णित स्तर
-      options: ["1-c, 2-a, 3-b", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c"]
+        a. साथियों की पसंद का ढाँचा
+        b. व्यवहार का होना या न होना
+        c. गुणवत्ता के वर्णित स्तर
+      options: ["1-c, 2-b, 3-a", "1-b, 2-c, 3-a", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c"]
       solution: रूब्रिक निष्पादन के हर स्तर का वर्णन करता है, जाँच-सूची हाँ या ना दर्ज करती है और समाज-आलेख दिखाता है कि कौन किसे चुनता है।
   - id: child-development-090
     topicId: intelligence-and-assessment
@@ -1176,8 +1196,10 @@ questions:
         1. Froebel
         2. Montessori
         3. Gandhi
-        a. Craft-centred education  b. Kindergarten  c. Self-correcting sensory materials
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+        a. Kindergarten
+        b. Craft-centred education
+        c. Self-correcting sensory materials
+      options: ["1-a, 2-c, 3-b", "1-a, 2-b, 3-c", "1-c, 2-b, 3-a", "1-b, 2-c, 3-a"]
       solution: Froebel founded the play-based kindergarten, Montessori designed self-correcting apparatus, and Gandhi's Nai Talim centred on productive craft.
     hi:
       stem: |-
@@ -1185,8 +1207,10 @@ questions:
         1. फ्रोबेल
         2. मॉन्टेसरी
         3. गांधी
-        a. शिल्प-केंद्रित शिक्षा  b. किंडरगार्टन  c. स्व-संशोधक संवेदी सामग्री
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+        a. किंडरगार्टन
+        b. शिल्प-केंद्रित शिक्षा
+        c. स्व-संशोधक संवेदी सामग्री
+      options: ["1-a, 2-c, 3-b", "1-a, 2-b, 3-c", "1-c, 2-b, 3-a", "1-b, 2-c, 3-a"]
       solution: फ्रोबेल ने खेल-आधारित किंडरगार्टन शुरू किया, मॉन्टेसरी ने स्व-संशोधक उपकरण बनाए और गांधी की नई तालीम उत्पादक शिल्प पर केंद्रित थी।
   - id: child-development-092
     topicId: intelligence-and-assessment

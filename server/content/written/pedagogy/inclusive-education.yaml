@@ -686,8 +686,10 @@ questions:
         1. Offering a lesson as text and audio
         2. Accepting spoken or drawn answers
         3. Letting pupils choose topics of interest
-        a. Engagement  b. Representation  c. Action and expression
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. Action and expression
+        b. Representation
+        c. Engagement
+      options: ["1-b, 2-a, 3-c", "1-b, 2-c, 3-a", "1-c, 2-a, 3-b", "1-c, 2-b, 3-a"]
       solution: Representation concerns how content is presented, expression how learning is shown, and engagement why pupils take part.
     hi:
       stem: |-
@@ -695,8 +697,10 @@ questions:
         1. पाठ लिखित और श्रव्य रूप में देना
         2. बोलकर या चित्र से दिए उत्तर स्वीकारना
         3. रुचि का विषय चुनने देना
-        a. संलग्नता  b. प्रस्तुतीकरण  c. क्रिया एवं अभिव्यक्ति
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. क्रिया एवं अभिव्यक्ति
+        b. प्रस्तुतीकरण
+        c. संलग्नता
+      options: ["1-b, 2-a, 3-c", "1-b, 2-c, 3-a", "1-c, 2-a, 3-b", "1-c, 2-b, 3-a"]
       solution: प्रस्तुतीकरण विषयवस्तु देने के ढंग से, अभिव्यक्ति सीखा हुआ दिखाने से और संलग्नता भाग लेने की प्रेरणा से जुड़ी है।
   - id: inclusive-education-062
     topicId: inclusion-and-equity
@@ -781,8 +785,10 @@ questions:
         1. Article 30
         2. Article 45
         3. Article 46
-        a. Educational interests of weaker sections  b. Minorities' educational institutions  c. Early childhood care and education
-      options: ["1-b, 2-c, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a"]
+        a. Educational interests of weaker sections
+        b. Minorities' educational institutions
+        c. Early childhood care and education
+      options: ["1-b, 2-c, 3-a", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c"]
       solution: Article 30 is a fundamental right of minorities. Articles 45 and 46 are directive principles for young children and weaker sections respectively.
     hi:
       stem: |-
@@ -790,8 +796,10 @@ questions:
         1. अनुच्छेद 30
         2. अनुच्छेद 45
         3. अनुच्छेद 46
-        a. दुर्बल वर्गों के शैक्षिक हित  b. अल्पसंख्यकों की शिक्षण संस्थाएँ  c. प्रारंभिक बाल्यावस्था देखभाल और शिक्षा
-      options: ["1-b, 2-c, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a"]
+        a. दुर्बल वर्गों के शैक्षिक हित
+        b. अल्पसंख्यकों की शिक्षण संस्थाएँ
+        c. प्रारंभिक बाल्यावस्था देखभाल और शिक्षा
+      options: ["1-b, 2-c, 3-a", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c"]
       solution: अनुच्छेद 30 अल्पसंख्यकों का मूल अधिकार है। अनुच्छेद 45 और 46 क्रमशः छोटे बच्चों और दुर्बल वर्गों से जुड़े निदेशक तत्व हैं।
   - id: inclusive-education-067
     topicId: inclusion-and-equity
@@ -836,8 +844,10 @@ questions:
         1. Screen reader
         2. FM system
         3. Adapted pencil grip
-        a. Fine motor difficulty  b. Blindness  c. Hearing loss
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. Hearing loss
+        b. Fine motor difficulty
+        c. Blindness
+      options: ["1-c, 2-a, 3-b", "1-b, 2-a, 3-c", "1-b, 2-c, 3-a", "1-a, 2-b, 3-c"]
       solution: A screen reader speaks on-screen text, an FM system sends the teacher's voice to a hearing aid, and a grip steadies the pencil.
     hi:
       stem: |-
@@ -845,8 +855,10 @@ questions:
         1. स्क्रीन रीडर
         2. एफ़एम प्रणाली
         3. अनुकूलित पेंसिल ग्रिप
-        a. सूक्ष्म गत्यात्मक कठिनाई  b. दृष्टिहीनता  c. श्रवण ह्रास
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. श्रवण ह्रास
+        b. सूक्ष्म गत्यात्मक कठिनाई
+        c. दृष्टिहीनता
+      options: ["1-c, 2-a, 3-b", "1-b, 2-a, 3-c", "1-b, 2-c, 3-a", "1-a, 2-b, 3-c"]
       solution: स्क्रीन रीडर लिखा हुआ बोलकर सुनाता है, एफ़एम प्रणाली शिक्षक की आवाज़ श्रवण यंत्र तक पहुँचाती है और ग्रिप पकड़ को स्थिर करती है।
   - id: inclusive-education-070
     topicId: learners-with-disabilities
@@ -1016,8 +1028,10 @@ questions:
         1. Terman
         2. Mednick
         3. Baqer Mehdi
-        a. Indian tests of creative thinking  b. Long-term study of gifted children  c. Remote Associates Test
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. Indian tests of creative thinking
+        b. Remote Associates Test
+        c. Long-term study of gifted children
+      options: ["1-c, 2-b, 3-a", "1-a, 2-b, 3-c", "1-b, 2-c, 3-a", "1-b, 2-a, 3-c"]
       solution: Terman followed high-IQ children for decades. Mednick saw creativity as linking distant ideas, and Mehdi built verbal and non-verbal tests in India.
     hi:
       stem: |-
@@ -1025,8 +1039,10 @@ questions:
         1. टर्मन
         2. मेडनिक
         3. बाकर मेहदी
-        a. सृजनात्मक चिंतन के भारतीय परीक्षण  b. प्रतिभाशाली बच्चों का दीर्घकालीन अध्ययन  c. दूरस्थ साहचर्य परीक्षण
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. सृजनात्मक चिंतन के भारतीय परीक्षण
+        b. दूरस्थ साहचर्य परीक्षण
+        c. प्रतिभाशाली बच्चों का दीर्घकालीन अध्ययन
+      options: ["1-c, 2-b, 3-a", "1-a, 2-b, 3-c", "1-b, 2-c, 3-a", "1-b, 2-a, 3-c"]
       solution: टर्मन ने उच्च बुद्धिलब्धि वाले बच्चों का दशकों अध्ययन किया। मेडनिक ने दूर के विचार जोड़ने को सृजन माना और मेहदी ने भारत में शाब्दिक व अशाब्दिक परीक्षण बनाए।
   - id: inclusive-education-080
     topicId: gifted-and-creative-learners

@@ -707,8 +707,10 @@ questions:
         1. Food
         2. Bell
         3. Salivating at the bell
-        a. Conditioned response  b. Unconditioned stimulus  c. Conditioned stimulus
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. Unconditioned stimulus
+        b. Conditioned response
+        c. Conditioned stimulus
+      options: ["1-a, 2-c, 3-b", "1-b, 2-c, 3-a", "1-c, 2-a, 3-b", "1-c, 2-b, 3-a"]
       solution: Food causes salivation without learning. The bell gains that power by association, and the response to it is conditioned.
     hi:
       stem: |-
@@ -716,8 +718,10 @@ questions:
         1. भोजन
         2. घंटी
         3. घंटी पर लार आना
-        a. अनुबंधित अनुक्रिया  b. अननुबंधित उद्दीपक  c. अनुबंधित उद्दीपक
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. अननुबंधित उद्दीपक
+        b. अनुबंधित अनुक्रिया
+        c. अनुबंधित उद्दीपक
+      options: ["1-a, 2-c, 3-b", "1-b, 2-c, 3-a", "1-c, 2-a, 3-b", "1-c, 2-b, 3-a"]
       solution: भोजन से लार बिना सीखे आती है। घंटी को यह प्रभाव साहचर्य से मिलता है और उसके प्रति अनुक्रिया अनुबंधित होती है।
   - id: learning-063
     topicId: learning-theories
@@ -821,8 +825,10 @@ questions:
         1. Is this making sense so far?
         2. Which method shall I start with?
         3. How well did my method work?
-        a. Planning  b. Evaluating  c. Monitoring
-      options: ["1-c, 2-a, 3-b", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a"]
+        a. Planning
+        b. Monitoring
+        c. Evaluating
+      options: ["1-b, 2-a, 3-c", "1-a, 2-b, 3-c", "1-b, 2-c, 3-a", "1-a, 2-c, 3-b"]
       solution: Planning comes before a task, monitoring happens during it and evaluating looks back on it.
     hi:
       stem: |-
@@ -830,8 +836,10 @@ questions:
         1. क्या अब तक बात समझ आ रही है?
         2. किस तरीके से शुरू करूँ?
         3. मेरा तरीका कितना कारगर रहा?
-        a. नियोजन  b. मूल्यांकन  c. अनुवीक्षण
-      options: ["1-c, 2-a, 3-b", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a"]
+        a. नियोजन
+        b. अनुवीक्षण
+        c. मूल्यांकन
+      options: ["1-b, 2-a, 3-c", "1-a, 2-b, 3-c", "1-b, 2-c, 3-a", "1-a, 2-c, 3-b"]
       solution: नियोजन कार्य से पहले, अनुवीक्षण कार्य के दौरान और मूल्यांकन कार्य के बाद होता है।
   - id: learning-069
     topicId: thinking-and-memory
@@ -876,8 +884,10 @@ questions:
         1. Every crow I saw was black, so crows are black.
         2. All birds have feathers; a hen is a bird, so it has feathers.
         3. The heart is like a pump, so it may have valves.
-        a. Analogical  b. Inductive  c. Deductive
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. Analogical
+        b. Inductive
+        c. Deductive
+      options: ["1-b, 2-c, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c"]
       solution: Induction generalises from cases, deduction applies a general premise, and analogy carries a relation from one thing to a similar one.
     hi:
       stem: |-
@@ -885,8 +895,10 @@ questions:
         1. मैंने जितने कौए देखे, काले थे; अतः कौए काले होते हैं।
         2. सभी पक्षियों के पंख होते हैं; मुर्गी पक्षी है, अतः उसके पंख हैं।
         3. हृदय पंप जैसा है, अतः उसमें वाल्व हो सकते हैं।
-        a. सादृश्यात्मक  b. आगमनात्मक  c. निगमनात्मक
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. सादृश्यात्मक
+        b. आगमनात्मक
+        c. निगमनात्मक
+      options: ["1-b, 2-c, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c"]
       solution: आगमन उदाहरणों से नियम बनाता है, निगमन सामान्य नियम लागू करता है और सादृश्य एक वस्तु का संबंध उस जैसी दूसरी वस्तु पर ले जाता है।
   - id: learning-072
     topicId: thinking-and-memory
@@ -916,8 +928,10 @@ questions:
         1. Knowing what a summary is
         2. Knowing how to summarise
         3. Knowing when summarising will help
-        a. Conditional  b. Procedural  c. Declarative
-      options: ["1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-c, 3-a", "1-a, 2-b, 3-c"]
+        a. Procedural
+        b. Conditional
+        c. Declarative
+      options: ["1-c, 2-a, 3-b", "1-a, 2-b, 3-c", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b"]
       solution: Declarative knowledge is ‘what’, procedural is ‘how’ and conditional is ‘when and why’. A strategic learner needs all three.
     hi:
       stem: |-
@@ -925,8 +939,10 @@ questions:
         1. जानना कि सारांश क्या है
         2. जानना कि सारांश कैसे लिखें
         3. जानना कि सारांश लिखना कब उपयोगी है
-        a. परिस्थितिपरक  b. प्रक्रियात्मक  c. घोषणात्मक
-      options: ["1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-c, 3-a", "1-a, 2-b, 3-c"]
+        a. प्रक्रियात्मक
+        b. परिस्थितिपरक
+        c. घोषणात्मक
+      options: ["1-c, 2-a, 3-b", "1-a, 2-b, 3-c", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b"]
       solution: घोषणात्मक ज्ञान ‘क्या’, प्रक्रियात्मक ‘कैसे’ और परिस्थितिपरक ‘कब और क्यों’ का है। कुशल शिक्षार्थी को तीनों चाहिए।
   - id: learning-074
     topicId: thinking-and-memory
@@ -988,8 +1004,10 @@ questions:
         1. I solved such sums yesterday.
         2. My friend did it, so I can too.
         3. My teacher says that I can do it.
-        a. Social persuasion  b. Mastery experience  c. Vicarious experience
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. Social persuasion
+        b. Vicarious experience
+        c. Mastery experience
+      options: ["1-c, 2-b, 3-a", "1-a, 2-b, 3-c", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
       solution: One's own success is mastery experience, the strongest source. Watching a peer is vicarious, and encouragement is persuasion.
     hi:
       stem: |-
@@ -997,8 +1015,10 @@ questions:
         1. मैंने कल ऐसे सवाल हल किए थे।
         2. मेरे मित्र ने कर लिया, तो मैं भी कर लूँगा।
         3. शिक्षक कहते हैं कि मैं कर सकता हूँ।
-        a. सामाजिक अनुनय  b. निपुणता का अनुभव  c. परोक्ष अनुभव
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+        a. सामाजिक अनुनय
+        b. परोक्ष अनुभव
+        c. निपुणता का अनुभव
+      options: ["1-c, 2-b, 3-a", "1-a, 2-b, 3-c", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
       solution: अपनी सफलता निपुणता का अनुभव है और सबसे प्रबल स्रोत है। साथी को देखना परोक्ष अनुभव और प्रोत्साहन अनुनय है।
   - id: learning-078
     topicId: motivation-and-emotion
