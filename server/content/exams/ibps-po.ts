@@ -1,0 +1,96 @@
+import {
+  createMix,
+  takeFromChapters,
+  takeFromTopic,
+  type ExamDefinition,
+} from './exam-definition.js';
+import { LEVEL_WEIGHTS, SHORT_TITLES } from './shared-values.js';
+
+export const IBPS_PO: ExamDefinition = {
+  id: 'ibps-po',
+  name: 'IBPS PO Prelims',
+  shortName: 'IBPS PO',
+  conductingBody: { en: 'Institute of Banking Personnel Selection', hi: 'बैंकिंग कार्मिक चयन संस्थान' },
+  officialUrl: 'https://www.ibps.in',
+  hasLiveMock: false,
+  pattern: {
+    year: 2026,
+    notes: [
+      {
+        en: 'The real paper has five options for each question. This mock has four.',
+        hi: 'असली पेपर में हर प्रश्न के पाँच विकल्प होते हैं। इस मॉक में चार हैं।',
+      },
+      {
+        en: 'IBPS publishes only the section totals (30, 30 and 40 marks). This mock gives every question of a section equal marks.',
+        hi: 'IBPS केवल खंडों के कुल अंक (30, 30 और 40) बताता है। इस मॉक में एक खंड के हर प्रश्न के अंक बराबर हैं।',
+      },
+    ],
+    timingGroups: [{ durationMin: 20 }, { durationMin: 20 }, { durationMin: 20 }],
+    levelWeights: LEVEL_WEIGHTS.graduate,
+    choices: [],
+    sections: [
+      {
+        id: 'english',
+        title: { en: 'English Language', hi: 'अंग्रेजी भाषा' },
+        shortTitle: SHORT_TITLES.english,
+        questionCount: 30,
+        marksCorrect: '1',
+        marksWrong: '1/4',
+        timingGroupIndex: 0,
+        sources: createMix({
+          'english-comprehension': 10,
+          'english-cloze': 5,
+          'english-grammar': 7,
+          'english-vocabulary': 3,
+          'english-phrases': 2,
+        }).concat(takeFromTopic(3, 'english-sentences', 'sentence-order')),
+      },
+      {
+        id: 'quant',
+        title: { en: 'Quantitative Aptitude', hi: 'संख्यात्मक अभिरुचि' },
+        shortTitle: SHORT_TITLES.quant,
+        questionCount: 35,
+        marksCorrect: '6/7',
+        marksWrong: '3/14',
+        timingGroupIndex: 1,
+        sources: [
+          takeFromChapters(5, 'tables'),
+          takeFromChapters(5, 'graphs'),
+          takeFromChapters(5, 'simplification'),
+          takeFromTopic(3, 'algebra', 'quadratic-equations'),
+          takeFromTopic(4, 'series', 'number-series'),
+          takeFromChapters(
+            13,
+            'percentage',
+            'ratio',
+            'average',
+            'profit-and-loss',
+            'interest',
+            'time-and-work',
+            'speed-and-distance',
+            'mensuration',
+            'probability',
+          ),
+        ],
+      },
+      {
+        id: 'reasoning',
+        title: { en: 'Reasoning Ability', hi: 'तर्क क्षमता' },
+        shortTitle: SHORT_TITLES.reasoning,
+        questionCount: 35,
+        marksCorrect: '8/7',
+        marksWrong: '2/7',
+        timingGroupIndex: 2,
+        sources: createMix({
+          'seating-and-puzzles': 15,
+          inequalities: 5,
+          syllogism: 4,
+          'coding-decoding': 3,
+          'blood-relations': 3,
+          directions: 3,
+          ranking: 2,
+        }),
+      },
+    ],
+  },
+};

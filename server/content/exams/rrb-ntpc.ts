@@ -1,0 +1,83 @@
+import {
+  createMix,
+  takeFromChapters,
+  takeFromTopic,
+  type ExamDefinition,
+} from './exam-definition.js';
+import {
+  ARITHMETIC_CHAPTER_IDS,
+  INDICATIVE_SPLIT_NOTE,
+  LEVEL_WEIGHTS,
+  SHORT_TITLES,
+  VERBAL_REASONING_CHAPTER_IDS,
+} from './shared-values.js';
+
+export const RRB_NTPC: ExamDefinition = {
+  id: 'rrb-ntpc',
+  name: 'RRB NTPC CBT 1',
+  shortName: 'RRB NTPC',
+  conductingBody: { en: 'Railway Recruitment Boards', hi: 'रेलवे भर्ती बोर्ड' },
+  officialUrl: 'https://www.rrbapply.gov.in',
+  hasLiveMock: true,
+  pattern: {
+    year: 2026,
+    notes: [INDICATIVE_SPLIT_NOTE],
+    timingGroups: [{ durationMin: 90 }],
+    levelWeights: LEVEL_WEIGHTS.class12,
+    choices: [],
+    sections: [
+      {
+        id: 'awareness',
+        title: { en: 'General Awareness', hi: 'सामान्य जागरूकता' },
+        shortTitle: SHORT_TITLES.awareness,
+        questionCount: 40,
+        marksCorrect: '1',
+        marksWrong: '1/3',
+        timingGroupIndex: 0,
+        sources: createMix({
+          history: 3,
+          'national-movement': 3,
+          geography: 4,
+          polity: 3,
+          economy: 3,
+          culture: 3,
+          'sports-and-organisations': 3,
+          computers: 3,
+          'recent-events': 5,
+          physics: 3,
+          chemistry: 3,
+          biology: 3,
+          environment: 1,
+        }),
+      },
+      {
+        id: 'maths',
+        title: { en: 'Mathematics', hi: 'गणित' },
+        shortTitle: SHORT_TITLES.maths,
+        questionCount: 30,
+        marksCorrect: '1',
+        marksWrong: '1/3',
+        timingGroupIndex: 0,
+        sources: [
+          takeFromChapters(22, ...ARITHMETIC_CHAPTER_IDS),
+          takeFromTopic(2, 'algebra', 'algebra'),
+          takeFromChapters(6, 'geometry', 'mensuration', 'trigonometry'),
+        ],
+      },
+      {
+        id: 'reasoning',
+        title: { en: 'General Intelligence and Reasoning', hi: 'सामान्य बुद्धिमत्ता एवं तर्कशक्ति' },
+        shortTitle: SHORT_TITLES.reasoning,
+        questionCount: 30,
+        marksCorrect: '1',
+        marksWrong: '1/3',
+        timingGroupIndex: 0,
+        sources: [
+          takeFromChapters(20, ...VERBAL_REASONING_CHAPTER_IDS),
+          takeFromChapters(5, 'syllogism', 'venn-diagrams'),
+          takeFromChapters(5, 'seating-and-puzzles'),
+        ],
+      },
+    ],
+  },
+};

@@ -1,0 +1,123 @@
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { renewSession, type Session } from '../auth/sessions.repository.js';
+import { Clock } from '../common/clock.js';
+import { clampTime } from '../common/time.js';
+import type { Database } from '../database/database.js';
+import { InjectDatabase } from '../database/database.module.js';
+import { attempts } from '../database/schema/attempts.js';
+import { createOutlineView } from '../exams/outline-view.js';
+import { ApiError } from '../http/api-error.js';
+import { recordLevelUnlock } from '../practice/level-progress.repository.js';
+import { scoreAttempts, scoreDueAttemptsOfUser } from '../scoring/scoring.repository.js';
+import { PaperCache, type EncodedPaper } from '../snapshots/paper-cache.js';
+import { createSchedule, endTimingGroupEarly, getAttemptState } from './attempt-timing.js';
+import {
+  getOwnAttempt,
+  getOwnAttemptWithSnapshot,
+  listOpenAttempts,
+  listSavedAnswers,
+  updateAttempt,
+} from './attempts.repository.js';
+import type {
+  AttemptView,
+  FinishTimingGroupRequest,
+  OpenAttemptList,
+  StartAttemptRequest,
+  SubmitAttemptRequest,
+} from './attempts.schemas.js';
+import { startAttempt } from './start-attempt.js';
+
+@Injectable()
+export class AttemptsService {
+  constructor(
+    @InjectDatabase() private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly paperCache: PaperCache,
+  ) {}
+
+  async startAttempt(session: Session, request: StartAttemptRequest): Promise<AttemptView> {
+    const now = this.clock.now();
+    await scoreDueAttemptsOfUser(this.database, session.userId, now);
+    const attempt = await this.database.transaction(async (transaction) => {
+      const started = await startAttempt(transaction, session.userId, request, now);
+      await renewSession(transaction, session, now);
+      return started;
+    });
+    return this.getAttempt(session.userId, attempt.id);
+  }
+
+  async getAttempt(userId: string, attemptId: string): Promise<AttemptView> {
+    const attempt = await getOwnAttemptWithSnapshot(this.database, userId, attemptId);
+    const answers = await listSavedAnswers(this.database, attempt);
+    const serverTime = this.clock.now();
+    const state = getAttemptState(attempt, serverTime);
+    return { ...attempt, title: attempt.snapshot.title, state, answers, serverTime };
+  }
+
+  async getPaper(userId: string, attemptId: string): Promise<EncodedPaper> {
+    const { snapshotId } = await getOwnAttempt(this.database, userId, attemptId);
+    return this.paperCache.getPaper(snapshotId);
+  }
+
+  async listOpenAttempts(userId: string): Promise<OpenAttemptList> {
+    const rows = await listOpenAttempts(this.database, userId, this.clock.now());
+    return {
+      items: rows.map((row) => ({
+        ...row,
+        title: row.snapshot.title,
+        questionCount: createOutlineView(row.snapshot.outline).questionCount,
+      })),
+    };
+  }
+
+  async finishTimingGroup(
+    userId: string,
+    attemptId: string,
+    { timingGroupIndex, finishedAt }: FinishTimingGroupRequest,
+  ): Promise<AttemptView> {
+    const now = this.clock.now();
+    await this.database.transaction(async (transaction) => {
+      const attempt = await getOwnAttempt(transaction, userId, attemptId, { forUpdate: true });
+      if (attempt.kind !== 'mock' || timingGroupIndex >= attempt.timingGroupEnds.length) {
+        throw new ApiError(
+          'invalid_request',
+          `A ${attempt.kind} attempt cannot finish timingGroupIndex ${timingGroupIndex}`,
+        );
+      }
+      // A queued request can arrive after the auto-submit, when no timer is left to change.
+      if (attempt.state !== 'in_progress') return;
+      if (timingGroupIndex > 0 && attempt.timingGroupEnds[timingGroupIndex - 1] > now) {
+        throw new ApiError(
+          'timing_group_locked',
+          `Timing group ${timingGroupIndex} has not opened`,
+        );
+      }
+      const endTime = clampTime(finishedAt, attempt.startedAt, now);
+      const groupEnds = endTimingGroupEarly(attempt, timingGroupIndex, endTime);
+      await updateAttempt(transaction, attemptId, createSchedule(groupEnds));
+    });
+    return this.getAttempt(userId, attemptId);
+  }
+
+  /** Idempotent. A submit made at or after the deadline leaves the attempt to the auto-submit. */
+  async submitAttempt(
+    userId: string,
+    attemptId: string,
+    request: SubmitAttemptRequest,
+  ): Promise<AttemptView> {
+    const now = this.clock.now();
+    await this.database.transaction(async (transaction) => {
+      const attempt = await getOwnAttempt(transaction, userId, attemptId, { forUpdate: true });
+      const submittedAt = clampTime(request.submittedAt ?? now, attempt.startedAt, now);
+      const isInTime = attempt.deadline === null || submittedAt < attempt.deadline;
+      if (!isInTime || attempt.state === 'submitted' || attempt.state === 'ranked') return;
+
+      await updateAttempt(transaction, attemptId, { state: 'submitted', submittedAt });
+      // A live attempt is scored when its exam closes, so an early submit reveals nothing.
+      if (attempt.kind !== 'live') await scoreAttempts(transaction, eq(attempts.id, attemptId));
+      if (attempt.kind === 'practice') await recordLevelUnlock(transaction, attempt);
+    });
+    return this.getAttempt(userId, attemptId);
+  }
+}

@@ -1,0 +1,45 @@
+import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { Batcher } from '../common/batcher.js';
+import { Clock } from '../common/clock.js';
+import { computeSha256 } from '../common/hash.js';
+import type { Database } from '../database/database.js';
+import { InjectDatabase } from '../database/database.module.js';
+import { ApiError } from '../http/api-error.js';
+import { Access, type SessionRequest } from './access.decorators.js';
+import { findSessions, type Session } from './sessions.repository.js';
+
+@Injectable()
+export class SessionGuard implements CanActivate {
+  private readonly sessionBatcher = new Batcher<string, Session | undefined>(async (hashes) => {
+    const sessions = await findSessions(this.database, hashes, this.clock.now());
+    const sessionsByHash = new Map(sessions.map((session) => [session.tokenHash, session]));
+    return hashes.map((hash) => sessionsByHash.get(hash));
+  });
+
+  constructor(
+    @InjectDatabase() private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly reflector: Reflector,
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const access = this.reflector.getAllAndOverride(Access, [
+      context.getHandler(),
+      context.getClass(),
+    ]);
+    if (access === 'public') return true;
+
+    const request = context.switchToHttp().getRequest<SessionRequest>();
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const session = token && (await this.sessionBatcher.run(computeSha256(token)));
+    if (!session) {
+      throw new ApiError('unauthenticated', 'The bearer token is missing, unknown or expired');
+    }
+    if (access === 'editor' && !session.isEditor) {
+      throw new ApiError('editor_required', 'This route requires an account with isEditor');
+    }
+    request.session = session;
+    return true;
+  }
+}

@@ -1,0 +1,38 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { createPage } from '../common/pagination.js';
+import type { Database } from '../database/database.js';
+import { InjectDatabase } from '../database/database.module.js';
+import { requireOpenSolution } from '../results/require-open-solution.js';
+import {
+  deleteBookmark,
+  insertBookmark,
+  listBookmarks,
+  listBookmarkSubjects,
+} from './bookmarks.repository.js';
+import type { BookmarkPage, BookmarkQuery } from './bookmarks.schemas.js';
+
+@Injectable()
+export class BookmarksService {
+  constructor(
+    @InjectDatabase() private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async listBookmarks(userId: string, query: BookmarkQuery): Promise<BookmarkPage> {
+    const [rows, subjects] = await Promise.all([
+      listBookmarks(this.database, userId, query),
+      listBookmarkSubjects(this.database, userId),
+    ]);
+    return { ...createPage(rows, query, (row) => [row.createdAt, row.question.id]), subjects };
+  }
+
+  async addBookmark(userId: string, questionId: string): Promise<void> {
+    await requireOpenSolution(this.database, userId, questionId);
+    await insertBookmark(this.database, { userId, questionId, createdAt: this.clock.now() });
+  }
+
+  removeBookmark(userId: string, questionId: string): Promise<void> {
+    return deleteBookmark(this.database, userId, questionId);
+  }
+}

@@ -1,0 +1,40 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyHelmet from '@fastify/helmet';
+import type { NestApplicationOptions } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule, type AppOptions } from './app.module.js';
+import { ApiErrorFilter } from './http/api-error.filter.js';
+import { createValidationPipe } from './http/validation.pipe.js';
+
+const BODY_LIMIT_BYTES = 256 * 1024;
+const MAX_PATH_PARAMETER_LENGTH = 200;
+
+/** The app derives its clock offset from this header of any response. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+export async function createApp(
+  options: AppOptions,
+  nestOptions: NestApplicationOptions = {},
+): Promise<NestFastifyApplication> {
+  const adapter = new FastifyAdapter({
+    bodyLimit: BODY_LIMIT_BYTES,
+    trustProxy: options.config.TRUSTED_PROXIES ?? false,
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.register(options),
+    adapter,
+    nestOptions,
+  );
+  await app.register(fastifyHelmet);
+  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  adapter.getInstance().addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, options.clock.now().toISOString());
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  app.useGlobalPipes(createValidationPipe());
+  app.useGlobalFilters(new ApiErrorFilter());
+  return app;
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { bilingualTextSchema } from '../common/localized-text.js';
+import type { ExamPattern } from '../exams/exam-pattern.js';
+import { createOutlineView, outlineViewSchema, type OutlineView } from '../exams/outline-view.js';
+import { createOutline, listSectionChoices, resolveSectionChoices } from '../exams/test-outline.js';
+
+const choiceOptionSchema = z.object({ id: z.string(), title: bilingualTextSchema });
+
+/** What Test Intro and the live lobby show before an attempt starts. */
+export const testFormatSchema = z
+  .object({
+    patternYear: z.int(),
+    notes: z.array(bilingualTextSchema),
+    choices: z.array(
+      choiceOptionSchema
+        .extend({ options: z.array(choiceOptionSchema) })
+        .meta({ id: 'SectionChoice' }),
+    ),
+    variants: z
+      .array(
+        outlineViewSchema
+          .extend({ sectionChoices: z.record(z.string(), z.string()) })
+          .meta({ id: 'TestVariant' }),
+      )
+      .describe('One for each combination of choices; the first is the default.'),
+  })
+  .meta({ id: 'TestFormat' });
+export type TestFormat = z.infer<typeof testFormatSchema>;
+
+export function createTestFormat(
+  pattern: ExamPattern,
+  sectionCounts: Record<string, number>,
+): TestFormat {
+  return {
+    patternYear: pattern.year,
+    notes: pattern.notes,
+    choices: pattern.choices,
+    variants: listSectionChoices(pattern).map((sectionChoices) => ({
+      ...createOutlineView(createOutline(pattern, sectionChoices, sectionCounts)),
+      sectionChoices,
+    })),
+  };
+}
+
+export function createDefaultOutlineView(
+  pattern: ExamPattern,
+  sectionCounts: Record<string, number>,
+): OutlineView {
+  return createOutlineView(createOutline(pattern, resolveSectionChoices(pattern), sectionCounts));
+}

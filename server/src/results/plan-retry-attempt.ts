@@ -1,0 +1,24 @@
+import type { AttemptPlan, PlanContext } from '../attempts/attempt-planner.js';
+import { ApiError } from '../http/api-error.js';
+import { listAvailableKeys } from '../questions/questions.repository.js';
+import { getSnapshot, storeUntimedSnapshot } from '../snapshots/snapshots.repository.js';
+import { listGradedQuestions } from './results.repository.js';
+import { sealAttempt } from './seal-attempt.js';
+
+export async function planRetryAttempt(context: PlanContext): Promise<AttemptPlan> {
+  const { transaction, account, request, now } = context;
+  const source = await sealAttempt(transaction, account.id, request.refId, now);
+  const gradedQuestions = await listGradedQuestions(transaction, source.id);
+  const wrongIds = gradedQuestions
+    .filter((question) => question.outcome === 'wrong')
+    .map((question) => question.questionId);
+  const questions = await listAvailableKeys(transaction, wrongIds);
+  if (questions.length === 0) {
+    throw new ApiError('no_questions', `Attempt ${source.id} has no wrong answer to retry`);
+  }
+  const { title } = await getSnapshot(transaction, source.snapshotId);
+  return {
+    snapshotId: await storeUntimedSnapshot(transaction, title, questions),
+    timingGroupEnds: [],
+  };
+}
