@@ -180,7 +180,7 @@ questions:
     level: easy
     en:
       stem: Which crop is called the ‘golden fibre’?
-      options: [Jute, Cotton, Flax, Hemp]
+      options: [Jute, Cotton, Flax, Sunn hemp]
       solution: Jute has a golden sheen and is made into sacks and ropes. West Bengal grows most of India's crop.
     hi:
       stem: किस फ़सल को ‘सुनहरा रेशा’ कहा जाता है?
@@ -691,7 +691,7 @@ questions:
         2. Karakoram
         3. Pir Panjal
         4. Ladakh
-      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "2, 4, 3, 1"]
+      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "4, 1, 2, 3"]
       solution: The Karakoram is northernmost. The Indus flows between the Ladakh and Zanskar ranges, and the Pir Panjal belongs to the Lesser Himalaya.
     hi:
       stem: |-
@@ -700,7 +700,7 @@ questions:
         2. काराकोरम
         3. पीर पंजाल
         4. लद्दाख
-      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "2, 4, 3, 1"]
+      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "4, 1, 2, 3"]
       solution: काराकोरम सबसे उत्तर में है। सिंधु लद्दाख और ज़ास्कर श्रेणियों के बीच बहती है और पीर पंजाल लघु हिमालय का भाग है।
   - id: geography-062
     topicId: india-location-and-relief
@@ -710,14 +710,14 @@ questions:
         Match each pass with its state.
         Passes: 1. Shipki La, 2. Nathu La, 3. Bomdi La
         States: a. Sikkim, b. Arunachal Pradesh, c. Himachal Pradesh
-      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-a, 2-b, 3-c"]
       solution: The Sutlej enters Himachal Pradesh near Shipki La. Nathu La links Sikkim with Tibet, and Bomdi La is on the road to Tawang.
     hi:
       stem: |-
         दर्रों को उनके राज्य से सुमेलित कीजिए।
         दर्रे: 1. शिपकी ला, 2. नाथू ला, 3. बोमडी ला
         राज्य: a. सिक्किम, b. अरुणाचल प्रदेश, c. हिमाचल प्रदेश
-      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-a, 2-b, 3-c"]
       solution: सतलुज शिपकी ला के पास हिमाचल प्रदेश में आती है। नाथू ला सिक्किम को तिब्बत से जोड़ता है और बोमडी ला तवांग के मार्ग पर है।
   - id: geography-063
     topicId: india-location-and-relief
@@ -819,7 +819,7 @@ questions:
         2. Subarnarekha
         3. Vaigai
         4. Krishna
-      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "2, 4, 3, 1"]
+      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "4, 1, 2, 3"]
       solution: The Subarnarekha ends in north Odisha. The Krishna and then the Pennar end in Andhra Pradesh, and the Vaigai in south Tamil Nadu.
     hi:
       stem: |-
@@ -828,7 +828,7 @@ questions:
         2. स्वर्णरेखा
         3. वैगई
         4. कृष्णा
-      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "2, 4, 3, 1"]
+      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "4, 1, 2, 3"]
       solution: स्वर्णरेखा का मुहाना उत्तरी ओडिशा में है। आंध्र प्रदेश में पहले कृष्णा, फिर पेन्नार का और दक्षिणी तमिलनाडु में वैगई का मुहाना है।
   - id: geography-070
     topicId: rivers-and-climate
@@ -857,14 +857,14 @@ questions:
         Match each mining centre with its mineral.
         Centres: 1. Khetri, 2. Jaduguda, 3. Zawar
         Minerals: a. Zinc, b. Copper, c. Uranium
-      options: ["1-b, 2-c, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c", "1-c, 2-b, 3-a"]
+      options: ["1-b, 2-c, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c"]
       solution: Khetri yields copper and Zawar zinc and lead, both in Rajasthan. Jaduguda in Jharkhand was India's first uranium mine.
     hi:
       stem: |-
         खनन केंद्रों को उनके खनिज से सुमेलित कीजिए।
         केंद्र: 1. खेतड़ी, 2. जादूगोड़ा, 3. ज़ावर
         खनिज: a. जस्ता, b. ताँबा, c. यूरेनियम
-      options: ["1-b, 2-c, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c", "1-c, 2-b, 3-a"]
+      options: ["1-b, 2-c, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c"]
       solution: राजस्थान के खेतड़ी में ताँबा और ज़ावर में जस्ता व सीसा मिलता है। झारखंड का जादूगोड़ा भारत की पहली यूरेनियम खान है।
   - id: geography-072
     topicId: resources-and-transport
@@ -940,14 +940,14 @@ questions:
         Match each grassland with its country.
         Grasslands: 1. Pampas, 2. Veld, 3. Downs
         Countries: a. Australia, b. Argentina, c. South Africa
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-b, 3-c", "1-a, 2-c, 3-b"]
       solution: The Pampas are in Argentina, the Veld in South Africa and the Downs in Australia. All are temperate grasslands, like the Prairies.
     hi:
       stem: |-
         घास के मैदानों को उनके देश से सुमेलित कीजिए।
         मैदान: 1. पंपास, 2. वेल्ड, 3. डाउंस
         देश: a. ऑस्ट्रेलिया, b. अर्जेंटीना, c. दक्षिण अफ़्रीका
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-b, 3-c", "1-a, 2-c, 3-b"]
       solution: पंपास अर्जेंटीना में, वेल्ड दक्षिण अफ़्रीका में और डाउंस ऑस्ट्रेलिया में हैं। प्रेयरी की तरह ये सभी शीतोष्ण घास के मैदान हैं।
   - id: geography-077
     topicId: world-geography

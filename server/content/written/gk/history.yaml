@@ -721,7 +721,7 @@ questions:
         2. Mahabhinishkramana
         3. Mahaparinirvana
         4. Sambodhi
-      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "4, 1, 2, 3"]
+      options: ["2, 4, 1, 3", "4, 2, 3, 1", "4, 2, 1, 3", "4, 1, 2, 3"]
       solution: He left home (Mahabhinishkramana), gained enlightenment (Sambodhi), gave the first sermon (Dharmachakrapravartana) and passed away (Mahaparinirvana).
     hi:
       stem: |-
@@ -730,7 +730,7 @@ questions:
         2. महाभिनिष्क्रमण
         3. महापरिनिर्वाण
         4. संबोधि
-      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "4, 1, 2, 3"]
+      options: ["2, 4, 1, 3", "4, 2, 3, 1", "4, 2, 1, 3", "4, 1, 2, 3"]
       solution: क्रम है गृहत्याग (महाभिनिष्क्रमण), ज्ञान-प्राप्ति (संबोधि), प्रथम उपदेश (धर्मचक्रप्रवर्तन) और देहत्याग (महापरिनिर्वाण)।
   - id: history-064
     topicId: early-india
@@ -780,7 +780,7 @@ questions:
         2. Nanda
         3. Kanva
         4. Maurya
-      options: ["2, 4, 1, 3", "2, 4, 3, 1", "4, 2, 1, 3", "2, 1, 4, 3"]
+      options: ["2, 4, 1, 3", "2, 4, 3, 1", "4, 2, 1, 3", "4, 2, 3, 1"]
       solution: The Mauryas replaced the Nandas. Pushyamitra Shunga killed the last Maurya, and Vasudeva Kanva overthrew the last Shunga.
     hi:
       stem: |-
@@ -789,7 +789,7 @@ questions:
         2. नंद
         3. कण्व
         4. मौर्य
-      options: ["2, 4, 1, 3", "2, 4, 3, 1", "4, 2, 1, 3", "2, 1, 4, 3"]
+      options: ["2, 4, 1, 3", "2, 4, 3, 1", "4, 2, 1, 3", "4, 2, 3, 1"]
       solution: नंदों के बाद मौर्य आए। पुष्यमित्र शुंग ने अंतिम मौर्य को मारा और वसुदेव कण्व ने अंतिम शुंग को हटाया।
   - id: history-067
     topicId: ancient-empires
@@ -799,14 +799,14 @@ questions:
         Match each Sangam kingdom with its emblem.
         Kingdoms: 1. Chera, 2. Chola, 3. Pandya
         Emblems: a. Fish, b. Bow, c. Tiger
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-a, 3-c"]
       solution: The Cheras of Vanji used the bow, the Cholas of Uraiyur the tiger and the Pandyas of Madurai the fish.
     hi:
       stem: |-
         संगमकालीन राज्यों को उनके राजचिह्न से सुमेलित कीजिए।
         राज्य: 1. चेर, 2. चोल, 3. पांड्य
         चिह्न: a. मछली, b. धनुष, c. बाघ
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-a, 3-c"]
       solution: वंजि के चेरों का चिह्न धनुष, उरैयूर के चोलों का बाघ और मदुरै के पांड्यों का मछली था।
   - id: history-068
     topicId: ancient-empires
@@ -867,7 +867,7 @@ questions:
         2. Khalji
         3. Lodi
         4. Tughlaq
-      options: ["2, 4, 1, 3", "2, 4, 3, 1", "4, 2, 1, 3", "2, 1, 4, 3"]
+      options: ["2, 4, 1, 3", "2, 4, 3, 1", "2, 3, 4, 1", "2, 1, 4, 3"]
       solution: The Khaljis came to power in 1290, the Tughlaqs in 1320, the Sayyids in 1414 and the Lodis in 1451.
     hi:
       stem: |-
@@ -876,7 +876,7 @@ questions:
         2. खिलजी
         3. लोदी
         4. तुगलक
-      options: ["2, 4, 1, 3", "2, 4, 3, 1", "4, 2, 1, 3", "2, 1, 4, 3"]
+      options: ["2, 4, 1, 3", "2, 4, 3, 1", "2, 3, 4, 1", "2, 1, 4, 3"]
       solution: खिलजी 1290 में, तुगलक 1320 में, सैयद 1414 में और लोदी 1451 में सत्ता में आए।
   - id: history-072
     topicId: sultanate-period
@@ -905,14 +905,14 @@ questions:
         Match each Deccan state with its dynasty.
         States: 1. Bijapur, 2. Golconda, 3. Ahmadnagar
         Dynasties: a. Nizam Shahi, b. Adil Shahi, c. Qutb Shahi
-      options: ["1-b, 2-c, 3-a", "1-b, 2-a, 3-c", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b"]
+      options: ["1-b, 2-c, 3-a", "1-b, 2-a, 3-c", "1-c, 2-b, 3-a", "1-c, 2-a, 3-b"]
       solution: The Adil Shahis ruled Bijapur, the Qutb Shahis Golconda and the Nizam Shahis Ahmadnagar. All arose from the Bahmani kingdom.
     hi:
       stem: |-
         दक्कन के राज्यों को उनके राजवंश से सुमेलित कीजिए।
         राज्य: 1. बीजापुर, 2. गोलकुंडा, 3. अहमदनगर
         वंश: a. निज़ामशाही, b. आदिलशाही, c. कुतुबशाही
-      options: ["1-b, 2-c, 3-a", "1-b, 2-a, 3-c", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b"]
+      options: ["1-b, 2-c, 3-a", "1-b, 2-a, 3-c", "1-c, 2-b, 3-a", "1-c, 2-a, 3-b"]
       solution: बीजापुर में आदिलशाही, गोलकुंडा में कुतुबशाही और अहमदनगर में निज़ामशाही वंश था। तीनों बहमनी राज्य के टूटने से बने।
   - id: history-074
     topicId: sultanate-period
@@ -922,14 +922,14 @@ questions:
         Match each teacher with his doctrine.
         Teachers: 1. Ramanuja, 2. Madhva, 3. Vallabha
         Doctrines: a. Dvaita, b. Shuddhadvaita, c. Vishishtadvaita
-      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-a, 2-b, 3-c"]
       solution: Ramanuja taught Vishishtadvaita, Madhva Dvaita and Vallabha Shuddhadvaita. Advaita is Shankara's doctrine.
     hi:
       stem: |-
         आचार्यों को उनके दर्शन से सुमेलित कीजिए।
         आचार्य: 1. रामानुज, 2. मध्व, 3. वल्लभ
         दर्शन: a. द्वैत, b. शुद्धाद्वैत, c. विशिष्टाद्वैत
-      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-a, 2-b, 3-c"]
       solution: रामानुज ने विशिष्टाद्वैत, मध्व ने द्वैत और वल्लभ ने शुद्धाद्वैत का प्रतिपादन किया। अद्वैत शंकराचार्य का दर्शन है।
   - id: history-075
     topicId: sultanate-period
@@ -960,7 +960,7 @@ questions:
         2. Khanwa
         3. Karnal
         4. Ghaghra
-      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 4, 3, 1", "2, 1, 4, 3"]
+      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 4, 3, 1", "4, 2, 3, 1"]
       solution: Babur won at Khanwa in 1527 and Ghaghra in 1529. Aurangzeb won at Samugarh in 1658, and Nadir Shah at Karnal in 1739.
     hi:
       stem: |-
@@ -969,7 +969,7 @@ questions:
         2. खानवा
         3. करनाल
         4. घाघरा
-      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 4, 3, 1", "2, 1, 4, 3"]
+      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 4, 3, 1", "4, 2, 3, 1"]
       solution: बाबर 1527 में खानवा और 1529 में घाघरा में जीता। औरंगज़ेब 1658 में सामूगढ़ में और नादिर शाह 1739 में करनाल में जीता।
   - id: history-077
     topicId: mughals-and-marathas
@@ -1028,14 +1028,14 @@ questions:
         Match each author with the work.
         Authors: 1. Gulbadan Begum, 2. Abdul Hamid Lahori, 3. Abul Fazl
         Works: a. Ain-i-Akbari, b. Humayunnama, c. Padshahnama
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+      options: ["1-b, 2-c, 3-a", "1-a, 2-b, 3-c", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
       solution: Gulbadan wrote the life of her brother Humayun. Lahori's Padshahnama covers Shah Jahan, and Abul Fazl's Ain-i-Akbari is part of the Akbarnama.
     hi:
       stem: |-
         लेखकों को उनकी रचना से सुमेलित कीजिए।
         लेखक: 1. गुलबदन बेगम, 2. अब्दुल हमीद लाहौरी, 3. अबुल फ़ज़ल
         रचना: a. आईन-ए-अकबरी, b. हुमायूँनामा, c. पादशाहनामा
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+      options: ["1-b, 2-c, 3-a", "1-a, 2-b, 3-c", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
       solution: गुलबदन ने अपने भाई हुमायूँ की जीवनी लिखी। लाहौरी का पादशाहनामा शाहजहाँ पर है और अबुल फ़ज़ल की आईन-ए-अकबरी अकबरनामा का भाग है।
   - id: history-081
     topicId: ancient-empires

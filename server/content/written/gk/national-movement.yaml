@@ -575,11 +575,11 @@ questions:
     topicId: gandhian-era
     level: hard
     en:
-      stem: Who presided over the only Congress session held at Belgaum before independence?
+      stem: Who presided over the Belgaum session of the Congress in 1924?
       options: [Mahatma Gandhi, Sarojini Naidu, Muhammad Ali, Srinivasa Iyengar]
       solution: The Belgaum session of 1924 was the only one that Gandhi presided over. Sarojini Naidu followed him the next year.
     hi:
-      stem: स्वतंत्रता से पहले बेलगाम में हुए एकमात्र कांग्रेस अधिवेशन के अध्यक्ष कौन थे?
+      stem: 1924 में कांग्रेस के बेलगाम अधिवेशन के अध्यक्ष कौन थे?
       options: [महात्मा गांधी, सरोजिनी नायडू, मुहम्मद अली, श्रीनिवास अयंगार]
       solution: गांधीजी ने केवल 1924 के बेलगाम अधिवेशन की अध्यक्षता की। अगले वर्ष सरोजिनी नायडू अध्यक्ष बनीं।
   - id: national-movement-052
@@ -729,14 +729,14 @@ questions:
         Match each uprising with its leader.
         Uprisings: 1. Paika, 2. Santhal, 3. Kuka
         Leaders: a. Ram Singh, b. Bakshi Jagabandhu, c. Sidhu and Kanhu
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-a, 2-b, 3-c"]
       solution: Jagabandhu led the Paikas of Odisha in 1817, and Sidhu and Kanhu the Santhals in 1855. Ram Singh led the Kukas, or Namdharis, of Punjab.
     hi:
       stem: |-
         विद्रोहों को उनके नेता से सुमेलित कीजिए।
         विद्रोह: 1. पाइका, 2. संथाल, 3. कूका
         नेता: a. राम सिंह, b. बक्शी जगबंधु, c. सिद्धू और कान्हू
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-a, 2-b, 3-c"]
       solution: जगबंधु ने 1817 में ओडिशा के पाइकों का और सिद्धू-कान्हू ने 1855 में संथालों का नेतृत्व किया। राम सिंह पंजाब के कूका (नामधारी) आंदोलन के नेता थे।
   - id: national-movement-064
     topicId: british-rule-and-revolts
@@ -776,14 +776,14 @@ questions:
         Match each paper with the leader who ran it.
         Papers: 1. Al-Hilal, 2. Commonweal, 3. The Bengalee
         Leaders: a. Surendranath Banerjea, b. Annie Besant, c. Abul Kalam Azad
-      options: ["1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-c, 3-a", "1-a, 2-b, 3-c"]
+      options: ["1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c"]
       solution: Azad published Al-Hilal in Urdu, and Besant used Commonweal for Home Rule. Banerjea edited The Bengalee for about forty years.
     hi:
       stem: |-
         पत्रों को उन्हें चलाने वाले नेता से सुमेलित कीजिए।
         पत्र: 1. अल-हिलाल, 2. कॉमनवील, 3. द बंगाली
         नेता: a. सुरेंद्रनाथ बनर्जी, b. एनी बेसेंट, c. अबुल कलाम आज़ाद
-      options: ["1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-c, 3-a", "1-a, 2-b, 3-c"]
+      options: ["1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c"]
       solution: आज़ाद ने उर्दू में अल-हिलाल और बेसेंट ने होमरूल के प्रचार के लिए कॉमनवील निकाला। बनर्जी लगभग चालीस वर्ष द बंगाली के संपादक रहे।
   - id: national-movement-067
     topicId: reform-and-early-nationalism
@@ -865,7 +865,7 @@ questions:
         2. Nehru Report
         3. Communal Award
         4. Second Round Table Conference
-      options: ["2, 1, 4, 3", "2, 4, 1, 3", "1, 2, 4, 3", "2, 1, 3, 4"]
+      options: ["2, 1, 4, 3", "2, 4, 1, 3", "2, 4, 3, 1", "2, 1, 3, 4"]
       solution: The Nehru Report came in 1928. The pact of March 1931 took Gandhi to the conference that September, and the Award followed in 1932.
     hi:
       stem: |-
@@ -874,7 +874,7 @@ questions:
         2. नेहरू रिपोर्ट
         3. सांप्रदायिक पंचाट
         4. द्वितीय गोलमेज़ सम्मेलन
-      options: ["2, 1, 4, 3", "2, 4, 1, 3", "1, 2, 4, 3", "2, 1, 3, 4"]
+      options: ["2, 1, 4, 3", "2, 4, 1, 3", "2, 4, 3, 1", "2, 1, 3, 4"]
       solution: नेहरू रिपोर्ट 1928 में आई। मार्च 1931 के समझौते के बाद गांधीजी सितंबर में सम्मेलन में गए और पंचाट 1932 में आया।
   - id: national-movement-072
     topicId: gandhian-era
@@ -937,14 +937,14 @@ questions:
         Match each Congress session with what it is known for.
         Sessions: 1. Karachi, 2. Faizpur, 3. Tripuri
         Events: a. First session in a village, b. Bose re-elected president, c. Fundamental rights resolution
-      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-b, 2-c, 3-a", "1-b, 2-a, 3-c"]
       solution: Karachi adopted the rights resolution in 1931, and Faizpur in 1936 was the first rural session. Bose defeated Sitaramayya for the Tripuri session of 1939.
     hi:
       stem: |-
         कांग्रेस अधिवेशनों को उनकी विशेषता से सुमेलित कीजिए।
         अधिवेशन: 1. कराची, 2. फ़ैज़पुर, 3. त्रिपुरी
         घटना: a. गाँव में पहला अधिवेशन, b. बोस दोबारा अध्यक्ष बने, c. मौलिक अधिकारों का प्रस्ताव
-      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-c, 2-a, 3-b", "1-c, 2-b, 3-a", "1-b, 2-c, 3-a", "1-b, 2-a, 3-c"]
       solution: कराची में 1931 में अधिकारों का प्रस्ताव पारित हुआ और 1936 का फ़ैज़पुर अधिवेशन गाँव में हुआ। 1939 के त्रिपुरी अधिवेशन के लिए बोस ने सीतारमैया को हराया।
   - id: national-movement-076
     topicId: revolutionaries-and-independence
@@ -956,7 +956,7 @@ questions:
         2. August Offer
         3. Cabinet Mission Plan
         4. Cripps proposals
-      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 1, 4, 3", "2, 4, 3, 1"]
+      options: ["2, 4, 1, 3", "4, 2, 1, 3", "4, 2, 3, 1", "2, 4, 3, 1"]
       solution: The August Offer came in 1940, the Cripps proposals in 1942, the Wavell Plan in 1945 and the Cabinet Mission Plan in 1946.
     hi:
       stem: |-
@@ -965,7 +965,7 @@ questions:
         2. अगस्त प्रस्ताव
         3. कैबिनेट मिशन योजना
         4. क्रिप्स प्रस्ताव
-      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 1, 4, 3", "2, 4, 3, 1"]
+      options: ["2, 4, 1, 3", "4, 2, 1, 3", "4, 2, 3, 1", "2, 4, 3, 1"]
       solution: अगस्त प्रस्ताव 1940 में, क्रिप्स प्रस्ताव 1942 में, वेवेल योजना 1945 में और कैबिनेट मिशन योजना 1946 में आई।
   - id: national-movement-077
     topicId: revolutionaries-and-independence
@@ -994,14 +994,14 @@ questions:
         Match each revolutionary with the event.
         People: 1. Chapekar brothers, 2. Khudiram Bose, 3. Rash Behari Bose
         Events: a. Bomb attack on Hardinge, b. Killing of Rand, c. Muzaffarpur bombing
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-c, 2-a, 3-b"]
       solution: The Chapekars shot plague officer Rand in Pune in 1897. Khudiram struck at Muzaffarpur in 1908, and Rash Behari planned the Delhi attack of 1912.
     hi:
       stem: |-
         क्रांतिकारियों को घटना से सुमेलित कीजिए।
         व्यक्ति: 1. चापेकर बंधु, 2. खुदीराम बोस, 3. रासबिहारी बोस
         घटना: a. हार्डिंग पर बम हमला, b. रैंड की हत्या, c. मुज़फ़्फ़रपुर बम कांड
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-a, 2-c, 3-b"]
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c", "1-c, 2-a, 3-b"]
       solution: चापेकर बंधुओं ने 1897 में पुणे में प्लेग अधिकारी रैंड को मारा। खुदीराम ने 1908 में मुज़फ़्फ़रपुर में बम फेंका और रासबिहारी ने 1912 के दिल्ली हमले की योजना बनाई।
   - id: national-movement-079
     topicId: revolutionaries-and-independence
