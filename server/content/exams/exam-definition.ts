@@ -1,7 +1,10 @@
 import type { Exam } from '../../src/database/schema/content.js';
 import type { QuestionSource } from '../../src/exams/exam-pattern.js';
 
-export interface ExamDefinition extends Omit<Exam, 'position' | 'seedHash'> {
+export interface ExamDefinition extends Omit<
+  Exam,
+  'position' | 'seedHash' | 'revision' | 'updatedBy' | 'updatedAt'
+> {
   /** Whether the seed adds a draft mock of reserved questions for a live exam. */
   hasLiveMock: boolean;
 }

@@ -4,6 +4,7 @@ import { computeSha256 } from '../../src/common/hash.js';
 import type { Executor } from '../../src/database/database.js';
 import { questions, questionVersions } from '../../src/database/schema/content.js';
 import { questionContentSchema } from '../../src/questions/question-content.js';
+import { createSearchTerms } from '../../src/questions/search-terms.js';
 import type { ContentQuestion } from '../content-types.js';
 
 const INSERT_CHUNK_SIZE = 1000;
@@ -22,10 +23,19 @@ export async function seedQuestions(
     const contents = new Map(
       questionChunk.map((item) => [item.id, questionContentSchema.parse(item)]),
     );
-    const rows = questionChunk.map(({ id, topicId, level, groupId, problemTypeId }) => {
+    const rows = questionChunk.map((question) => {
+      const { id, topicId, level, groupId, problemTypeId } = question;
       const row = { id, topicId, level, groupId, problemTypeId };
       const seedHash = computeSha256(JSON.stringify([row, contents.get(id)]));
-      return { ...row, seedHash, status: 'published' as const, version: 1 };
+      const searchTerms = createSearchTerms(question);
+      return {
+        ...row,
+        seedHash,
+        searchTerms,
+        status: 'published' as const,
+        version: 1,
+        updatedAt: now,
+      };
     });
     const written = await transaction
       .insert(questions)
@@ -38,6 +48,9 @@ export async function seedQuestions(
           groupId: sql`excluded.group_id`,
           problemTypeId: sql`excluded.problem_type_id`,
           seedHash: sql`excluded.seed_hash`,
+          searchTerms: sql`excluded.search_terms`,
+          updatedAt: now,
+          revision: sql`${questions.revision} + 1`,
           version: sql`${questions.version} + 1`,
         },
         setWhere: sql`${questions.seedHash} <> excluded.seed_hash`,

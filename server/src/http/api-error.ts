@@ -23,6 +23,7 @@ export const ERROR_STATUSES = {
   live_entry_closed: 409,
   live_not_started: 409,
   no_questions: 409,
+  question_incomplete: 409,
   score_pending: 409,
   timing_group_locked: 409,
 

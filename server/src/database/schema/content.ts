@@ -15,11 +15,17 @@ import type { BilingualText } from '../../common/localized-text.js';
 import type { ExamPattern } from '../../exams/exam-pattern.js';
 import { LEVELS, type QuestionContent } from '../../questions/question-content.js';
 import { users } from './accounts.js';
-import { timestamptz } from './columns.js';
+import { timestamptz, tsvector } from './columns.js';
 
 export const levelEnum = pgEnum('level', LEVELS);
 export const questionStatusEnum = pgEnum('question_status', ['draft', 'published', 'withdrawn']);
 export const mockStatusEnum = pgEnum('mock_status', ['draft', 'published']);
+
+/** Who last changed a row, and when. `updatedBy` is null for the seed and for a deleted account. */
+export const auditColumns = {
+  updatedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+  updatedAt: timestamptz().notNull().defaultNow(),
+};
 
 export const subjects = pgTable('subjects', {
   id: text().primaryKey(),
@@ -34,6 +40,7 @@ export const chapters = pgTable('chapters', {
     .references(() => subjects.id),
   title: jsonb().$type<BilingualText>().notNull(),
   position: smallint().notNull(),
+  ...auditColumns,
 });
 
 export const topics = pgTable('topics', {
@@ -42,6 +49,7 @@ export const topics = pgTable('topics', {
     .notNull()
     .references(() => chapters.id),
   title: jsonb().$type<BilingualText>().notNull(),
+  ...auditColumns,
 });
 
 export const exams = pgTable('exams', {
@@ -54,6 +62,9 @@ export const exams = pgTable('exams', {
   position: smallint().notNull(),
   /** The hash of the seeded values. An editor's change sets it to null, so the seed skips the row. */
   seedHash: text(),
+  /** Incremented by every edit, so that a concurrent edit is detected. */
+  revision: integer().notNull().default(1),
+  ...auditColumns,
 });
 export type Exam = typeof exams.$inferSelect;
 
@@ -66,6 +77,7 @@ export const mockTests = pgTable('mock_tests', {
   isFree: boolean().notNull().default(true),
   status: mockStatusEnum().notNull(),
   position: integer().notNull().generatedByDefaultAsIdentity(),
+  ...auditColumns,
 });
 export type MockTest = typeof mockTests.$inferSelect;
 
@@ -87,8 +99,23 @@ export const questions = pgTable(
     reservedMockId: text().references(() => mockTests.id, { onDelete: 'set null' }),
     /** The hash of the seeded values. An editor's change sets it to null, so the seed skips the row. */
     seedHash: text(),
+    /** The question's id in the editor's spreadsheet. */
+    externalId: text().unique('questions_external_id_unique'),
+    /** Incremented by every edit, so that a concurrent edit is detected. */
+    revision: integer().notNull().default(1),
+    /** The value of `createSearchTerms` for the current version. */
+    searchTerms: tsvector().notNull().default(''),
+    ...auditColumns,
   },
-  (table) => [index().on(table.topicId, table.level), index().on(table.reservedMockId)],
+  (table) => [
+    index().on(table.topicId, table.level),
+    index().on(table.reservedMockId),
+    index().on(table.groupId),
+    index().on(table.status),
+    index().on(table.updatedBy),
+    index().on(table.updatedAt, table.id),
+    index().using('gin', table.searchTerms),
+  ],
 );
 
 /** Rows are never updated: snapshots refer to them. */

@@ -17,7 +17,7 @@ import type { RankingSummary } from '../../live/ranking-summary.js';
 import { users } from './accounts.js';
 import { attempts } from './attempts.js';
 import { timestamptz } from './columns.js';
-import { mockTests } from './content.js';
+import { auditColumns, mockTests } from './content.js';
 
 /** The API's `open` status is `scheduled` between `startsAt` and `endsAt`. */
 export const liveExamStageEnum = pgEnum('live_exam_stage', [
@@ -40,6 +40,7 @@ export const liveExams = pgTable(
     /** Null until the exam opens. */
     snapshots: jsonb().$type<FrozenSnapshot[]>(),
     rankingSummary: jsonb().$type<RankingSummary>(),
+    ...auditColumns,
   },
   (table) => [
     index().on(table.stage, table.endsAt),
