@@ -1390,13 +1390,13 @@ questions:
         Which changes would the author’s ‘workable rule’ permit?
         I. Putting up a removable festival canopy
         II. Recutting worn carvings in a modern style
-        III. Applying a harmless colour that washes off
+        III. Coating the carvings with permanent enamel
       options:
-        - I and III only
-        - I and II only
-        - II and III only
         - I only
-      solution: The rule permits whatever can later be undone. A canopy and a washable colour are reversible, but recut stone is not.
+        - I and II only
+        - I and III only
+        - II and III only
+      solution: The rule permits whatever can later be undone. A canopy can be taken down, but recut stone cannot be restored and enamel destroys carvings.
   - id: english-comprehension-100
     topicId: english-passages
     level: advanced

@@ -670,7 +670,7 @@ questions:
         2. Turning headings into questions
         3. Going over the whole material again
         4. Reading to find answers
-      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 4, 3, 1", "4, 1, 2, 3"]
+      options: ["2, 4, 1, 3", "4, 2, 3, 1", "2, 4, 3, 1", "4, 2, 1, 3"]
       solution: The steps are Survey, Question, Read, Recite and Review. Questions framed in advance make the reading purposeful.
   - id: english-pedagogy-086
     topicId: english-materials-and-assessment

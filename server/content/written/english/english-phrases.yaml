@@ -844,8 +844,8 @@ questions:
       options:
         - venal, venial
         - venial, venal
-        - vernal, venial
-        - venal, vernal
+        - vernal, venal
+        - venial, vernal
       solution: A venal official can be bought, while a venial fault can be pardoned. ‘Vernal’ means relating to spring.
   - id: english-phrases-075
     topicId: one-word-substitution

@@ -185,9 +185,9 @@ questions:
         S. is writing
       options:
         - QSPR
-        - QPSR
-        - PSQR
         - SQRP
+        - PSQR
+        - SQPR
       solution: "The order is subject, verb, object, receiver: ‘My sister is writing a letter to our uncle.’"
   - id: english-sentences-014
     topicId: sentence-order
@@ -217,9 +217,9 @@ questions:
         S. you must
       options:
         - SPRQ
-        - SQRP
         - PSQR
-        - RPSQ
+        - SQRP
+        - PSRQ
       solution: "‘Must’ needs the verb ‘wash’, and ‘eating’ needs the object ‘your food’: ‘You must wash your hands before eating your food.’"
   - id: english-sentences-016
     topicId: sentence-order
@@ -233,8 +233,8 @@ questions:
         S. without a stick
       options:
         - PRQS
-        - PQRS
         - RPQS
+        - RQPS
         - PSQR
       solution: "The pattern is ‘too + adjective + to + verb’: ‘The old man was too weak to walk without a stick.’"
   - id: english-sentences-017
@@ -283,7 +283,7 @@ questions:
         - RPSQ
         - RSPQ
         - PRSQ
-        - RPQS
+        - RSQP
       solution: ‘First’ opens and ‘finally’ closes. The leaves must be added (P) before they can give their colour (S).
   - id: english-sentences-020
     topicId: sentence-order
@@ -487,7 +487,7 @@ questions:
         - RSPQ
         - RPSQ
         - SRQP
-        - RQPS
+        - RPQS
       solution: The lack of water (R) causes the long walk (S), which is ‘this hardship’ in P. ‘It’ in Q is the pond.
   - id: english-sentences-035
     topicId: sentence-order
@@ -567,7 +567,7 @@ questions:
         - RQSP
         - RSQP
         - QRSP
-        - RQPS
+        - RSPQ
       solution: ‘Some’ in Q means the flowers of R, ‘there’ in S is the hive, and ‘this dance’ in P follows S.
   - id: english-sentences-040
     topicId: sentence-order
@@ -801,9 +801,9 @@ questions:
         S. is not so much
       options:
         - QSRP
-        - QSPR
-        - RSQP
         - QRSP
+        - RSQP
+        - QRPS
       solution: "‘Not so much’ pairs with ‘as’, and ‘them’ must follow ‘facts’: ‘What marks a good scientist is not so much a store of accepted facts as the habit of questioning them.’"
   - id: english-sentences-057
     topicId: sentence-order
@@ -851,7 +851,7 @@ questions:
         - PRSQ
         - PSRQ
         - RPQS
-        - PQSR
+        - PSQR
       solution: The record price (P) tempts farmers (R), whose planting causes the glut (S). Their losses explain Q.
   - id: english-sentences-060
     topicId: sentence-order
@@ -867,7 +867,7 @@ questions:
         - SPQR
         - SQPR
         - PSRQ
-        - SRQP
+        - PQSR
       solution: ‘All those years’ (P) refers to the decades of S. The signature appears in Q, and ‘the name’ in R explains it.
   - id: english-sentences-061
     topicId: voice
@@ -933,8 +933,8 @@ questions:
       options:
         - Had the captain heeded the warning, the crew would have saved the cargo.
         - Had the captain been heeding the warning, the crew would save the cargo.
-        - If the captain heeded the warning, the crew would have saved the cargo.
-        - Had the captain heeded the warning, the crew will have saved the cargo.
+        - If the captain heeded the warning, the crew would save the cargo.
+        - If the captain heeded the warning, the crew will have saved the cargo.
       solution: Removing ‘been’ from each clause gives ‘had heeded’ and ‘would have saved’. The unreal past condition is unchanged.
   - id: english-sentences-066
     topicId: voice
@@ -971,9 +971,9 @@ questions:
         He said, “If I had left earlier, I would have caught the train.”
       options:
         - He said that if he had left earlier, he would have caught the train.
-        - He said that if he left earlier, he would catch the train.
-        - He said that if he had left earlier, he had caught the train.
         - He said that if he would have left earlier, he would have caught the train.
+        - He said that if he had left earlier, he had caught the train.
+        - He said that if he would have left earlier, he had caught the train.
       solution: The past perfect and ‘would have’ cannot move further back, so only the pronouns change.
   - id: english-sentences-069
     topicId: narration
@@ -986,7 +986,7 @@ questions:
         - The editor accused Mohan of leaking the file, but he denied doing so.
         - The editor accused Mohan for leaking the file, but he denied doing so.
         - The editor accused Mohan of leaking the file, but he refused to do so.
-        - The editor accused Mohan of leaking the file, but he denied to do so.
+        - The editor accused Mohan for leaking the file, but he refused to do so.
       solution: ‘Accuse’ takes ‘of’, and ‘deny’ takes an -ing form. One denies a charge but refuses a request.
   - id: english-sentences-070
     topicId: narration
@@ -1008,14 +1008,14 @@ questions:
       stem: |-
         Which sentences are correctly reported?
         I. “Don’t forget to vote,” she said. → She reminded me to vote.
-        II. “I’m sorry I shouted,” he said. → He apologised for shouting.
+        II. “I’m sorry I shouted,” he said. → He apologised to shout.
         III. “You really must stay,” she said. → She insisted me to stay.
       options:
+        - I only
         - I and II only
         - I and III only
         - II and III only
-        - I, II and III
-      solution: ‘Remind someone to’ and ‘apologise for’ are correct patterns. ‘Insist’ needs ‘on my staying’ or ‘that I stay’.
+      solution: ‘Remind someone to’ is a correct pattern. ‘Apologise’ needs ‘for shouting’, and ‘insist’ needs ‘on my staying’ or ‘that I stay’.
   - id: english-sentences-072
     topicId: narration
     level: advanced
@@ -1060,8 +1060,8 @@ questions:
       options:
         - QSPRT
         - QPSRT
-        - QSRTP
         - SQPTR
+        - QPRST
       solution: The impression (Q) leads to an inference (S), which P attacks. R names the filter, and ‘a similar filtering’ (T) must follow it.
   - id: english-sentences-075
     topicId: sentence-order

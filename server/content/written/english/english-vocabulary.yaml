@@ -883,7 +883,7 @@ questions:
         - P and S
         - P and Q
         - Q and R
-        - R and S
+        - P and R
       solution: To proscribe is to forbid officially, the opposite of permitting. To ascribe is to attribute, and to transcribe is to write out.
   - id: english-vocabulary-074
     topicId: antonyms
@@ -971,9 +971,9 @@ questions:
       stem: Select the group in which every word is correctly spelt.
       options:
         - camaraderie, vacillate, fuchsia
-        - camaraderie, vaccilate, fuchsia
-        - cameraderie, vacillate, fuchsia
-        - camaraderie, vacillate, fuschia
+        - camaraderie, vaccilate, fuschia
+        - cameraderie, vacillate, fuschia
+        - cameraderie, vaccilate, fuchsia
       solution: ‘Camaraderie’ begins with ‘camara’, ‘vacillate’ has one c and a double l, and ‘fuchsia’ keeps the name of the botanist Fuchs.
   - id: english-vocabulary-081
     topicId: synonyms
