@@ -341,7 +341,7 @@ questions:
     level: medium
     en:
       stem: Values that children pick up from school routines without being formally taught form the
-      options: [hidden curriculum, spiral curriculum, core curriculum, integrated curriculum]
+      options: [hidden curriculum, spiral curriculum, core curriculum, interdisciplinary curriculum]
       solution: Seating, duties and teachers' remarks carry unstated messages about authority, caste and gender.
     hi:
       stem: विद्यालय की दिनचर्या से बच्चे बिना पढ़ाए जो मूल्य सीख लेते हैं, वे किसका भाग हैं?
@@ -374,7 +374,7 @@ questions:
     level: medium
     en:
       stem: A child who knows only goats sees a deer and calls it a goat. This is
-      options: [assimilation, accommodation, conservation, internalisation]
+      options: [assimilation, accommodation, conservation, object permanence]
       solution: The child fits the new animal into an existing idea. Forming a separate idea for deer would be accommodation.
     hi:
       stem: केवल बकरी को जानने वाला बच्चा हिरन को देखकर उसे बकरी कहता है। यह क्या है?
@@ -385,7 +385,7 @@ questions:
     level: medium
     en:
       stem: For Vygotsky, a child's talking aloud to herself while solving a puzzle serves to
-      options: [guide her actions, seek adult approval, practise pronunciation, release tension]
+      options: [regulate herself, seek adult approval, practise pronunciation, release tension]
       solution: Such private speech regulates the child's own thinking. With age it turns into silent inner speech.
     hi:
       stem: वायगोत्स्की के अनुसार पहेली सुलझाते समय बच्ची का स्वयं से बोलना किस काम आता है?
@@ -686,7 +686,7 @@ questions:
       solution: The child mentally undoes the change. Saying ‘it is longer but thinner’ would be compensation.
     hi:
       stem: ‘मिट्टी उतनी ही है, क्योंकि साँप को फिर से गोला बना सकते हैं।’ यह तर्क किस पर आधारित है?
-      options: [प्रतिवर्तिता, क्षतिपूर्ति का नियम, केंद्रीकरण, संक्रामिता]
+      options: [उत्क्रमणीयता, क्षतिपूर्ति का नियम, केंद्रीकरण, संक्रामिता]
       solution: बच्चा परिवर्तन को मन में पलट रहा है। ‘यह लंबा है पर पतला भी’ कहना क्षतिपूर्ति का तर्क होता।
   - id: child-development-062
     topicId: development-theories
@@ -885,7 +885,7 @@ questions:
         2. Formation of the zygote
         3. Embryonic period
         4. Implantation
-      options: ["2, 4, 3, 1", "2, 3, 4, 1", "4, 2, 3, 1", "2, 4, 1, 3"]
+      options: ["2, 4, 3, 1", "2, 3, 4, 1", "4, 2, 3, 1", "2, 3, 1, 4"]
       solution: The zygote divides and implants in the uterus. Organs form in the embryonic period and mature in the foetal period.
     hi:
       stem: |-
@@ -894,7 +894,7 @@ questions:
         2. युग्मनज का बनना
         3. भ्रूण (एम्ब्रियो) अवस्था
         4. अंतर्रोपण
-      options: ["2, 4, 3, 1", "2, 3, 4, 1", "4, 2, 3, 1", "2, 4, 1, 3"]
+      options: ["2, 4, 3, 1", "2, 3, 4, 1", "4, 2, 3, 1", "2, 3, 1, 4"]
       solution: युग्मनज विभाजित होकर गर्भाशय में रोपित होता है। अंग भ्रूण अवस्था में बनते और गर्भस्थ शिशु अवस्था में परिपक्व होते हैं।
   - id: child-development-076
     topicId: growth-and-socialisation
@@ -959,7 +959,7 @@ questions:
         2. Pretending that a box is a bus
         3. Isolating variables in an experiment
         4. Repeating a pleasing chance movement
-      options: ["4, 2, 1, 3", "2, 4, 1, 3", "4, 1, 2, 3", "4, 2, 3, 1"]
+      options: ["4, 2, 1, 3", "4, 1, 2, 3", "2, 4, 1, 3", "4, 1, 3, 2"]
       solution: Circular reactions come in early infancy, then symbolic play, then seriation and finally the control of variables.
     hi:
       stem: |-
@@ -968,7 +968,7 @@ questions:
         2. डिब्बे को बस मानकर खेलना
         3. प्रयोग में चरों को अलग-अलग जाँचना
         4. संयोग से हुई सुखद हरकत दोहराना
-      options: ["4, 2, 1, 3", "2, 4, 1, 3", "4, 1, 2, 3", "4, 2, 3, 1"]
+      options: ["4, 2, 1, 3", "4, 1, 2, 3", "2, 4, 1, 3", "4, 1, 3, 2"]
       solution: आरंभिक शैशव में चक्रीय प्रतिक्रिया, फिर प्रतीकात्मक खेल, फिर क्रमबद्धता और अंत में चरों का नियंत्रण आता है।
   - id: child-development-080
     topicId: development-theories
@@ -1217,7 +1217,7 @@ questions:
     level: advanced
     en:
       stem: |-
-        A child scores at the percentile rank 70 in a test. Which conclusions follow?
+        A child has a percentile rank of 70 in a test. Which conclusions follow?
         1. The child answered 70% of the items correctly.
         2. About 70% of the comparison group scored lower.
         3. The child has mastered the syllabus.

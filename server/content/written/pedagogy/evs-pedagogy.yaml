@@ -44,11 +44,11 @@ questions:
     level: easy
     en:
       stem: Which is one of the six themes of the NCERT EVS syllabus based on NCF 2005?
-      options: [Shelter, Energy, Weather, Matter]
+      options: [Travel, Weather, Matter, Energy]
       solution: The themes are Family and Friends, Food, Shelter, Water, Travel, and Things We Make and Do.
     hi:
       stem: NCF 2005 पर आधारित एनसीईआरटी के पर्यावरण अध्ययन पाठ्यक्रम की छह थीमों में कौन-सी शामिल है?
-      options: [आवास, ऊर्जा, मौसम, पदार्थ]
+      options: [यात्रा, मौसम, पदार्थ, ऊर्जा]
       solution: थीम हैं—परिवार और मित्र, भोजन, आवास, पानी, यात्रा तथा हम चीज़ें कैसे बनाते हैं।
   - id: evs-pedagogy-004
     topicId: evs-concept-and-scope
@@ -583,7 +583,7 @@ questions:
     level: hard
     en:
       stem: Which name does the National Curriculum Framework for School Education 2023 give to the EVS area at the preparatory stage?
-      options: [The World Around Us, Looking Around, Our Living Planet Earth, Science and Society]
+      options: [The World Around Us, The Environment and Us, Our Living Planet Earth, Science and Society]
       solution: It remains an interdisciplinary study of the natural and social surroundings. ‘Looking Around’ was the title of the earlier NCERT textbooks.
     hi:
       stem: विद्यालयी शिक्षा की राष्ट्रीय पाठ्यचर्या रूपरेखा 2023 में प्रिपरेटरी स्तर के पर्यावरण अध्ययन क्षेत्र का नाम क्या है?
@@ -604,13 +604,13 @@ questions:
     topicId: evs-methods-and-activities
     level: hard
     en:
-      stem: To test whether seeds need water to sprout, two dishes of seeds should differ in
-      options: [water alone, water and light, water and seed type, water and temperature]
-      solution: A fair test changes one factor and keeps the rest the same. Otherwise the cause of any difference is unclear.
+      stem: To learn whether seeds sprout in the dark, why should children sow twenty seeds in each dish rather than one?
+      options: [A single seed may fail by chance, Crowded seeds keep one another warm, More seeds make the sprouting faster, Each seed needs less water in a group]
+      solution: One seed may be dead or damaged, so its failure proves nothing about darkness. A larger sample makes the result dependable.
     hi:
-      stem: अंकुरण के लिए पानी ज़रूरी है या नहीं, यह जाँचने के लिए बीजों की दो कटोरियों में किसका अंतर होना चाहिए?
-      options: [केवल पानी का, पानी और प्रकाश का, पानी और बीज की किस्म का, पानी और तापमान का]
-      solution: निष्पक्ष जाँच में एक ही कारक बदलता है और बाकी समान रहते हैं। अन्यथा अंतर का कारण स्पष्ट नहीं होता।
+      stem: बीज अँधेरे में अंकुरित होते हैं या नहीं, यह जाँचते समय बच्चों को हर कटोरी में एक के बजाय बीस बीज क्यों बोने चाहिए?
+      options: [अकेला बीज संयोग से खराब हो सकता है, पास-पास रखे बीज एक-दूसरे को गरम रखते हैं, अधिक बीजों से अंकुरण जल्दी होता है, समूह में हर बीज को कम पानी चाहिए]
+      solution: अकेला बीज मृत या क्षतिग्रस्त हो सकता है, इसलिए उसके न उगने से अँधेरे का असर सिद्ध नहीं होता। बड़ा नमूना परिणाम को भरोसेमंद बनाता है।
   - id: evs-pedagogy-055
     topicId: evs-methods-and-activities
     level: hard
@@ -868,7 +868,7 @@ questions:
         a. Economics
         b. Biology
         c. Geography
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-b, 3-c", "1-b, 2-a, 3-c"]
       solution: Mould is a living thing, crops depend on land and water, and prices depend on markets. One theme thus prepares for several later subjects.
     hi:
       stem: |-
@@ -879,7 +879,7 @@ questions:
         a. अर्थशास्त्र
         b. जीव विज्ञान
         c. भूगोल
-      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-c, 3-b", "1-b, 2-a, 3-c"]
+      options: ["1-b, 2-c, 3-a", "1-c, 2-b, 3-a", "1-a, 2-b, 3-c", "1-b, 2-a, 3-c"]
       solution: फफूँद सजीव है, फ़सलें भूमि और पानी पर तथा दाम बाज़ार पर निर्भर हैं। इस तरह एक थीम आगे के कई विषयों की तैयारी कराती है।
   - id: evs-pedagogy-075
     topicId: evs-concept-and-scope
@@ -1044,7 +1044,7 @@ questions:
     level: advanced
     en:
       stem: |-
-        Children survey only homes on the main road and conclude that the whole village has taps. Which steps would make the conclusion more trustworthy?
+        Children survey only homes on the main road and conclude that the whole village has taps. Which steps would correct the flaw in their survey?
         1. Including homes from every hamlet
         2. Asking the same homes a second time
         3. Drawing a larger graph of the same data
@@ -1052,7 +1052,7 @@ questions:
       solution: The flaw is an unrepresentative sample. Repeating or redrawing the same data tells nothing about the homes left out.
     hi:
       stem: |-
-        बच्चे केवल मुख्य सड़क के घरों का सर्वेक्षण करके मान लेते हैं कि पूरे गाँव में नल हैं। किन कदमों से निष्कर्ष अधिक भरोसेमंद होगा?
+        बच्चे केवल मुख्य सड़क के घरों का सर्वेक्षण करके मान लेते हैं कि पूरे गाँव में नल हैं। किन कदमों से उनके सर्वेक्षण का दोष दूर होगा?
         1. हर टोले के घर शामिल करना
         2. उन्हीं घरों से दोबारा पूछना
         3. उन्हीं आँकड़ों का बड़ा आलेख बनाना

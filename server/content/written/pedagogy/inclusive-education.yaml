@@ -712,7 +712,7 @@ questions:
         2. Integrated Education for Disabled Children scheme
         3. Sarva Shiksha Abhiyan
         4. UN Convention on the Rights of Persons with Disabilities
-      options: ["2, 3, 4, 1", "3, 2, 4, 1", "2, 4, 3, 1", "2, 3, 1, 4"]
+      options: ["2, 3, 4, 1", "3, 2, 4, 1", "2, 4, 3, 1", "3, 2, 1, 4"]
       solution: The integrated education scheme began in 1974 and Sarva Shiksha Abhiyan in 2001. The Convention was adopted in 2006, and Samagra Shiksha began in 2018.
     hi:
       stem: |-
@@ -721,7 +721,7 @@ questions:
         2. निःशक्त बच्चों के लिए समेकित शिक्षा योजना
         3. सर्व शिक्षा अभियान
         4. दिव्यांगजन अधिकारों पर संयुक्त राष्ट्र अभिसमय
-      options: ["2, 3, 4, 1", "3, 2, 4, 1", "2, 4, 3, 1", "2, 3, 1, 4"]
+      options: ["2, 3, 4, 1", "3, 2, 4, 1", "2, 4, 3, 1", "3, 2, 1, 4"]
       solution: समेकित शिक्षा योजना 1974 में और सर्व शिक्षा अभियान 2001 में शुरू हुआ। अभिसमय 2006 में स्वीकार हुआ और समग्र शिक्षा 2018 में आई।
   - id: inclusive-education-063
     topicId: inclusion-and-equity
@@ -729,7 +729,7 @@ questions:
     en:
       stem: |-
         Which of these does the RTE Act prohibit?
-        1. Screening children for admission
+        1. A screening test for admission
         2. Denying admission for lack of age proof
         3. Mental harassment of a child
       options: ["1, 2 and 3", 1 and 2, 1 and 3, 2 and 3]
@@ -737,7 +737,7 @@ questions:
     hi:
       stem: |-
         शिक्षा का अधिकार अधिनियम इनमें से किन पर रोक लगाता है?
-        1. प्रवेश के लिए बच्चों की छँटनी
+        1. प्रवेश के लिए बच्चों की छँटनी परीक्षा (स्क्रीनिंग)
         2. आयु का प्रमाण न होने पर प्रवेश से इनकार
         3. बच्चे का मानसिक उत्पीड़न
       options: ["1, 2 और 3", 1 और 2, 1 और 3, 2 और 3]
@@ -788,7 +788,7 @@ questions:
         a. Educational interests of weaker sections
         b. Minorities' educational institutions
         c. Early childhood care and education
-      options: ["1-b, 2-c, 3-a", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c"]
+      options: ["1-b, 2-c, 3-a", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c", "1-c, 2-a, 3-b"]
       solution: Article 30 is a fundamental right of minorities. Articles 45 and 46 are directive principles for young children and weaker sections respectively.
     hi:
       stem: |-
@@ -799,7 +799,7 @@ questions:
         a. दुर्बल वर्गों के शैक्षिक हित
         b. अल्पसंख्यकों की शिक्षण संस्थाएँ
         c. प्रारंभिक बाल्यावस्था देखभाल और शिक्षा
-      options: ["1-b, 2-c, 3-a", "1-a, 2-c, 3-b", "1-c, 2-b, 3-a", "1-b, 2-a, 3-c"]
+      options: ["1-b, 2-c, 3-a", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c", "1-c, 2-a, 3-b"]
       solution: अनुच्छेद 30 अल्पसंख्यकों का मूल अधिकार है। अनुच्छेद 45 और 46 क्रमशः छोटे बच्चों और दुर्बल वर्गों से जुड़े निदेशक तत्व हैं।
   - id: inclusive-education-067
     topicId: inclusion-and-equity
@@ -963,7 +963,7 @@ questions:
         2. Preparation
         3. Verification
         4. Incubation
-      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "2, 4, 3, 1"]
+      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 3, 1", "2, 1, 3, 4"]
       solution: A person studies the problem, sets it aside, gets a sudden idea and then tests that idea.
     hi:
       stem: |-
@@ -972,7 +972,7 @@ questions:
         2. तैयारी
         3. सत्यापन
         4. उद्भवन
-      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 1, 3", "2, 4, 3, 1"]
+      options: ["2, 4, 1, 3", "2, 1, 4, 3", "4, 2, 3, 1", "2, 1, 3, 4"]
       solution: व्यक्ति समस्या का अध्ययन करता है, उसे कुछ समय छोड़ देता है, फिर अचानक विचार सूझता है और अंत में वह उसे जाँचता है।
   - id: inclusive-education-076
     topicId: gifted-and-creative-learners

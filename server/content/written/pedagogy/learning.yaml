@@ -110,7 +110,7 @@ questions:
     level: easy
     en:
       stem: Using ‘VIBGYOR’ to remember the colours of the rainbow is an example of
-      options: [a mnemonic, an analogy, an algorithm, a hypothesis]
+      options: [a mnemonic, an analogy, an algorithm, hypothesis testing]
       solution: A mnemonic supplies a cue for recall. It helps with order but does not by itself give understanding.
     hi:
       stem: इंद्रधनुष के रंग याद रखने के लिए ‘बैंजानीहपीनाला’ का प्रयोग किसका उदाहरण है?
@@ -594,7 +594,7 @@ questions:
     level: hard
     en:
       stem: Retelling an unfamiliar folk tale, children alter details to fit their own culture. This shows that memory is
-      options: [reconstructive, photographic, procedural, state-dependent]
+      options: [reconstructive, photographic, procedural, mood-dependent]
       solution: Bartlett showed that we rebuild memories using existing schemas instead of replaying an exact copy.
     hi:
       stem: अपरिचित लोककथा दोबारा सुनाते हुए बच्चे ब्योरों को अपनी संस्कृति के अनुसार बदल देते हैं। इससे स्मृति कैसी सिद्ध होती है?
@@ -733,7 +733,7 @@ questions:
         2. Chaining
         3. Concept learning
         4. Signal learning
-      options: ["4, 2, 3, 1", "4, 2, 1, 3", "2, 4, 3, 1", "4, 3, 2, 1"]
+      options: ["4, 2, 3, 1", "4, 3, 2, 1", "2, 4, 1, 3", "4, 3, 1, 2"]
       solution: Each type rests on those below it. Rules relate concepts, so concepts come first; problem solving tops the hierarchy.
     hi:
       stem: |-
@@ -742,7 +742,7 @@ questions:
         2. शृंखला अधिगम
         3. संप्रत्यय अधिगम
         4. संकेत अधिगम
-      options: ["4, 2, 3, 1", "4, 2, 1, 3", "2, 4, 3, 1", "4, 3, 2, 1"]
+      options: ["4, 2, 3, 1", "4, 3, 2, 1", "2, 4, 1, 3", "4, 3, 1, 2"]
       solution: हर प्रकार अपने से नीचे वालों पर टिका है। नियम संप्रत्ययों को जोड़ते हैं, इसलिए बाद में आते हैं; शिखर पर समस्या-समाधान है।
   - id: learning-064
     topicId: learning-theories
@@ -969,7 +969,7 @@ questions:
         2. Getting a midday meal
         3. Being respected for one's work
         4. Being safe from bullying
-      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 1, 4, 3", "2, 4, 3, 1"]
+      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 1, 4, 3", "4, 2, 3, 1"]
       solution: The order is physiological needs, safety, belonging and esteem. A hungry or frightened child can give little attention to study.
     hi:
       stem: |-
@@ -978,7 +978,7 @@ questions:
         2. मध्याह्न भोजन मिलना
         3. अपने काम के लिए सम्मान पाना
         4. धौंस और मारपीट से सुरक्षित रहना
-      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 1, 4, 3", "2, 4, 3, 1"]
+      options: ["2, 4, 1, 3", "4, 2, 1, 3", "2, 1, 4, 3", "4, 2, 3, 1"]
       solution: क्रम है—शारीरिक आवश्यकताएँ, सुरक्षा, अपनापन और सम्मान। भूखा या डरा हुआ बच्चा पढ़ाई पर कम ध्यान दे पाता है।
   - id: learning-076
     topicId: motivation-and-emotion
@@ -1060,7 +1060,7 @@ questions:
         2. Goal-directed behaviour
         3. Drive
         4. Reaching the goal
-      options: ["3, 2, 4, 1", "2, 3, 4, 1", "3, 2, 1, 4", "3, 1, 2, 4"]
+      options: ["3, 2, 4, 1", "2, 3, 4, 1", "3, 1, 2, 4", "2, 3, 1, 4"]
       solution: A need creates a drive, which energises action. Reaching the goal satisfies the need and restores balance.
     hi:
       stem: |-
@@ -1069,5 +1069,5 @@ questions:
         2. लक्ष्योन्मुख व्यवहार
         3. अंतर्नोद
         4. लक्ष्य की प्राप्ति
-      options: ["3, 2, 4, 1", "2, 3, 4, 1", "3, 2, 1, 4", "3, 1, 2, 4"]
+      options: ["3, 2, 4, 1", "2, 3, 4, 1", "3, 1, 2, 4", "2, 3, 1, 4"]
       solution: आवश्यकता से अंतर्नोद बनता है, जो क्रिया को ऊर्जा देता है। लक्ष्य मिलने पर आवश्यकता पूरी होती है और संतुलन लौटता है।

@@ -307,13 +307,13 @@ questions:
     topicId: nature-of-mathematics
     level: medium
     en:
-      stem: Which word may confuse children because its everyday and mathematical meanings differ?
-      options: [Face, Hexagon, Numerator, Kilometre]
-      solution: Children know a face as part of the body, but in geometry it is a flat surface of a solid. Such words need explicit discussion.
+      stem: Which term may confuse children because its everyday and mathematical meanings differ?
+      options: [Power, Hexagon, Kilometre, Equilateral triangle]
+      solution: In daily speech power means strength, but in mathematics it shows repeated multiplication. Such words need explicit discussion.
     hi:
       stem: किस शब्द का रोज़मर्रा और गणितीय अर्थ अलग होने से बच्चे भ्रमित हो सकते हैं?
-      options: [भुजा, षट्भुज, गुणनखंड, किलोमीटर]
-      solution: बच्चे भुजा को शरीर का अंग जानते हैं, पर ज्यामिति में यह आकृति का किनारा है। ऐसे शब्दों पर अलग से चर्चा ज़रूरी है।
+      options: [घात, षट्भुज, किलोमीटर, समबाहु त्रिभुज]
+      solution: बोलचाल में घात का अर्थ चोट या ताक है, पर गणित में यह बार-बार के गुणा को दर्शाती है। ऐसे शब्दों पर अलग से चर्चा ज़रूरी है।
   - id: maths-pedagogy-028
     topicId: nature-of-mathematics
     level: medium
@@ -565,8 +565,8 @@ questions:
       solution: When each topic exists only as a step to the next, a child who misses one falls behind. A broader curriculum gives more ways in.
     hi:
       stem: स्कूली गणित के ‘लंबे आकार’ (टॉल शेप) का आशय क्या है?
-      options: [विषयों को आगे के विषयों के लिए ही चुनना, पाठ्यपुस्तकों का भार बहुत अधिक होना, अव्वल और बाकी बच्चों में बड़ा अंतर होना, गणित के शिक्षकों की प्रतिष्ठा अधिक होना]
-      solution: हर विषय केवल अगले की सीढ़ी हो, तो एक के छूटते ही बच्चा पिछड़ जाता है। व्यापक पाठ्यचर्या सीखने के अधिक रास्ते देती है।
+      options: [प्रकरण को अगले प्रकरण के लिए ही चुनना, पाठ्यपुस्तकों का भार बहुत अधिक होना, अव्वल और बाकी बच्चों में बड़ा अंतर होना, गणित के शिक्षकों की प्रतिष्ठा अधिक होना]
+      solution: हर प्रकरण केवल अगले की सीढ़ी हो, तो एक के छूटते ही बच्चा पिछड़ जाता है। व्यापक पाठ्यचर्या सीखने के अधिक रास्ते देती है।
   - id: maths-pedagogy-051
     topicId: nature-of-mathematics
     level: hard
