@@ -734,17 +734,17 @@ questions:
     en:
       stem: |-
         Match each dancer with her dance.
-        Dancers: 1. Sitara Devi, 2. Darshana Jhaveri, 3. Rukmini Devi Arundale
+        Dancers: 1. Shovana Narayan, 2. Darshana Jhaveri, 3. Rukmini Devi Arundale
         Dances: a. Manipuri, b. Kathak, c. Bharatanatyam
       options: ["1-b, 2-a, 3-c", "1-a, 2-b, 3-c", "1-c, 2-b, 3-a", "1-b, 2-c, 3-a"]
-      solution: Sitara Devi danced Kathak, and the Jhaveri sisters are known for Manipuri. Rukmini Devi founded Kalakshetra to teach Bharatanatyam.
+      solution: Shovana Narayan is a Kathak dancer, and the Jhaveri sisters are known for Manipuri. Rukmini Devi founded Kalakshetra to teach Bharatanatyam.
     hi:
       stem: |-
         नृत्यांगनाओं को उनके नृत्य से सुमेलित कीजिए।
-        नृत्यांगना: 1. सितारा देवी, 2. दर्शना झवेरी, 3. रुक्मिणी देवी अरुंडेल
+        नृत्यांगना: 1. शोभना नारायण, 2. दर्शना झवेरी, 3. रुक्मिणी देवी अरुंडेल
         नृत्य: a. मणिपुरी, b. कथक, c. भरतनाट्यम
       options: ["1-b, 2-a, 3-c", "1-a, 2-b, 3-c", "1-c, 2-b, 3-a", "1-b, 2-c, 3-a"]
-      solution: सितारा देवी कथक और झवेरी बहनें मणिपुरी के लिए प्रसिद्ध हैं। रुक्मिणी देवी ने भरतनाट्यम सिखाने के लिए कलाक्षेत्र बनाया।
+      solution: शोभना नारायण कथक और झवेरी बहनें मणिपुरी के लिए प्रसिद्ध हैं। रुक्मिणी देवी ने भरतनाट्यम सिखाने के लिए कलाक्षेत्र बनाया।
   - id: culture-065
     topicId: dance-and-music
     level: advanced

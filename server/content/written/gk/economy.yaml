@@ -828,7 +828,7 @@ questions:
         2. Issue debit cards
         3. Issue its own credit cards
         4. Lend to customers from its own funds
-      options: [1 and 2 only, "1, 2 and 3 only", 2 and 3 only, "1, 2 and 4 only"]
+      options: [1 and 2 only, 1 and 4 only, "1, 2 and 3 only", "1, 3 and 4 only"]
       solution: Payments banks take limited deposits and offer debit cards and transfers. They may not lend, which also rules out credit cards.
     hi:
       stem: |-
@@ -837,7 +837,7 @@ questions:
         2. डेबिट कार्ड जारी करना
         3. अपना क्रेडिट कार्ड जारी करना
         4. अपने कोष से ग्राहकों को ऋण देना
-      options: [केवल 1 और 2, "केवल 1, 2 और 3", केवल 2 और 3, "केवल 1, 2 और 4"]
+      options: [केवल 1 और 2, केवल 1 और 4, "केवल 1, 2 और 3", "केवल 1, 3 और 4"]
       solution: भुगतान बैंक सीमित जमा लेते हैं तथा डेबिट कार्ड और धन अंतरण की सुविधा देते हैं। वे ऋण नहीं दे सकते, इसलिए क्रेडिट कार्ड भी नहीं देते।
   - id: economy-071
     topicId: budget-tax-and-trade
@@ -888,7 +888,7 @@ questions:
     en:
       stem: |-
         Which statements about GST are correct?
-        1. Its revenue goes to the state where goods are consumed.
+        1. The state share goes to the state where goods are consumed.
         2. The Union collects integrated GST on supplies between states.
         3. A business can claim credit for tax paid on its inputs.
       options: ["1, 2 and 3", 1 and 2 only, 2 and 3 only, 1 and 3 only]
@@ -896,7 +896,7 @@ questions:
     hi:
       stem: |-
         जीएसटी के बारे में कौन-से कथन सही हैं?
-        1. इसका राजस्व उस राज्य को मिलता है जहाँ वस्तु का उपभोग होता है।
+        1. इसमें राज्य का हिस्सा उस राज्य को मिलता है जहाँ वस्तु का उपभोग होता है।
         2. अंतरराज्यीय आपूर्ति पर एकीकृत जीएसटी केंद्र वसूलता है।
         3. व्यवसाय आगतों पर चुकाए कर का क्रेडिट ले सकता है।
       options: ["1, 2 और 3", केवल 1 और 2, केवल 2 और 3, केवल 1 और 3]

@@ -767,7 +767,7 @@ questions:
         2. इंदिरा पॉइंट ग्रेट निकोबार में है।
         3. सैडल पीक लक्षद्वीप में है।
       options: [केवल 1 और 2, केवल 2 और 3, केवल 1 और 3, "1, 2 और 3"]
-      solution: बैरन ज्वालामुखी द्वीप है और इंदिरा पॉइंट भारत का दक्षिणतम बिंदु है। सैडल पीक उत्तरी अंडमान में है; लक्षद्वीप में केवल नीचे प्रवाल द्वीप हैं।
+      solution: बैरन ज्वालामुखी द्वीप है और इंदिरा पॉइंट भारत का दक्षिणतम बिंदु है। सैडल पीक उत्तरी अंडमान में है; लक्षद्वीप में केवल कम ऊँचाई वाले प्रवाल द्वीप हैं।
   - id: geography-066
     topicId: rivers-and-climate
     level: advanced
@@ -874,14 +874,14 @@ questions:
         Match each steel plant with the country that helped to build it.
         Plants: 1. Bhilai, 2. Rourkela, 3. Durgapur
         Countries: a. Britain, b. West Germany, c. Soviet Union
-      options: ["1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-c, 3-a", "1-a, 2-b, 3-c"]
+      options: ["1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c"]
       solution: Bhilai had Soviet help, Rourkela German help and Durgapur British help. Bokaro was later built with Soviet help too.
     hi:
       stem: |-
         इस्पात संयंत्रों को सहयोगी देश से सुमेलित कीजिए।
         संयंत्र: 1. भिलाई, 2. राउरकेला, 3. दुर्गापुर
         देश: a. ब्रिटेन, b. पश्चिम जर्मनी, c. सोवियत संघ
-      options: ["1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-c, 3-a", "1-a, 2-b, 3-c"]
+      options: ["1-c, 2-b, 3-a", "1-c, 2-a, 3-b", "1-b, 2-a, 3-c", "1-a, 2-b, 3-c"]
       solution: भिलाई सोवियत, राउरकेला जर्मन और दुर्गापुर ब्रिटिश सहयोग से बना। बाद में बोकारो भी सोवियत सहयोग से बना।
   - id: geography-073
     topicId: resources-and-transport
@@ -1004,7 +1004,7 @@ questions:
         2. Kenya
         3. Indonesia
         4. Brazil
-      options: ["2, 3 and 4 only", "1, 2 and 3 only", 2 and 4 only, "1, 3 and 4 only"]
+      options: ["2, 3 and 4 only", 2 and 4 only, "1, 2 and 3 only", 1 and 3 only]
       solution: The Equator crosses Kenya, Indonesia and northern Brazil. Egypt lies far to the north, on the Tropic of Cancer.
     hi:
       stem: |-
@@ -1013,7 +1013,7 @@ questions:
         2. केन्या
         3. इंडोनेशिया
         4. ब्राज़ील
-      options: ["केवल 2, 3 और 4", "केवल 1, 2 और 3", केवल 2 और 4, "केवल 1, 3 और 4"]
+      options: ["केवल 2, 3 और 4", केवल 2 और 4, "केवल 1, 2 और 3", केवल 1 और 3]
       solution: विषुवत रेखा केन्या, इंडोनेशिया और उत्तरी ब्राज़ील से गुज़रती है। मिस्र बहुत उत्तर में कर्क रेखा पर है।
   - id: geography-081
     topicId: india-location-and-relief

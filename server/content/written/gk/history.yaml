@@ -843,20 +843,20 @@ questions:
     level: advanced
     en:
       stem: |-
-        Which statements about the Satavahanas are correct?
+        Which of these statements about the Satavahanas is or are correct?
         1. Several kings were named after their mothers.
         2. Their inscriptions are mainly in Tamil.
-        3. They issued lead coins.
-      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, "1, 2 and 3"]
-      solution: Gautamiputra and Vasishthiputra are names taken from mothers, and lead coins are common. Their official language was Prakrit.
+        3. They issued mostly gold coins.
+      options: [1 only, 1 and 3 only, 1 and 2 only, 2 and 3 only]
+      solution: Gautamiputra and Vasishthiputra are names taken from mothers. Their official language was Prakrit, and their coins were mostly of lead and copper.
     hi:
       stem: |-
-        सातवाहनों के बारे में कौन-से कथन सही हैं?
+        सातवाहनों के बारे में कौन-सा/से कथन सही है/हैं?
         1. कई राजाओं के नाम माता के नाम पर थे।
         2. उनके अभिलेख मुख्यतः तमिल में हैं।
-        3. उन्होंने सीसे के सिक्के चलाए।
-      options: [केवल 1 और 3, केवल 1 और 2, केवल 2 और 3, "1, 2 और 3"]
-      solution: गौतमीपुत्र और वासिष्ठीपुत्र मातृनाम हैं और सीसे के सिक्के बहुत मिले हैं। उनकी राजभाषा प्राकृत थी।
+        3. उन्होंने अधिकतर सोने के सिक्के चलाए।
+      options: [केवल 1, केवल 1 और 3, केवल 1 और 2, केवल 2 और 3]
+      solution: गौतमीपुत्र और वासिष्ठीपुत्र मातृनाम हैं। उनकी राजभाषा प्राकृत थी और उनके सिक्के अधिकतर सीसे व ताँबे के थे।
   - id: history-071
     topicId: sultanate-period
     level: advanced
@@ -887,7 +887,7 @@ questions:
         1. Dug a network of irrigation canals
         2. Set up a department for slaves
         3. Introduced a token currency
-      options: [1 and 2 only, 2 and 3 only, 1 and 3 only, "1, 2 and 3"]
+      options: [1 and 2 only, 2 only, 1 and 3 only, 2 and 3 only]
       solution: Firuz dug canals from the Yamuna and the Sutlej and set up the Diwan-i-Bandagan. The token currency was his predecessor's experiment.
     hi:
       stem: |-
@@ -895,7 +895,7 @@ questions:
         1. सिंचाई की नहरें खुदवाईं
         2. दासों का विभाग बनाया
         3. सांकेतिक मुद्रा चलाई
-      options: [केवल 1 और 2, केवल 2 और 3, केवल 1 और 3, "1, 2 और 3"]
+      options: [केवल 1 और 2, केवल 2, केवल 1 और 3, केवल 2 और 3]
       solution: फिरोज़ ने यमुना और सतलुज से नहरें निकालीं और दीवान-ए-बंदगान बनाया। सांकेतिक मुद्रा उसके पूर्ववर्ती सुल्तान का प्रयोग था।
   - id: history-073
     topicId: sultanate-period
@@ -936,19 +936,19 @@ questions:
     level: advanced
     en:
       stem: |-
-        Which visitors to Vijayanagara are correctly matched with their homelands?
+        Which of these visitors to Vijayanagara is or are correctly matched with a homeland?
         1. Niccolo de Conti – Portugal
-        2. Abdur Razzaq – Persia
+        2. Abdur Razzaq – Egypt
         3. Domingo Paes – Portugal
-      options: [2 and 3 only, 1 and 2 only, 1 and 3 only, "1, 2 and 3"]
+      options: [3 only, 2 and 3 only, 1 and 3 only, 1 and 2 only]
       solution: Conti was a Venetian merchant from Italy. Abdur Razzaq came as the Persian ruler's envoy, and Paes was a Portuguese traveller.
     hi:
       stem: |-
-        विजयनगर आए कौन-से यात्री अपने देश से सुमेलित हैं?
+        विजयनगर आए यात्रियों में कौन-सा/से अपने देश से सुमेलित है/हैं?
         1. निकोलो डी कोंटी – पुर्तगाल
-        2. अब्दुर्रज़्ज़ाक – फ़ारस
+        2. अब्दुर्रज़्ज़ाक – मिस्र
         3. डोमिंगो पेस – पुर्तगाल
-      options: [केवल 2 और 3, केवल 1 और 2, केवल 1 और 3, "1, 2 और 3"]
+      options: [केवल 3, केवल 2 और 3, केवल 1 और 3, केवल 1 और 2]
       solution: कोंटी इटली के वेनिस का व्यापारी था। अब्दुर्रज़्ज़ाक फ़ारस के शासक का दूत और पेस पुर्तगाली यात्री था।
   - id: history-076
     topicId: mughals-and-marathas
@@ -976,19 +976,19 @@ questions:
     level: advanced
     en:
       stem: |-
-        Which statements about the mansabdari system are correct?
+        Which of these statements about the mansabdari system is or are correct?
         1. Zat fixed an officer's personal rank and pay.
         2. A mansab passed by right from father to son.
         3. Sawar showed the horsemen he had to maintain.
-      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, "1, 2 and 3"]
+      options: [1 and 3 only, 1 only, 2 and 3 only, 1 and 2 only]
       solution: Zat and sawar were the two ranks of a mansabdar. A mansab was not hereditary; the emperor granted, raised or withdrew it.
     hi:
       stem: |-
-        मनसबदारी व्यवस्था के बारे में कौन-से कथन सही हैं?
+        मनसबदारी व्यवस्था के बारे में कौन-सा/से कथन सही है/हैं?
         1. ज़ात से अधिकारी का पद और वेतन तय होता था।
         2. मनसब पर पिता के बाद पुत्र का अधिकार होता था।
         3. सवार से उसके घुड़सवारों की संख्या तय होती थी।
-      options: [केवल 1 और 3, केवल 1 और 2, केवल 2 और 3, "1, 2 और 3"]
+      options: [केवल 1 और 3, केवल 1, केवल 2 और 3, केवल 1 और 2]
       solution: ज़ात और सवार मनसबदार के दो दर्जे थे। मनसब वंशानुगत नहीं था; बादशाह ही उसे देता, बढ़ाता या छीनता था।
   - id: history-078
     topicId: mughals-and-marathas

@@ -762,7 +762,7 @@ questions:
       solution: The press law and the start of the Afghan war both date from 1878, under Lytton. The first Factory Act came in 1881, under Ripon.
     hi:
       stem: |-
-        इनमें से कौन-से वायसराय लॉर्ड लिटन के कार्यकाल से संबंधित हैं?
+        वायसराय लॉर्ड लिटन के कार्यकाल से इनमें से कौन-से संबंधित हैं?
         1. वर्नाक्युलर प्रेस एक्ट
         2. प्रथम कारखाना अधिनियम
         3. द्वितीय आंग्ल-अफ़गान युद्ध

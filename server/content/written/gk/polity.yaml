@@ -645,7 +645,7 @@ questions:
       options: [One twelfth, One sixth, One third, One fourth]
       solution: Graduates and teachers each elect a twelfth. Local bodies and MLAs each elect a third, and the Governor nominates the rest.
     hi:
-      stem: विधान परिषद के कितने सदस्य स्नातकों द्वारा चुने जाते हैं?
+      stem: विधान परिषद की कुल सदस्य संख्या का कितना भाग स्नातकों द्वारा चुना जाता है?
       options: [बारहवाँ भाग, छठा भाग, एक-तिहाई भाग, एक-चौथाई भाग]
       solution: स्नातक और शिक्षक बारहवाँ-बारहवाँ भाग चुनते हैं। स्थानीय निकाय और विधायक एक-एक तिहाई चुनते हैं और शेष को राज्यपाल मनोनीत करता है।
   - id: polity-058
@@ -738,7 +738,7 @@ questions:
         2. Developing a scientific temper
         3. Paying taxes on time
         4. Safeguarding public property
-      options: [2 and 4 only, "1, 2 and 4 only", 1 and 3 only, "2, 3 and 4 only"]
+      options: [2 and 4 only, "1, 2 and 3 only", "1, 2 and 4 only", 1 and 3 only]
       solution: The duties include a scientific temper and the care of public property. Voting and paying taxes are not on the list.
     hi:
       stem: |-
@@ -747,7 +747,7 @@ questions:
         2. वैज्ञानिक दृष्टिकोण विकसित करना
         3. समय पर कर चुकाना
         4. सार्वजनिक संपत्ति की रक्षा करना
-      options: [केवल 2 और 4, "केवल 1, 2 और 4", केवल 1 और 3, "केवल 2, 3 और 4"]
+      options: [केवल 2 और 4, "केवल 1, 2 और 3", "केवल 1, 2 और 4", केवल 1 और 3]
       solution: वैज्ञानिक दृष्टिकोण और सार्वजनिक संपत्ति की रक्षा कर्तव्यों में शामिल हैं। मतदान और कर चुकाना इस सूची में नहीं हैं।
   - id: polity-065
     topicId: constitution-and-rights
@@ -895,7 +895,7 @@ questions:
         2. Municipal corporations
         3. State Legislative Councils
         4. Speaker of the Lok Sabha
-      options: [1 and 3 only, "1, 2 and 3 only", 1 and 4 only, "2, 3 and 4 only"]
+      options: [1 and 3 only, "1, 2 and 3 only", 2 and 4 only, 1 and 4 only]
       solution: It conducts elections to Parliament, the state legislatures and the two highest offices. State Election Commissions hold local polls, and the House elects its own Speaker.
     hi:
       stem: |-
@@ -904,7 +904,7 @@ questions:
         2. नगर निगम
         3. राज्य विधान परिषदें
         4. लोकसभा अध्यक्ष
-      options: [केवल 1 और 3, "केवल 1, 2 और 3", केवल 1 और 4, "केवल 2, 3 और 4"]
+      options: [केवल 1 और 3, "केवल 1, 2 और 3", केवल 2 और 4, केवल 1 और 4]
       solution: यह संसद, राज्य विधानमंडलों, राष्ट्रपति और उपराष्ट्रपति के चुनाव कराता है। स्थानीय चुनाव राज्य निर्वाचन आयोग कराते हैं और अध्यक्ष को सदन स्वयं चुनता है।
   - id: polity-074
     topicId: courts-and-commissions
@@ -1025,7 +1025,7 @@ questions:
         3. Agriculture
         4. Weights and measures
       options: ["1, 2 and 4 only", 1 and 2 only, "1, 3 and 4 only", 2 and 3 only]
-      solution: These three moved, along with wildlife protection and the administration of justice. Agriculture remains a state subject.
+      solution: Education, forests, and weights and measures moved, along with wildlife protection and the administration of justice. Agriculture remains a state subject.
     hi:
       stem: |-
         1976 में इनमें से कौन-से विषय समवर्ती सूची में लाए गए?
@@ -1034,7 +1034,7 @@ questions:
         3. कृषि
         4. बाट और माप
       options: ["केवल 1, 2 और 4", केवल 1 और 2, "केवल 1, 3 और 4", केवल 2 और 3]
-      solution: इन तीनों के साथ वन्य जीव संरक्षण और न्याय प्रशासन भी समवर्ती सूची में आए। कृषि अब भी राज्य का विषय है।
+      solution: शिक्षा, वन तथा बाट और माप के साथ वन्य जीव संरक्षण और न्याय प्रशासन भी समवर्ती सूची में आए। कृषि अब भी राज्य का विषय है।
   - id: polity-081
     topicId: parliament-and-executive
     level: easy

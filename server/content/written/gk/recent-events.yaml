@@ -115,7 +115,7 @@ questions:
     hi:
       stem: 2022 में भारतीय मूल के पहले ब्रिटिश प्रधानमंत्री कौन बने?
       options: [ऋषि सुनक, सादिक खान, प्रीति पटेल, लियो वराडकर]
-      solution: इन कंजरवेटिव नेता ने अक्टूबर में लिज ट्रस का स्थान लिया। लियो वराडकर आयरलैंड के प्रधानमंत्री रहे।
+      solution: कंजरवेटिव नेता सुनक ने अक्टूबर में लिज ट्रस का स्थान लिया। लियो वराडकर आयरलैंड के प्रधानमंत्री रहे।
   - id: recent-events-010
     topicId: recent-world-events
     level: easy
@@ -577,7 +577,7 @@ questions:
     hi:
       stem: मई 2024 में भारत ने ईरान के किस बंदरगाह पर टर्मिनल चलाने का दस वर्षीय अनुबंध किया?
       options: [चाबहार, बंदर अब्बास, बुशहर, खुर्रमशहर]
-      solution: अनुबंध शाहिद बेहेश्ती टर्मिनल के लिए है। यह बंदरगाह पाकिस्तान से बचकर अफगानिस्तान का मार्ग देता है।
+      solution: अनुबंध शाहिद बेहेश्ती टर्मिनल के लिए है। यह बंदरगाह पाकिस्तान से गुजरे बिना अफगानिस्तान तक पहुँचने का मार्ग देता है।
   - id: recent-events-052
     topicId: recent-world-events
     level: hard
@@ -681,12 +681,12 @@ questions:
     topicId: recent-national-events
     level: advanced
     en:
-      stem: "Which statements about the women’s reservation amendment passed in 2023 are correct?\nI. It reserves a third of Lok Sabha seats.\nII. It covers the Rajya Sabha.\nIII. It covers state Legislative Assemblies."
-      options: [I and III, I and II, II and III, All three]
+      stem: "Which of these statements about the women’s reservation amendment passed in 2023 is or are correct?\nI. It reserves a third of Lok Sabha seats.\nII. It covers the Rajya Sabha.\nIII. It covers state Legislative Assemblies."
+      options: [I and III only, I only, I and II only, All three]
       solution: The Nari Shakti Vandan Adhiniyam covers the Lok Sabha and the Assemblies, including Delhi’s. It leaves out the Rajya Sabha and Legislative Councils.
     hi:
-      stem: "2023 में पारित महिला आरक्षण संशोधन के बारे में कौन-से कथन सही हैं?\nI. यह लोकसभा की एक-तिहाई सीटें आरक्षित करता है।\nII. यह राज्यसभा पर लागू है।\nIII. यह राज्य विधानसभाओं पर लागू है।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      stem: "2023 में पारित महिला आरक्षण संशोधन के बारे में कौन-सा/से कथन सही है/हैं?\nI. यह लोकसभा की एक-तिहाई सीटें आरक्षित करता है।\nII. यह राज्यसभा पर लागू है।\nIII. यह राज्य विधानसभाओं पर लागू है।"
+      options: [केवल I और III, केवल I, केवल I और II, तीनों]
       solution: नारी शक्ति वंदन अधिनियम लोकसभा और दिल्ली सहित विधानसभाओं के लिए है। राज्यसभा और विधान परिषदें इसमें नहीं हैं।
   - id: recent-events-062
     topicId: recent-national-events
@@ -715,22 +715,22 @@ questions:
     level: advanced
     en:
       stem: "Which of these were approved as classical languages in October 2024?\nI. Marathi and Bengali\nII. Pali and Prakrit\nIII. Maithili and Manipuri"
-      options: [I and II, I and III, II and III, All three]
+      options: [I and II only, I and III only, II and III only, All three]
       solution: The five added were Marathi, Pali, Prakrit, Assamese and Bengali. They raised the total to eleven.
     hi:
       stem: "अक्टूबर 2024 में इनमें से किन्हें शास्त्रीय भाषा का दर्जा मिला?\nI. मराठी और बांग्ला\nII. पालि और प्राकृत\nIII. मैथिली और मणिपुरी"
-      options: [I और II, I और III, II और III, इन तीनों को]
+      options: [केवल I और II, केवल I और III, केवल II और III, तीनों]
       solution: मराठी, पालि, प्राकृत, असमिया और बांग्ला, ये पाँच भाषाएँ जोड़ी गईं। इससे कुल संख्या ग्यारह हुई।
   - id: recent-events-065
     topicId: recent-national-events
     level: advanced
     en:
-      stem: "Which statements about the criminal laws in force from July 2024 are correct?\nI. The Bharatiya Nyaya Sanhita replaced the Code of Criminal Procedure.\nII. A new law replaced the Indian Evidence Act.\nIII. Community service was introduced as a punishment."
-      options: [II and III, I and II, I and III, All three]
+      stem: "Which of these statements about the criminal laws in force from July 2024 is or are correct?\nI. The Bharatiya Nyaya Sanhita replaced the Code of Criminal Procedure.\nII. A new law replaced the Indian Evidence Act.\nIII. Community service was introduced as a punishment."
+      options: [II and III only, III only, I and II only, I and III only]
       solution: The Nyaya Sanhita replaced the Indian Penal Code and added community service. The procedure code gave way to the Nagarik Suraksha Sanhita.
     hi:
-      stem: "जुलाई 2024 से लागू आपराधिक कानूनों के बारे में कौन-से कथन सही हैं?\nI. भारतीय न्याय संहिता ने दंड प्रक्रिया संहिता का स्थान लिया।\nII. पुराने साक्ष्य अधिनियम के स्थान पर नया कानून आया।\nIII. सामुदायिक सेवा को दंड के रूप में जोड़ा गया।"
-      options: [II और III, I और II, I और III, तीनों कथन]
+      stem: "जुलाई 2024 से लागू आपराधिक कानूनों के बारे में कौन-सा/से कथन सही है/हैं?\nI. भारतीय न्याय संहिता ने दंड प्रक्रिया संहिता का स्थान लिया।\nII. पुराने साक्ष्य अधिनियम के स्थान पर नया कानून आया।\nIII. सामुदायिक सेवा को दंड के रूप में जोड़ा गया।"
+      options: [केवल II और III, केवल III, केवल I और II, केवल I और III]
       solution: न्याय संहिता ने भारतीय दंड संहिता का स्थान लिया और सामुदायिक सेवा जोड़ी। दंड प्रक्रिया संहिता की जगह नागरिक सुरक्षा संहिता आई।
   - id: recent-events-066
     topicId: recent-national-events
@@ -792,11 +792,11 @@ questions:
     level: advanced
     en:
       stem: "Which of these were announced or launched alongside the G20 summit of September 2023?\nI. Global Biofuels Alliance\nII. Coalition for Disaster Resilient Infrastructure\nIII. India–Middle East–Europe Economic Corridor"
-      options: [I and III, I and II, II and III, All three]
+      options: [I and III only, I and II only, II and III only, All three]
       solution: The biofuels alliance and the corridor both date from that summit. The disaster coalition was launched in 2019.
     hi:
       stem: "सितंबर 2023 के G20 शिखर सम्मेलन के अवसर पर इनमें से किनकी घोषणा या शुरुआत हुई?\nI. वैश्विक जैव ईंधन गठबंधन\nII. आपदा रोधी अवसंरचना गठबंधन\nIII. भारत–मध्य पूर्व–यूरोप आर्थिक गलियारा"
-      options: [I और III, I और II, II और III, इन तीनों की]
+      options: [केवल I और III, केवल I और II, केवल II और III, तीनों]
       solution: जैव ईंधन गठबंधन और गलियारा दोनों इसी सम्मेलन के समय घोषित हुए। आपदा रोधी गठबंधन 2019 में बना था।
   - id: recent-events-072
     topicId: recent-world-events
@@ -814,11 +814,11 @@ questions:
     level: advanced
     en:
       stem: "Which statements about India’s neighbours are correct?\nI. Mohamed Muizzu became President of the Maldives in 2023.\nII. Anura Kumara Dissanayake became President of Sri Lanka in 2024.\nIII. Tshering Tobgay became Prime Minister of Bhutan in 2024."
-      options: [All three, I and II, I and III, II and III]
+      options: [All three, I and II only, I and III only, II and III only]
       solution: Muizzu succeeded Ibrahim Solih, and Dissanayake succeeded Ranil Wickremesinghe. Tobgay returned for a second term.
     hi:
       stem: "भारत के पड़ोसियों के बारे में कौन-से कथन सही हैं?\nI. मोहम्मद मुइज्जू 2023 में मालदीव के राष्ट्रपति बने।\nII. अनुरा कुमारा दिसानायके 2024 में श्रीलंका के राष्ट्रपति बने।\nIII. शेरिंग तोबगे 2024 में भूटान के प्रधानमंत्री बने।"
-      options: [तीनों कथन, I और II, I और III, II और III]
+      options: [तीनों, केवल I और II, केवल I और III, केवल II और III]
       solution: मुइज्जू ने इब्राहिम सोलिह का और दिसानायके ने रानिल विक्रमसिंघे का स्थान लिया। तोबगे दूसरी बार प्रधानमंत्री बने।
   - id: recent-events-074
     topicId: recent-world-events
@@ -846,12 +846,12 @@ questions:
     topicId: recent-sports-and-awards
     level: advanced
     en:
-      stem: "Which statements about India at the Olympics of 2024 are correct?\nI. The men’s hockey team won bronze.\nII. Aman Sehrawat won a medal in wrestling.\nIII. Lakshya Sen won a medal in badminton."
-      options: [I and II, I and III, II and III, All three]
+      stem: "Which of these statements about India at the Olympics of 2024 is or are correct?\nI. The men’s hockey team won silver.\nII. Aman Sehrawat won a medal in wrestling.\nIII. Lakshya Sen won a medal in badminton."
+      options: [II only, I and II only, I and III only, II and III only]
       solution: The hockey team beat Spain for bronze, and Sehrawat won a freestyle bronze. Lakshya Sen finished fourth.
     hi:
-      stem: "2024 के ओलंपिक में भारत के बारे में कौन-से कथन सही हैं?\nI. पुरुष हॉकी टीम ने कांस्य जीता।\nII. अमन सहरावत ने कुश्ती में पदक जीता।\nIII. लक्ष्य सेन ने बैडमिंटन में पदक जीता।"
-      options: [I और II, I और III, II और III, तीनों कथन]
+      stem: "2024 के ओलंपिक में भारत के बारे में कौन-सा/से कथन सही है/हैं?\nI. पुरुष हॉकी टीम ने रजत जीता।\nII. अमन सहरावत ने कुश्ती में पदक जीता।\nIII. लक्ष्य सेन ने बैडमिंटन में पदक जीता।"
+      options: [केवल II, केवल I और II, केवल I और III, केवल II और III]
       solution: हॉकी टीम ने स्पेन को हराकर और सहरावत ने फ्रीस्टाइल में कांस्य जीता। लक्ष्य सेन चौथे स्थान पर रहे।
   - id: recent-events-077
     topicId: recent-sports-and-awards
@@ -868,12 +868,12 @@ questions:
     topicId: recent-sports-and-awards
     level: advanced
     en:
-      stem: "Which statements about the Chess Olympiad are correct?\nI. India hosted it in 2022.\nII. India won the open section in 2022.\nIII. India won both the open and women’s sections in 2024."
-      options: [I and III, I and II, II and III, All three]
+      stem: "Which of these statements about the Chess Olympiad is or are correct?\nI. India hosted it in 2022.\nII. Uzbekistan won the open section in 2022.\nIII. India won both the open and women’s sections in 2024."
+      options: [All three, I and III only, II and III only, III only]
       solution: Uzbekistan won the open section at Mamallapuram near Chennai. India took both golds at Budapest two years later.
     hi:
-      stem: "शतरंज ओलंपियाड के बारे में कौन-से कथन सही हैं?\nI. 2022 में भारत इसका मेजबान था।\nII. 2022 में भारत ने ओपन वर्ग जीता।\nIII. 2024 में भारत ने ओपन और महिला दोनों वर्ग जीते।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      stem: "शतरंज ओलंपियाड के बारे में कौन-सा/से कथन सही है/हैं?\nI. 2022 में भारत इसका मेजबान था।\nII. 2022 में उज्बेकिस्तान ने ओपन वर्ग जीता।\nIII. 2024 में भारत ने ओपन और महिला दोनों वर्ग जीते।"
+      options: [तीनों, केवल I और III, केवल II और III, केवल III]
       solution: चेन्नई के पास मामल्लपुरम में ओपन वर्ग उज्बेकिस्तान ने जीता था। दो वर्ष बाद बुडापेस्ट में भारत ने दोनों स्वर्ण जीते।
   - id: recent-events-079
     topicId: recent-sports-and-awards

@@ -214,7 +214,7 @@ questions:
     hi:
       stem: भारत में शिक्षक दिवस किसके जन्मदिन पर मनाया जाता है?
       options: [एस. राधाकृष्णन, राजेंद्र प्रसाद, जवाहरलाल नेहरू, अबुल कलाम आजाद]
-      solution: इन दार्शनिक और राष्ट्रपति का जन्म 5 सितंबर को हुआ था। आजाद का जन्मदिन राष्ट्रीय शिक्षा दिवस है।
+      solution: दार्शनिक और पूर्व राष्ट्रपति राधाकृष्णन का जन्म 5 सितंबर को हुआ था। आजाद का जन्मदिन राष्ट्रीय शिक्षा दिवस है।
   - id: sports-and-organisations-019
     topicId: days-and-awards
     level: easy
@@ -478,7 +478,7 @@ questions:
     hi:
       stem: के. डी. जाधव ने 1952 के ओलंपिक में किस खेल में कांस्य जीता?
       options: [कुश्ती, मुक्केबाजी, निशानेबाजी, भारोत्तोलन]
-      solution: हेलसिंकी का यह पदक स्वतंत्र भारत का पहला व्यक्तिगत ओलंपिक पदक था। अगला पदक लिएंडर पेस ने 1996 में जीता।
+      solution: हेलसिंकी का यह पदक स्वतंत्र भारत का पहला व्यक्तिगत ओलंपिक पदक था। अगला व्यक्तिगत पदक लिएंडर पेस ने 1996 में जीता।
   - id: sports-and-organisations-043
     topicId: sports
     level: hard
@@ -626,13 +626,13 @@ questions:
     topicId: days-and-awards
     level: hard
     en:
-      stem: The first Jnanpith Award went to a writer in which language?
-      options: [Malayalam, Hindi, Bengali, Kannada]
-      solution: G. Sankara Kurup won it for 1965 for Odakkuzhal. Sumitranandan Pant was the first Hindi winner.
+      stem: The Kalinga Prize, given by UNESCO, honours work in which field?
+      options: [Popularising science, Conserving monuments, Promoting adult literacy, Defending press freedom]
+      solution: It honours people who explain science to the public, and was founded with a donation from Biju Patnaik of Odisha. Louis de Broglie was the first winner, in 1952.
     hi:
-      stem: पहला ज्ञानपीठ पुरस्कार किस भाषा के लेखक को मिला?
-      options: [मलयालम, हिंदी, बांग्ला, कन्नड़]
-      solution: जी. शंकर कुरुप को ‘ओडक्कुझल’ के लिए 1965 का पुरस्कार मिला। हिंदी में इसे सबसे पहले सुमित्रानंदन पंत ने पाया।
+      stem: यूनेस्को का कलिंग पुरस्कार किस क्षेत्र में योगदान के लिए दिया जाता है?
+      options: [विज्ञान का लोकप्रियकरण, प्राचीन स्मारकों का संरक्षण, प्रौढ़ साक्षरता का प्रसार, प्रेस की स्वतंत्रता की रक्षा]
+      solution: यह आम लोगों तक विज्ञान पहुँचाने वालों को मिलता है और ओडिशा के बीजू पटनायक के दान से आरंभ हुआ। 1952 में लुई दे ब्रॉग्ली इसके पहले विजेता बने।
   - id: sports-and-organisations-057
     topicId: days-and-awards
     level: hard
@@ -703,12 +703,12 @@ questions:
     topicId: sports
     level: advanced
     en:
-      stem: "Which statements about the Olympics are correct?\nI. The first modern Games were held in Athens.\nII. Women competed at those first Games.\nIII. The International Olympic Committee is based in Lausanne."
-      options: [I and III, I and II, II and III, All three]
+      stem: "Which of these statements about the Olympics is or are correct?\nI. The first modern Games were held in Athens.\nII. Women competed at those first Games.\nIII. The International Olympic Committee is based in Geneva."
+      options: [I only, I and III only, II and III only, I and II only]
       solution: Athens held the Games of 1896, and the committee is based in Lausanne. Women first competed at Paris in 1900.
     hi:
-      stem: "ओलंपिक के बारे में कौन-से कथन सही हैं?\nI. पहले आधुनिक खेल एथेंस में हुए।\nII. उन पहले खेलों में महिलाओं ने भाग लिया।\nIII. अंतरराष्ट्रीय ओलंपिक समिति का मुख्यालय लुसाने में है।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      stem: "ओलंपिक के बारे में कौन-सा/से कथन सही है/हैं?\nI. पहले आधुनिक खेल एथेंस में हुए।\nII. उन पहले खेलों में महिलाओं ने भाग लिया।\nIII. अंतरराष्ट्रीय ओलंपिक समिति का मुख्यालय जिनेवा में है।"
+      options: [केवल I, केवल I और III, केवल II और III, केवल I और II]
       solution: 1896 के खेल एथेंस में हुए और समिति लुसाने में है। महिलाओं ने पहली बार 1900 में पेरिस में भाग लिया।
   - id: sports-and-organisations-064
     topicId: sports
@@ -725,12 +725,12 @@ questions:
     topicId: sports
     level: advanced
     en:
-      stem: "Which statements about Indian men’s cricket are correct?\nI. C. K. Nayudu led India in its first Test.\nII. Anil Kumble took all ten wickets in a Test innings.\nIII. Sachin Tendulkar made India’s first Test triple century."
-      options: [I and II, I and III, II and III, All three]
+      stem: "Which of these statements about Indian men’s cricket is or are correct?\nI. C. K. Nayudu led India in its first Test.\nII. Anil Kumble took all ten wickets in a Test innings.\nIII. Virender Sehwag made India’s first Test triple century."
+      options: [All three, I and II only, II and III only, II only]
       solution: Nayudu led at Lord’s in 1932, and Kumble’s ten came against Pakistan in 1999. The first triple century was Virender Sehwag’s.
     hi:
-      stem: "भारतीय पुरुष क्रिकेट के बारे में कौन-से कथन सही हैं?\nI. पहले टेस्ट में सी. के. नायडू कप्तान थे।\nII. अनिल कुंबले ने टेस्ट पारी में सभी दस विकेट लिए।\nIII. भारत का पहला टेस्ट तिहरा शतक सचिन तेंदुलकर ने बनाया।"
-      options: [I और II, I और III, II और III, तीनों कथन]
+      stem: "भारतीय पुरुष क्रिकेट के बारे में कौन-सा/से कथन सही है/हैं?\nI. पहले टेस्ट में सी. के. नायडू कप्तान थे।\nII. अनिल कुंबले ने टेस्ट पारी में सभी दस विकेट लिए।\nIII. भारत का पहला टेस्ट तिहरा शतक वीरेंद्र सहवाग ने बनाया।"
+      options: [तीनों, केवल I और II, केवल II और III, केवल II]
       solution: नायडू 1932 में लॉर्ड्स में कप्तान थे और कुंबले ने 1999 में पाकिस्तान के दस विकेट लिए। पहला तिहरा शतक वीरेंद्र सहवाग का था।
   - id: sports-and-organisations-066
     topicId: sports
@@ -780,23 +780,23 @@ questions:
     topicId: organisations
     level: advanced
     en:
-      stem: "Which statements about the United Nations are correct?\nI. India is a founding member.\nII. Hindi is one of its six official languages.\nIII. Non-permanent members of the Security Council serve two-year terms."
-      options: [I and III, I and II, II and III, All three]
+      stem: "Which of these statements about the United Nations is or are correct?\nI. India is a founding member.\nII. Hindi is one of its six official languages.\nIII. Non-permanent members of the Security Council serve two-year terms."
+      options: [I and III only, I only, II and III only, I and II only]
       solution: India joined in 1945, and elected Council members serve two years. The official languages are Arabic, Chinese, English, French, Russian and Spanish.
     hi:
-      stem: "संयुक्त राष्ट्र के बारे में कौन-से कथन सही हैं?\nI. भारत इसका संस्थापक सदस्य है।\nII. हिंदी इसकी छह आधिकारिक भाषाओं में है।\nIII. सुरक्षा परिषद के अस्थायी सदस्यों का कार्यकाल दो वर्ष है।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      stem: "संयुक्त राष्ट्र के बारे में कौन-सा/से कथन सही है/हैं?\nI. भारत इसका संस्थापक सदस्य है।\nII. हिंदी इसकी छह आधिकारिक भाषाओं में है।\nIII. सुरक्षा परिषद के अस्थायी सदस्यों का कार्यकाल दो वर्ष है।"
+      options: [केवल I और III, केवल I, केवल II और III, केवल I और II]
       solution: भारत 1945 में सदस्य बना और परिषद के निर्वाचित सदस्य दो वर्ष रहते हैं। आधिकारिक भाषाएँ अरबी, चीनी, अंग्रेजी, फ्रांसीसी, रूसी और स्पेनी हैं।
   - id: sports-and-organisations-071
     topicId: organisations
     level: advanced
     en:
       stem: "Of which of these was India a member in 2024?\nI. The Commonwealth\nII. Nuclear Suppliers Group\nIII. Missile Technology Control Regime"
-      options: [I and III, I and II, II and III, All three]
+      options: [I and III only, I and II only, II and III only, All three]
       solution: India has long been in the Commonwealth and joined the missile regime in 2016. It had a waiver from the Nuclear Suppliers Group but not membership.
     hi:
       stem: "2024 में भारत इनमें से किनका सदस्य था?\nI. राष्ट्रमंडल\nII. परमाणु आपूर्तिकर्ता समूह\nIII. मिसाइल प्रौद्योगिकी नियंत्रण व्यवस्था"
-      options: [I और III, I और II, II और III, इन तीनों का]
+      options: [केवल I और III, केवल I और II, केवल II और III, तीनों]
       solution: भारत लंबे समय से राष्ट्रमंडल में है और 2016 में मिसाइल व्यवस्था से जुड़ा। परमाणु आपूर्तिकर्ता समूह से उसे छूट मिली थी, सदस्यता नहीं।
   - id: sports-and-organisations-072
     topicId: organisations
@@ -835,12 +835,12 @@ questions:
     topicId: days-and-awards
     level: advanced
     en:
-      stem: "Which statements about the Bharat Ratna are correct?\nI. It is restricted to Indian citizens.\nII. C. Rajagopalachari was among its first recipients.\nIII. Lal Bahadur Shastri received it posthumously."
-      options: [II and III, I and II, I and III, All three]
+      stem: "Which of these statements about the Bharat Ratna is or are correct?\nI. It is restricted to Indian citizens.\nII. C. Rajagopalachari was among its first recipients.\nIII. Lal Bahadur Shastri received it posthumously."
+      options: [II and III only, III only, I and II only, All three]
       solution: Rajagopalachari received it in 1954, and Shastri was the first posthumous recipient. Abdul Ghaffar Khan and Nelson Mandela received it as foreigners.
     hi:
-      stem: "भारत रत्न के बारे में कौन-से कथन सही हैं?\nI. यह केवल भारतीय नागरिकों को मिलता है।\nII. सी. राजगोपालाचारी इसके पहले प्राप्तकर्ताओं में थे।\nIII. लाल बहादुर शास्त्री को यह मरणोपरांत मिला।"
-      options: [II और III, I और II, I और III, तीनों कथन]
+      stem: "भारत रत्न के बारे में कौन-सा/से कथन सही है/हैं?\nI. यह केवल भारतीय नागरिकों को मिलता है।\nII. सी. राजगोपालाचारी इसके पहले प्राप्तकर्ताओं में थे।\nIII. लाल बहादुर शास्त्री को यह मरणोपरांत मिला।"
+      options: [केवल II और III, केवल III, केवल I और II, तीनों]
       solution: राजगोपालाचारी को यह 1954 में मिला और शास्त्री पहले मरणोपरांत प्राप्तकर्ता थे। विदेशी नागरिक अब्दुल गफ्फार खान और नेल्सन मंडेला को भी यह मिला।
   - id: sports-and-organisations-076
     topicId: days-and-awards
@@ -880,11 +880,11 @@ questions:
     level: advanced
     en:
       stem: "Which statements are correct?\nI. The Nobel Peace Prize is presented in Oslo.\nII. The Ramon Magsaysay Award is named after a President of the Philippines.\nIII. Vinoba Bhave was the first Indian to win the Magsaysay Award."
-      options: [All three, I and II, I and III, II and III]
+      options: [All three, I and II only, I and III only, II and III only]
       solution: The Peace Prize is given in Oslo and the other Nobel Prizes in Stockholm. Bhave won the Philippine award in its first year, 1958.
     hi:
       stem: "कौन-से कथन सही हैं?\nI. नोबेल शांति पुरस्कार ओस्लो में दिया जाता है।\nII. रेमन मैग्सेसे पुरस्कार फिलीपींस के एक राष्ट्रपति के नाम पर है।\nIII. मैग्सेसे पुरस्कार पाने वाले पहले भारतीय विनोबा भावे थे।"
-      options: [तीनों कथन, I और II, I और III, II और III]
+      options: [तीनों, केवल I और II, केवल I और III, केवल II और III]
       solution: शांति पुरस्कार ओस्लो में और अन्य नोबेल स्टॉकहोम में दिए जाते हैं। भावे को फिलीपींस का यह पुरस्कार इसके पहले वर्ष 1958 में मिला।
   - id: sports-and-organisations-080
     topicId: days-and-awards

@@ -210,11 +210,11 @@ questions:
     en:
       stem: Which city of Uttar Pradesh is known for making locks?
       options: [Aligarh, Bareilly, Jhansi, Gorakhpur]
-      solution: Locks and hardware are Aligarh’s signature products. The city is nicknamed Tala Nagari.
+      solution: Locks and hardware are Aligarh’s item in the ‘One District One Product’ scheme, and it is nicknamed Tala Nagari. Bareilly’s item is zari-zardozi and Gorakhpur’s is terracotta.
     hi:
       stem: उत्तर प्रदेश का कौन-सा शहर ताले बनाने के लिए प्रसिद्ध है?
       options: [अलीगढ़, बरेली, झाँसी, गोरखपुर]
-      solution: ताले और हार्डवेयर अलीगढ़ की पहचान हैं। इसे ताला नगरी भी कहते हैं।
+      solution: ‘एक जनपद एक उत्पाद’ योजना में अलीगढ़ का उत्पाद ताले और हार्डवेयर है, और इसे ताला नगरी कहते हैं। बरेली का उत्पाद जरी-जरदोजी और गोरखपुर का टेराकोटा है।
   - id: uttar-pradesh-019
     topicId: up-government-and-industry
     level: easy
@@ -555,7 +555,7 @@ questions:
     hi:
       stem: बाराबंकी का देवा शरीफ किसकी दरगाह है?
       options: [हाजी वारिस अली शाह, शेख सलीम चिश्ती, सैयद सालार मसूद, शाह बदीउद्दीन मदार]
-      solution: इन संत ने वारसी सिलसिला चलाया और यहाँ हर वर्ष बड़ा मेला लगता है। सालार मसूद की दरगाह बहराइच में है।
+      solution: हाजी वारिस अली शाह ने वारसी सिलसिला चलाया और यहाँ हर वर्ष बड़ा मेला लगता है। सालार मसूद की दरगाह बहराइच में है।
   - id: uttar-pradesh-050
     topicId: up-heritage
     level: hard
@@ -704,22 +704,22 @@ questions:
     level: advanced
     en:
       stem: "Which of these rivers join the Yamuna in Uttar Pradesh?\nI. Chambal\nII. Ramganga\nIII. Ken"
-      options: [I and III, I and II, II and III, All three]
+      options: [I and III only, I and II only, II and III only, All three]
       solution: The Chambal and the Ken reach the Yamuna from the southern plateau. The Ramganga comes from the Himalaya and joins the Ganga.
     hi:
       stem: "इनमें से कौन-सी नदियाँ उत्तर प्रदेश में यमुना से मिलती हैं?\nI. चंबल\nII. रामगंगा\nIII. केन"
-      options: [I और III, I और II, II और III, ये तीनों]
+      options: [केवल I और III, केवल I और II, केवल II और III, तीनों]
       solution: चंबल और केन दक्षिणी पठार से आकर यमुना में मिलती हैं। रामगंगा हिमालय से आकर गंगा में मिलती है।
   - id: uttar-pradesh-064
     topicId: up-land-and-wildlife
     level: advanced
     en:
-      stem: "Which statements about Uttar Pradesh in the census of 2011 are correct?\nI. Its sex ratio was above the national figure.\nII. Allahabad was its most populous district.\nIII. Ghaziabad was its most densely populated district."
-      options: [II and III, I and II, I and III, All three]
+      stem: "Which of these statements about Uttar Pradesh in the census of 2011 is or are correct?\nI. Its sex ratio was above the national figure.\nII. Lucknow was its most populous district.\nIII. Ghaziabad was its most densely populated district."
+      options: [III only, II and III only, I and II only, I and III only]
       solution: Allahabad, now Prayagraj, had the most people and Ghaziabad the highest density. The sex ratio was 912, below India’s 943.
     hi:
-      stem: "2011 की जनगणना में उत्तर प्रदेश के बारे में कौन-से कथन सही हैं?\nI. इसका लिंगानुपात राष्ट्रीय औसत से अधिक था।\nII. इलाहाबाद सर्वाधिक जनसंख्या वाला जिला था।\nIII. गाजियाबाद सर्वाधिक जनघनत्व वाला जिला था।"
-      options: [II और III, I और II, I और III, तीनों कथन]
+      stem: "2011 की जनगणना में उत्तर प्रदेश के बारे में कौन-सा/से कथन सही है/हैं?\nI. इसका लिंगानुपात राष्ट्रीय औसत से अधिक था।\nII. लखनऊ सर्वाधिक जनसंख्या वाला जिला था।\nIII. गाजियाबाद सर्वाधिक जनघनत्व वाला जिला था।"
+      options: [केवल III, केवल II और III, केवल I और II, केवल I और III]
       solution: इलाहाबाद (अब प्रयागराज) की जनसंख्या और गाजियाबाद का घनत्व सर्वाधिक था। लिंगानुपात 912 था, जो भारत के 943 से कम था।
   - id: uttar-pradesh-065
     topicId: up-land-and-wildlife
@@ -736,12 +736,12 @@ questions:
     topicId: up-land-and-wildlife
     level: advanced
     en:
-      stem: "Which statements about the borders of Uttar Pradesh are correct?\nI. Its longest border with a state is with Madhya Pradesh.\nII. It touches Himachal Pradesh.\nIII. It touches Punjab."
-      options: [I and II, I and III, II and III, All three]
+      stem: "Which of these statements about the borders of Uttar Pradesh is or are correct?\nI. Its longest border with a state is with Madhya Pradesh.\nII. It touches Himachal Pradesh.\nIII. It touches Punjab."
+      options: [I and II only, I only, I and III only, All three]
       solution: Madhya Pradesh runs along most of the south, and Saharanpur briefly touches Himachal Pradesh. Haryana lies between the state and Punjab.
     hi:
-      stem: "उत्तर प्रदेश की सीमाओं के बारे में कौन-से कथन सही हैं?\nI. राज्यों में इसकी सबसे लंबी सीमा मध्य प्रदेश से है।\nII. यह हिमाचल प्रदेश को छूता है।\nIII. यह पंजाब को छूता है।"
-      options: [I और II, I और III, II और III, तीनों कथन]
+      stem: "उत्तर प्रदेश की सीमाओं के बारे में कौन-सा/से कथन सही है/हैं?\nI. राज्यों में इसकी सबसे लंबी सीमा मध्य प्रदेश से है।\nII. यह हिमाचल प्रदेश को छूता है।\nIII. यह पंजाब को छूता है।"
+      options: [केवल I और II, केवल I, केवल I और III, तीनों]
       solution: दक्षिण की अधिकांश सीमा मध्य प्रदेश से है और सहारनपुर थोड़ा-सा हिमाचल से लगता है। पंजाब और इसके बीच हरियाणा है।
   - id: uttar-pradesh-067
     topicId: up-land-and-wildlife
@@ -791,12 +791,12 @@ questions:
     topicId: up-heritage
     level: advanced
     en:
-      stem: "Which of these in Uttar Pradesh were UNESCO World Heritage Sites in 2024?\nI. Agra Fort\nII. Jhansi Fort\nIII. Fatehpur Sikri"
-      options: [I and III, I and II, II and III, All three]
+      stem: "Which of these in Uttar Pradesh were World Heritage Sites in 2024?\nI. Agra Fort\nII. Jhansi Fort\nIII. Fatehpur Sikri"
+      options: [I and III only, I and II only, II and III only, All three]
       solution: Agra Fort and the Taj Mahal were listed in 1983, and Fatehpur Sikri in 1986. Jhansi Fort is a nationally protected monument.
     hi:
-      stem: "2024 में उत्तर प्रदेश के इनमें से कौन-से स्थल यूनेस्को विश्व धरोहर थे?\nI. आगरा का किला\nII. झाँसी का किला\nIII. फतेहपुर सीकरी"
-      options: [I और III, I और II, II और III, ये तीनों]
+      stem: "2024 में उत्तर प्रदेश के इनमें से कौन-से स्थल विश्व धरोहर थे?\nI. आगरा का किला\nII. झाँसी का किला\nIII. फतेहपुर सीकरी"
+      options: [केवल I और III, केवल I और II, केवल II और III, तीनों]
       solution: आगरा का किला और ताजमहल 1983 में तथा फतेहपुर सीकरी 1986 में सूचीबद्ध हुए। झाँसी का किला राष्ट्रीय संरक्षित स्मारक है।
   - id: uttar-pradesh-072
     topicId: up-heritage
@@ -813,12 +813,12 @@ questions:
     topicId: up-heritage
     level: advanced
     en:
-      stem: "Which statements about Buddhist sites in Uttar Pradesh are correct?\nI. The Dhamek Stupa is at Kushinagar.\nII. The Jetavana monastery was at Shravasti.\nIII. Sankisa is in Farrukhabad district."
-      options: [II and III, I and II, I and III, All three]
+      stem: "Which of these statements about Buddhist sites in Uttar Pradesh is or are correct?\nI. The Dhamek Stupa is at Sarnath.\nII. The Jetavana monastery was at Shravasti.\nIII. Sankisa is in Farrukhabad district."
+      options: [All three, I and II only, II and III only, I only]
       solution: The Buddha spent many rainy seasons at Jetavana, and Sankisa has an Ashokan elephant capital. The Dhamek Stupa is at Sarnath.
     hi:
-      stem: "उत्तर प्रदेश के बौद्ध स्थलों के बारे में कौन-से कथन सही हैं?\nI. धमेख स्तूप कुशीनगर में है।\nII. जेतवन विहार श्रावस्ती में था।\nIII. संकिसा फर्रुखाबाद जिले में है।"
-      options: [II और III, I और II, I और III, तीनों कथन]
+      stem: "उत्तर प्रदेश के बौद्ध स्थलों के बारे में कौन-सा/से कथन सही है/हैं?\nI. धमेख स्तूप सारनाथ में है।\nII. जेतवन विहार श्रावस्ती में था।\nIII. संकिसा फर्रुखाबाद जिले में है।"
+      options: [तीनों, केवल I और II, केवल II और III, केवल I]
       solution: बुद्ध ने जेतवन में अनेक वर्षावास किए और संकिसा में अशोक का गज-शीर्ष है। धमेख स्तूप सारनाथ में है।
   - id: uttar-pradesh-074
     topicId: up-government-and-industry
@@ -847,11 +847,11 @@ questions:
     level: advanced
     en:
       stem: "Which statements about Uttar Pradesh are correct?\nI. Its legislature has two Houses.\nII. Urdu is its second official language.\nIII. It elects 31 members to the Rajya Sabha."
-      options: [All three, I and II, I and III, II and III]
+      options: [All three, I and II only, I and III only, II and III only]
       solution: The state has an Assembly and a Council, and Urdu gained its status in 1989. Its 31 Rajya Sabha seats are the most of any state.
     hi:
       stem: "उत्तर प्रदेश के बारे में कौन-से कथन सही हैं?\nI. इसका विधानमंडल द्विसदनीय है।\nII. उर्दू इसकी दूसरी राजभाषा है।\nIII. यहाँ से राज्यसभा के 31 सदस्य चुने जाते हैं।"
-      options: [तीनों कथन, I और II, I और III, II और III]
+      options: [तीनों, केवल I और II, केवल I और III, केवल II और III]
       solution: राज्य में विधानसभा और विधान परिषद हैं, और उर्दू को यह दर्जा 1989 में मिला। इसकी 31 राज्यसभा सीटें सभी राज्यों में सर्वाधिक हैं।
   - id: uttar-pradesh-077
     topicId: up-government-and-industry
@@ -880,11 +880,11 @@ questions:
     level: advanced
     en:
       stem: "Which of these served both as Chief Minister of Uttar Pradesh and as Prime Minister?\nI. Charan Singh\nII. Chandra Shekhar\nIII. V. P. Singh"
-      options: [I and III, I and II, II and III, All three]
+      options: [I and III only, I only, II and III only, All three]
       solution: Charan Singh first led the state in 1967 and V. P. Singh in 1980. Chandra Shekhar of Ballia was never a Chief Minister.
     hi:
       stem: "इनमें से कौन उत्तर प्रदेश के मुख्यमंत्री और देश के प्रधानमंत्री, दोनों रहे?\nI. चरण सिंह\nII. चंद्रशेखर\nIII. वी. पी. सिंह"
-      options: [I और III, I और II, II और III, ये तीनों]
+      options: [केवल I और III, केवल I, केवल II और III, तीनों]
       solution: चरण सिंह पहली बार 1967 में और वी. पी. सिंह 1980 में मुख्यमंत्री बने। बलिया के चंद्रशेखर कभी मुख्यमंत्री नहीं रहे।
   - id: uttar-pradesh-080
     topicId: up-government-and-industry

@@ -681,12 +681,12 @@ questions:
     topicId: cells-plants-animals
     level: advanced
     en:
-      stem: "Which statements about bacteria are correct?\nI. They lack a nuclear membrane.\nII. They have ribosomes.\nIII. They have mitochondria."
-      options: [I and II, I and III, II and III, All three]
+      stem: "Which of these statements about bacteria is or are correct?\nI. They lack a nuclear membrane.\nII. They have ribosomes.\nIII. They have mitochondria."
+      options: [I and II only, I only, I and III only, All three]
       solution: Bacteria are prokaryotes, with no membrane-bound nucleus or mitochondria. Ribosomes have no membrane and are present.
     hi:
-      stem: "जीवाणुओं के बारे में कौन-से कथन सही हैं?\nI. इनमें केंद्रक झिल्ली नहीं होती।\nII. इनमें राइबोसोम होते हैं।\nIII. इनमें माइटोकॉन्ड्रिया होते हैं।"
-      options: [I और II, I और III, II और III, तीनों कथन]
+      stem: "जीवाणुओं के बारे में कौन-सा/से कथन सही है/हैं?\nI. इनमें केंद्रक झिल्ली नहीं होती।\nII. इनमें राइबोसोम होते हैं।\nIII. इनमें माइटोकॉन्ड्रिया होते हैं।"
+      options: [केवल I और II, केवल I, केवल I और III, तीनों]
       solution: जीवाणु प्रोकैरियोट हैं और इनमें झिल्लीबद्ध केंद्रक या माइटोकॉन्ड्रिया नहीं होते। झिल्लीरहित राइबोसोम इनमें पाए जाते हैं।
   - id: biology-062
     topicId: cells-plants-animals
@@ -726,11 +726,11 @@ questions:
     level: advanced
     en:
       stem: "Which statements are correct?\nI. The platypus is an egg-laying mammal.\nII. The crocodile has a four-chambered heart.\nIII. The shark has a skeleton of cartilage."
-      options: [All three, I and II, I and III, II and III]
+      options: [All three, I and II only, I and III only, II and III only]
       solution: The platypus and echidna lay eggs, and crocodiles differ from most reptiles in having four heart chambers. Sharks and rays are cartilaginous fishes.
     hi:
       stem: "कौन-से कथन सही हैं?\nI. प्लैटिपस अंडे देने वाला स्तनधारी है।\nII. मगरमच्छ का हृदय चार कक्षों वाला होता है।\nIII. शार्क का कंकाल उपास्थि का होता है।"
-      options: [तीनों कथन, I और II, I और III, II और III]
+      options: [तीनों, केवल I और II, केवल I और III, केवल II और III]
       solution: प्लैटिपस और एकिडना अंडे देते हैं, और अधिकांश सरीसृपों से भिन्न मगरमच्छ के हृदय में चार कक्ष होते हैं। शार्क और रे उपास्थिल मछलियाँ हैं।
   - id: biology-066
     topicId: cells-plants-animals
@@ -747,12 +747,12 @@ questions:
     topicId: cells-plants-animals
     level: advanced
     en:
-      stem: "Which statements about meiosis are correct?\nI. One parent cell gives four nuclei.\nII. It halves the chromosome number.\nIII. It is the division that heals a cut in the skin."
-      options: [I and II, I and III, II and III, All three]
+      stem: "Which of these statements about meiosis is or are correct?\nI. One parent cell gives two nuclei.\nII. It halves the chromosome number.\nIII. It is the division that heals a cut in the skin."
+      options: [II only, I and II only, I and III only, II and III only]
       solution: Meiosis makes four haploid nuclei and is used to form gametes. Growth and repair depend on mitosis.
     hi:
-      stem: "अर्धसूत्री विभाजन के बारे में कौन-से कथन सही हैं?\nI. एक जनक कोशिका से चार केंद्रक बनते हैं।\nII. इससे गुणसूत्रों की संख्या आधी होती है।\nIII. त्वचा का घाव इसी विभाजन से भरता है।"
-      options: [I और II, I और III, II और III, तीनों कथन]
+      stem: "अर्धसूत्री विभाजन के बारे में कौन-सा/से कथन सही है/हैं?\nI. एक जनक कोशिका से दो केंद्रक बनते हैं।\nII. इससे गुणसूत्रों की संख्या आधी होती है।\nIII. त्वचा का घाव इसी विभाजन से भरता है।"
+      options: [केवल II, केवल I और II, केवल I और III, केवल II और III]
       solution: अर्धसूत्री विभाजन से चार अगुणित केंद्रक बनते हैं और युग्मक इसी से बनते हैं। वृद्धि और मरम्मत समसूत्री विभाजन से होती है।
   - id: biology-068
     topicId: human-body
@@ -769,12 +769,12 @@ questions:
     topicId: human-body
     level: advanced
     en:
-      stem: "Which statements about bile are correct?\nI. It is made in the gall bladder.\nII. It breaks fat into small droplets.\nIII. It helps to neutralise acid from the stomach."
-      options: [II and III, I and II, I and III, All three]
+      stem: "Which of these statements about bile is or are correct?\nI. It is made in the gall bladder.\nII. It breaks fat into small droplets.\nIII. It helps to neutralise acid from the stomach."
+      options: [II and III only, II only, I and II only, All three]
       solution: The liver makes bile and the gall bladder only stores it. Bile emulsifies fat and, being alkaline, helps pancreatic enzymes to act.
     hi:
-      stem: "पित्त के बारे में कौन-से कथन सही हैं?\nI. यह पित्ताशय में बनता है।\nII. यह वसा को छोटी बूँदों में तोड़ता है।\nIII. यह आमाशय से आए अम्ल को उदासीन करने में सहायक है।"
-      options: [II और III, I और II, I और III, तीनों कथन]
+      stem: "पित्त के बारे में कौन-सा/से कथन सही है/हैं?\nI. यह पित्ताशय में बनता है।\nII. यह वसा को छोटी बूँदों में तोड़ता है।\nIII. यह आमाशय से आए अम्ल को उदासीन करने में सहायक है।"
+      options: [केवल II और III, केवल II, केवल I और II, तीनों]
       solution: पित्त यकृत में बनता है और पित्ताशय में केवल संचित होता है। यह वसा का पायसीकरण करता है और क्षारीय होने से अग्न्याशयी एंजाइमों की सहायता करता है।
   - id: biology-070
     topicId: human-body
@@ -792,22 +792,22 @@ questions:
     level: advanced
     en:
       stem: "Which of these happen when a person breathes in?\nI. The diaphragm contracts and flattens.\nII. Air pressure in the lungs rises above that outside.\nIII. The ribs move up and out."
-      options: [I and III, I and II, II and III, All three]
+      options: [I and III only, I and II only, II and III only, All three]
       solution: The diaphragm and ribs enlarge the chest cavity. Pressure in the lungs falls below that outside, so air flows in.
     hi:
       stem: "साँस भीतर लेते समय इनमें से क्या होता है?\nI. डायाफ्राम सिकुड़कर चपटा होता है।\nII. फेफड़ों में वायुदाब बाहर से अधिक हो जाता है।\nIII. पसलियाँ ऊपर और बाहर की ओर उठती हैं।"
-      options: [I और III, I और II, II और III, ये तीनों]
+      options: [केवल I और III, केवल I और II, केवल II और III, तीनों]
       solution: डायाफ्राम और पसलियाँ वक्ष गुहा को बड़ा करते हैं। फेफड़ों में दाब बाहर से कम होने पर वायु भीतर आती है।
   - id: biology-072
     topicId: human-body
     level: advanced
     en:
-      stem: "Which statements about the retina are correct?\nI. Rods provide colour vision.\nII. The image formed on it is real and inverted.\nIII. The blind spot has no light-sensitive cells."
-      options: [II and III, I and II, I and III, All three]
+      stem: "Which of these statements about the retina is or are correct?\nI. Cones provide colour vision.\nII. The image formed on it is real and inverted.\nIII. The blind spot has no light-sensitive cells."
+      options: [All three, II and III only, I and II only, II only]
       solution: Cones detect colour, while rods work in dim light. The lens forms an inverted image, and the blind spot is where the optic nerve leaves.
     hi:
-      stem: "रेटिना के बारे में कौन-से कथन सही हैं?\nI. शलाकाएँ रंगों का बोध कराती हैं।\nII. इस पर वास्तविक और उलटा प्रतिबिंब बनता है।\nIII. अंध बिंदु में प्रकाश-सुग्राही कोशिकाएँ नहीं होतीं।"
-      options: [II और III, I और II, I और III, तीनों कथन]
+      stem: "रेटिना के बारे में कौन-सा/से कथन सही है/हैं?\nI. शंकु रंगों का बोध कराते हैं।\nII. इस पर वास्तविक और उलटा प्रतिबिंब बनता है।\nIII. अंध बिंदु में प्रकाश-सुग्राही कोशिकाएँ नहीं होतीं।"
+      options: [तीनों, केवल II और III, केवल I और II, केवल II]
       solution: रंग शंकु पहचानते हैं, जबकि शलाकाएँ मंद प्रकाश में काम करती हैं। लेंस उलटा प्रतिबिंब बनाता है और अंध बिंदु से दृक् तंत्रिका निकलती है।
   - id: biology-073
     topicId: human-body
@@ -880,11 +880,11 @@ questions:
     level: advanced
     en:
       stem: "Which of these give passive immunity?\nI. Antibodies in a mother’s first milk\nII. An injection of anti-snake venom\nIII. Oral polio drops"
-      options: [I and II, I and III, II and III, All three]
+      options: [I and II only, I and III only, II and III only, All three]
       solution: Colostrum and antivenom supply ready-made antibodies. A vaccine makes the body produce its own, which is active immunity.
     hi:
       stem: "इनमें से किनसे निष्क्रिय प्रतिरक्षा मिलती है?\nI. माँ के पहले दूध के प्रतिरक्षी\nII. सर्प-विषरोधी इंजेक्शन\nIII. पोलियो की खुराक"
-      options: [I और II, I और III, II और III, इन तीनों से]
+      options: [केवल I और II, केवल I और III, केवल II और III, तीनों]
       solution: खीस और विषरोधी बने-बनाए प्रतिरक्षी देते हैं। टीके से शरीर स्वयं प्रतिरक्षी बनाता है, जो सक्रिय प्रतिरक्षा है।
   - id: biology-080
     topicId: health-and-heredity

@@ -340,11 +340,11 @@ questions:
     topicId: reactions-acids-salts
     level: medium
     en:
-      stem: Which acid does a red ant inject when it stings?
+      stem: Which acid causes the burning of a common ant bite?
       options: [Formic acid, Oxalic acid, Malic acid, Ascorbic acid]
       solution: Formic (methanoic) acid causes the burning. A mild base such as calamine soothes it.
     hi:
-      stem: लाल चींटी के डंक में कौन-सा अम्ल होता है?
+      stem: सामान्य चींटी के काटने पर जलन किस अम्ल से होती है?
       options: [फॉर्मिक अम्ल, ऑक्सैलिक अम्ल, मैलिक अम्ल, ऐस्कॉर्बिक अम्ल]
       solution: जलन फॉर्मिक (मेथेनॉइक) अम्ल से होती है। कैलामाइन जैसा मृदु क्षारक इसमें आराम देता है।
   - id: chemistry-031
@@ -703,12 +703,12 @@ questions:
     topicId: matter-and-atoms
     level: advanced
     en:
-      stem: "Which statements hold from sodium to chlorine across the third period?\nI. Atomic radius decreases.\nII. Metallic character increases.\nIII. The number of valence electrons increases."
-      options: [I and III, I and II, II and III, All three]
+      stem: "Which of these statements is or are true from sodium to chlorine across the third period?\nI. Atomic radius increases.\nII. Metallic character increases.\nIII. The number of valence electrons increases."
+      options: [III only, I and III only, I and II only, II and III only]
       solution: Electrons join the same shell while the nuclear charge grows, so atoms shrink. They lose electrons less easily, so metallic character falls.
     hi:
-      stem: "तीसरे आवर्त में सोडियम से क्लोरीन की ओर जाने पर कौन-से कथन सही हैं?\nI. परमाणु त्रिज्या घटती है।\nII. धात्विक गुण बढ़ता है।\nIII. संयोजी इलेक्ट्रॉनों की संख्या बढ़ती है।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      stem: "तीसरे आवर्त में सोडियम से क्लोरीन की ओर जाने पर कौन-सा/से कथन सही है/हैं?\nI. परमाणु त्रिज्या बढ़ती है।\nII. धात्विक गुण बढ़ता है।\nIII. संयोजी इलेक्ट्रॉनों की संख्या बढ़ती है।"
+      options: [केवल III, केवल I और III, केवल I और II, केवल II और III]
       solution: इलेक्ट्रॉन उसी कोश में जुड़ते हैं और नाभिकीय आवेश बढ़ता है, अतः परमाणु छोटे होते हैं। इलेक्ट्रॉन त्यागना कठिन होने से धात्विक गुण घटता है।
   - id: chemistry-064
     topicId: matter-and-atoms
@@ -737,11 +737,11 @@ questions:
     level: advanced
     en:
       stem: "Which of these speed up the evaporation of water?\nI. A larger surface area\nII. Higher humidity\nIII. A stronger wind"
-      options: [I and III, I and II, II and III, All three]
+      options: [I and III only, I and II only, II and III only, All three]
       solution: A larger surface lets more molecules escape, and wind carries the vapour off. Humid air already holds much vapour and slows evaporation.
     hi:
       stem: "इनमें से किनसे जल का वाष्पीकरण तेज होता है?\nI. अधिक पृष्ठीय क्षेत्रफल\nII. अधिक आर्द्रता\nIII. तेज हवा"
-      options: [I और III, I और II, II और III, इन तीनों से]
+      options: [केवल I और III, केवल I और II, केवल II और III, तीनों]
       solution: बड़ी सतह से अधिक अणु निकलते हैं और हवा वाष्प को हटा देती है। आर्द्र वायु में पहले ही बहुत वाष्प होती है, अतः वाष्पीकरण धीमा पड़ता है।
   - id: chemistry-067
     topicId: matter-and-atoms
@@ -781,22 +781,22 @@ questions:
     level: advanced
     en:
       stem: "Arrange these aqueous solutions by increasing pH.\nP. Sodium carbonate\nQ. Ammonium chloride\nR. Potassium nitrate"
-      options: [Q–R–P, P–R–Q, R–Q–P, Q–P–R]
+      options: [Q–R–P, P–R–Q, R–P–Q, Q–P–R]
       solution: Ammonium chloride, from a strong acid and a weak base, is acidic. Potassium nitrate is neutral, and sodium carbonate, from a weak acid, is basic.
     hi:
       stem: "इन जलीय विलयनों को pH के बढ़ते क्रम में रखिए।\nP. सोडियम कार्बोनेट\nQ. अमोनियम क्लोराइड\nR. पोटैशियम नाइट्रेट"
-      options: [Q–R–P, P–R–Q, R–Q–P, Q–P–R]
+      options: [Q–R–P, P–R–Q, R–P–Q, Q–P–R]
       solution: प्रबल अम्ल और दुर्बल क्षारक से बना अमोनियम क्लोराइड अम्लीय है। पोटैशियम नाइट्रेट उदासीन और दुर्बल अम्ल से बना सोडियम कार्बोनेट क्षारीय है।
   - id: chemistry-071
     topicId: reactions-acids-salts
     level: advanced
     en:
-      stem: "Which statements about the chlor-alkali process are correct?\nI. It electrolyses brine.\nII. Chlorine is released at the cathode.\nIII. Sodium hydroxide is a product."
-      options: [I and III, I and II, II and III, All three]
+      stem: "Which of these statements about the chlor-alkali process is or are correct?\nI. It electrolyses brine.\nII. Chlorine is released at the anode.\nIII. Sodium hydroxide is a product."
+      options: [All three, I and III only, I and II only, I only]
       solution: Electrolysis of brine gives chlorine at the anode and hydrogen at the cathode. Sodium hydroxide forms near the cathode.
     hi:
-      stem: "क्लोर-क्षार प्रक्रिया के बारे में कौन-से कथन सही हैं?\nI. इसमें लवण-जल का विद्युत अपघटन होता है।\nII. क्लोरीन कैथोड पर निकलती है।\nIII. सोडियम हाइड्रॉक्साइड एक उत्पाद है।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      stem: "क्लोर-क्षार प्रक्रिया के बारे में कौन-सा/से कथन सही है/हैं?\nI. इसमें लवण-जल का विद्युत अपघटन होता है।\nII. क्लोरीन ऐनोड पर निकलती है।\nIII. सोडियम हाइड्रॉक्साइड एक उत्पाद है।"
+      options: [तीनों, केवल I और III, केवल I और II, केवल I]
       solution: लवण-जल के विद्युत अपघटन से ऐनोड पर क्लोरीन और कैथोड पर हाइड्रोजन मिलती है। सोडियम हाइड्रॉक्साइड कैथोड के पास बनता है।
   - id: chemistry-072
     topicId: reactions-acids-salts
@@ -825,11 +825,11 @@ questions:
     level: advanced
     en:
       stem: "Which of these are exothermic?\nI. Adding water to quicklime\nII. Diluting concentrated sulphuric acid\nIII. Splitting water by electrolysis"
-      options: [I and II, I and III, II and III, All three]
+      options: [I and II only, I only, II and III only, All three]
       solution: Slaking lime and diluting the acid both release much heat, so acid is added slowly to water. Electrolysis takes in energy.
     hi:
       stem: "इनमें से कौन-से प्रक्रम ऊष्माक्षेपी हैं?\nI. बिना बुझे चूने में जल मिलाना\nII. सांद्र सल्फ्यूरिक अम्ल को तनु करना\nIII. जल का विद्युत अपघटन"
-      options: [I और II, I और III, II और III, ये तीनों]
+      options: [केवल I और II, केवल I, केवल II और III, तीनों]
       solution: चूना बुझाने और अम्ल तनु करने में बहुत ऊष्मा निकलती है, इसलिए अम्ल को धीरे-धीरे जल में डालते हैं। विद्युत अपघटन ऊर्जा लेता है।
   - id: chemistry-075
     topicId: metals-and-carbon
@@ -868,12 +868,12 @@ questions:
     topicId: metals-and-carbon
     level: advanced
     en:
-      stem: "Which statements about the electrolytic refining of copper are correct?\nI. Impure copper is the cathode.\nII. The electrolyte is acidified copper sulphate.\nIII. Insoluble impurities settle below the anode."
-      options: [II and III, I and II, I and III, All three]
+      stem: "Which of these statements about the electrolytic refining of copper is or are correct?\nI. Impure copper is the cathode.\nII. The electrolyte is acidified copper sulphate.\nIII. Insoluble impurities settle below the anode."
+      options: [II and III only, II only, I and II only, I and III only]
       solution: Impure copper is the anode and dissolves, while pure copper deposits on the cathode. The anode mud may contain silver and gold.
     hi:
-      stem: "ताँबे के विद्युत अपघटनी परिष्करण के बारे में कौन-से कथन सही हैं?\nI. अशुद्ध ताँबा कैथोड होता है।\nII. विद्युत अपघट्य अम्लीकृत कॉपर सल्फेट होता है।\nIII. अविलेय अशुद्धियाँ ऐनोड के नीचे बैठती हैं।"
-      options: [II और III, I और II, I और III, तीनों कथन]
+      stem: "ताँबे के विद्युत अपघटनी परिष्करण के बारे में कौन-सा/से कथन सही है/हैं?\nI. अशुद्ध ताँबा कैथोड होता है।\nII. विद्युत अपघट्य अम्लीकृत कॉपर सल्फेट होता है।\nIII. अविलेय अशुद्धियाँ ऐनोड के नीचे बैठती हैं।"
+      options: [केवल II और III, केवल II, केवल I और II, केवल I और III]
       solution: अशुद्ध ताँबा ऐनोड बनकर घुलता है और शुद्ध ताँबा कैथोड पर जमता है। ऐनोड पंक में चाँदी और सोना मिल सकते हैं।
   - id: chemistry-079
     topicId: metals-and-carbon
@@ -891,11 +891,11 @@ questions:
     level: advanced
     en:
       stem: "Which statements are correct?\nI. In a soap micelle in water, the hydrocarbon tails point inward.\nII. Soap forms scum with calcium ions.\nIII. Synthetic detergents fail to clean in hard water."
-      options: [I and II, I and III, II and III, All three]
+      options: [I and II only, I and III only, II and III only, All three]
       solution: The tails hold oil at the centre of the micelle, and calcium ions precipitate soap. Detergents form no such scum and work in hard water.
     hi:
       stem: "कौन-से कथन सही हैं?\nI. जल में साबुन के मिसेल की हाइड्रोकार्बन पूँछें भीतर की ओर होती हैं।\nII. साबुन कैल्सियम आयनों के साथ अवक्षेप बनाता है।\nIII. संश्लेषित अपमार्जक कठोर जल में सफाई नहीं कर पाते।"
-      options: [I और II, I और III, II और III, तीनों कथन]
+      options: [केवल I और II, केवल I और III, केवल II और III, तीनों]
       solution: पूँछें तेल को मिसेल के केंद्र में पकड़ती हैं और कैल्सियम आयन साबुन को अवक्षेपित करते हैं। अपमार्जक ऐसा अवक्षेप नहीं बनाते और कठोर जल में भी काम करते हैं।
   - id: chemistry-081
     topicId: metals-and-carbon

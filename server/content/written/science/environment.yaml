@@ -344,13 +344,13 @@ questions:
     topicId: ecology
     level: medium
     en:
-      stem: The long winter sleep of some animals is called
+      stem: The months-long dormancy of some animals of polar regions is called
       options: [hibernation, aestivation, migration, camouflage]
       solution: Body processes slow down, which saves energy while food is scarce. A similar rest in summer is aestivation.
     hi:
-      stem: कुछ जंतुओं का सर्दियों में लंबे समय तक निष्क्रिय पड़े रहना क्या कहलाता है?
-      options: [हाइबरनेशन, एस्टिवेशन, माइग्रेशन, कैमोफ्लाज]
-      solution: शीतनिद्रा (हाइबरनेशन) में शारीरिक क्रियाएँ धीमी होने से ऊर्जा बचती है। गर्मियों की ऐसी निष्क्रियता एस्टिवेशन है।
+      stem: ध्रुवीय क्षेत्रों के कुछ जंतुओं का महीनों तक निष्क्रिय पड़े रहना क्या कहलाता है?
+      options: [शीतनिद्रा, ग्रीष्मनिद्रा, प्रवसन, छद्मावरण]
+      solution: शीतनिद्रा (हाइबरनेशन) में शारीरिक क्रियाएँ धीमी होने से भोजन की कमी के दिनों में ऊर्जा बचती है। गर्मियों की ऐसी निष्क्रियता ग्रीष्मनिद्रा (एस्टिवेशन) है।
   - id: environment-031
     topicId: pollution-and-conservation
     level: medium
@@ -839,12 +839,12 @@ questions:
     topicId: ecology
     level: advanced
     en:
-      stem: "Which statements about an ecosystem are correct?\nI. Energy flows in one direction.\nII. Nutrients are used again and again.\nIII. A species can occupy only one trophic level."
-      options: [I and II, I and III, II and III, All three]
+      stem: "Which of these statements about an ecosystem is or are correct?\nI. Energy flows in one direction.\nII. Nutrients are used again and again.\nIII. A species can occupy only one trophic level."
+      options: [I and II only, II only, II and III only, All three]
       solution: Energy leaves as heat, whereas nutrients cycle. A sparrow feeds at one level when eating seeds and at another when eating insects.
     hi:
-      stem: "पारितंत्र के बारे में कौन-से कथन सही हैं?\nI. ऊर्जा का प्रवाह एक दिशा में होता है।\nII. पोषक तत्व बार-बार उपयोग होते हैं।\nIII. एक प्रजाति केवल एक पोषी स्तर पर हो सकती है।"
-      options: [I और II, I और III, II और III, तीनों कथन]
+      stem: "पारितंत्र के बारे में कौन-सा/से कथन सही है/हैं?\nI. ऊर्जा का प्रवाह एक दिशा में होता है।\nII. पोषक तत्व बार-बार उपयोग होते हैं।\nIII. एक प्रजाति केवल एक पोषी स्तर पर हो सकती है।"
+      options: [केवल I और II, केवल II, केवल II और III, तीनों]
       solution: ऊर्जा ऊष्मा बनकर निकल जाती है, जबकि पोषक तत्वों का चक्र चलता है। गौरैया बीज खाते समय एक और कीट खाते समय दूसरे स्तर पर होती है।
   - id: environment-076
     topicId: ecology
@@ -873,11 +873,11 @@ questions:
     level: advanced
     en:
       stem: "Which of these are invasive alien plants in India?\nI. Lantana\nII. Water hyacinth\nIII. Parthenium"
-      options: [All three, I and II, I and III, II and III]
+      options: [All three, I and II only, I and III only, II and III only]
       solution: All came from tropical America and crowd out native plants. Lantana invades forests, hyacinth chokes ponds and Parthenium overruns open land.
     hi:
       stem: "इनमें से कौन भारत में आक्रामक विदेशी पौधे हैं?\nI. लैंटाना\nII. जलकुंभी\nIII. गाजर घास"
-      options: [ये तीनों, I और II, I और III, II और III]
+      options: [तीनों, केवल I और II, केवल I और III, केवल II और III]
       solution: ये सभी उष्णकटिबंधीय अमेरिका से आए और देशज पौधों को दबाते हैं। लैंटाना वनों में, जलकुंभी तालाबों में और गाजर घास खुली भूमि पर फैलती है।
   - id: environment-079
     topicId: pollution-and-conservation
@@ -927,23 +927,23 @@ questions:
     topicId: pollution-and-conservation
     level: advanced
     en:
-      stem: "Which statements are correct?\nI. A catalytic converter changes carbon monoxide into carbon dioxide.\nII. An electrostatic precipitator removes dust from chimney gases.\nIII. Coarse dust reaches deeper into the lungs than fine dust."
-      options: [I and II, I and III, II and III, All three]
-      solution: Converters oxidise exhaust gases, and precipitators trap charged dust on plates. It is the finest particles that go deepest into the lungs.
+      stem: "Which of these statements is or are correct?\nI. A catalytic converter changes carbon dioxide into carbon monoxide.\nII. An electrostatic precipitator removes dust from chimney gases.\nIII. Coarse dust reaches deeper into the lungs than fine dust."
+      options: [II only, I and II only, I and III only, II and III only]
+      solution: Precipitators trap charged dust on plates. A converter oxidises carbon monoxide to carbon dioxide, and it is the finest particles that go deepest into the lungs.
     hi:
-      stem: "कौन-से कथन सही हैं?\nI. उत्प्रेरकी परिवर्तक कार्बन मोनोऑक्साइड को कार्बन डाइऑक्साइड में बदलता है।\nII. स्थिरवैद्युत अवक्षेपित्र चिमनी की गैसों से धूल हटाता है।\nIII. मोटी धूल महीन धूल की अपेक्षा फेफड़ों में अधिक गहराई तक जाती है।"
-      options: [I और II, I और III, II और III, तीनों कथन]
-      solution: परिवर्तक धुएँ की गैसों का ऑक्सीकरण करता है और अवक्षेपित्र आवेशित धूल को प्लेटों पर रोकता है। फेफड़ों में सबसे गहरे सबसे महीन कण जाते हैं।
+      stem: "कौन-सा/से कथन सही है/हैं?\nI. उत्प्रेरकी परिवर्तक कार्बन डाइऑक्साइड को कार्बन मोनोऑक्साइड में बदलता है।\nII. स्थिरवैद्युत अवक्षेपित्र चिमनी की गैसों से धूल हटाता है।\nIII. मोटी धूल महीन धूल की अपेक्षा फेफड़ों में अधिक गहराई तक जाती है।"
+      options: [केवल II, केवल I और II, केवल I और III, केवल II और III]
+      solution: अवक्षेपित्र आवेशित धूल को प्लेटों पर रोकता है। परिवर्तक कार्बन मोनोऑक्साइड को कार्बन डाइऑक्साइड में बदलता है और फेफड़ों में सबसे गहरे सबसे महीन कण जाते हैं।
   - id: environment-084
     topicId: pollution-and-conservation
     level: advanced
     en:
       stem: "Which statements about a biogas plant are correct?\nI. Its microbes need a steady supply of oxygen.\nII. It can run on dung and kitchen waste.\nIII. The leftover slurry is a good manure."
-      options: [II and III, I and II, I and III, All three]
+      options: [II and III only, I and II only, I and III only, All three]
       solution: The digester is sealed because its microbes work without oxygen. The slurry keeps the nitrogen and phosphorus of the waste.
     hi:
       stem: "बायोगैस संयंत्र के बारे में कौन-से कथन सही हैं?\nI. इसके सूक्ष्मजीवों को लगातार ऑक्सीजन चाहिए।\nII. यह गोबर और रसोई के कचरे से चल सकता है।\nIII. बची हुई स्लरी अच्छी खाद है।"
-      options: [II और III, I और II, I और III, तीनों कथन]
+      options: [केवल II और III, केवल I और II, केवल I और III, तीनों]
       solution: पाचित्र बंद रखा जाता है, क्योंकि उसके सूक्ष्मजीव बिना ऑक्सीजन के काम करते हैं। स्लरी में कचरे की नाइट्रोजन और फॉस्फोरस बची रहती है।
   - id: environment-085
     topicId: plants-and-animals-around-us
@@ -960,12 +960,12 @@ questions:
     topicId: plants-and-animals-around-us
     level: advanced
     en:
-      stem: "Which statements about birds are correct?\nI. An owl’s eyes both face forward.\nII. The male baya weaves the nest.\nIII. Birds chew food with small teeth."
-      options: [I and II, I and III, II and III, All three]
+      stem: "Which of these statements about birds is or are correct?\nI. An owl’s eyes both face forward.\nII. The female baya weaves the nest.\nIII. Birds chew food with small teeth."
+      options: [I only, I and II only, II only, I and III only]
       solution: Forward-facing eyes help owls to judge distance, and the female baya chooses among nests woven by males. Birds have no teeth and grind food in the gizzard.
     hi:
-      stem: "पक्षियों के बारे में कौन-से कथन सही हैं?\nI. उल्लू की दोनों आँखें सामने होती हैं।\nII. नर बया घोंसला बुनता है।\nIII. पक्षी छोटे दाँतों से भोजन चबाते हैं।"
-      options: [I और II, I और III, II और III, तीनों कथन]
+      stem: "पक्षियों के बारे में कौन-सा/से कथन सही है/हैं?\nI. उल्लू की दोनों आँखें सामने होती हैं।\nII. मादा बया घोंसला बुनती है।\nIII. पक्षी छोटे दाँतों से भोजन चबाते हैं।"
+      options: [केवल I, केवल I और II, केवल II, केवल I और III]
       solution: सामने की आँखों से उल्लू दूरी आँकता है और मादा बया नरों के बुने घोंसलों में से चुनती है। पक्षियों के दाँत नहीं होते, भोजन पेषणी में पिसता है।
   - id: environment-087
     topicId: plants-and-animals-around-us
@@ -993,12 +993,12 @@ questions:
     topicId: plants-and-animals-around-us
     level: advanced
     en:
-      stem: "Which statements about mosquitoes are correct?\nI. The pupa stage comes before the larva stage.\nII. A film of oil on water stops the larvae from breathing.\nIII. Gambusia fish eat the larvae."
-      options: [II and III, I and II, I and III, All three]
+      stem: "Which of these statements about mosquitoes is or are correct?\nI. The pupa stage comes after the larva stage.\nII. A film of oil on water stops the larvae from breathing.\nIII. Gambusia fish eat the larvae."
+      options: [All three, II and III only, I and III only, III only]
       solution: The order is egg, larva, pupa and adult. Larvae breathe at the surface, so both oil and larva-eating fish control them.
     hi:
-      stem: "मच्छरों के बारे में कौन-से कथन सही हैं?\nI. प्यूपा अवस्था लार्वा से पहले आती है।\nII. पानी पर तेल की परत लार्वा की साँस रोक देती है।\nIII. गैंबूसिया मछली लार्वा खाती है।"
-      options: [II और III, I और II, I और III, तीनों कथन]
+      stem: "मच्छरों के बारे में कौन-सा/से कथन सही है/हैं?\nI. प्यूपा अवस्था लार्वा के बाद आती है।\nII. पानी पर तेल की परत लार्वा की साँस रोक देती है।\nIII. गैंबूसिया मछली लार्वा खाती है।"
+      options: [तीनों, केवल II और III, केवल I और III, केवल III]
       solution: सही क्रम अंडा, लार्वा, प्यूपा और वयस्क है। लार्वा सतह पर साँस लेते हैं, अतः तेल और लार्वाभक्षी मछली दोनों से इनका नियंत्रण होता है।
   - id: environment-090
     topicId: plants-and-animals-around-us
@@ -1037,12 +1037,12 @@ questions:
     topicId: food-shelter-water-travel
     level: advanced
     en:
-      stem: "Which statements about traditional houses in Leh are correct?\nI. Thick walls keep out the cold.\nII. Steep roofs shed heavy monsoon rain.\nIII. The ground floor often holds animals and stores."
-      options: [I and III, I and II, II and III, All three]
+      stem: "Which of these statements about traditional houses in Leh is or are correct?\nI. Thick walls keep out the cold.\nII. Steep roofs shed heavy monsoon rain.\nIII. The ground floor often holds animals and stores."
+      options: [I and III only, I only, I and II only, II and III only]
       solution: Leh is a cold desert, so its houses have thick walls and shelter animals below. Rain is scarce, and the flat roofs are used for drying food.
     hi:
-      stem: "लेह के पारंपरिक घरों के बारे में कौन-से कथन सही हैं?\nI. मोटी दीवारें ठंड रोकती हैं।\nII. तीखी ढलान वाली छतें भारी मानसूनी वर्षा बहाती हैं।\nIII. निचली मंजिल में प्रायः पशु और सामान रखे जाते हैं।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      stem: "लेह के पारंपरिक घरों के बारे में कौन-सा/से कथन सही है/हैं?\nI. मोटी दीवारें ठंड रोकती हैं।\nII. तीखी ढलान वाली छतें भारी मानसूनी वर्षा बहाती हैं।\nIII. निचली मंजिल में प्रायः पशु और सामान रखे जाते हैं।"
+      options: [केवल I और III, केवल I, केवल I और II, केवल II और III]
       solution: लेह ठंडा मरुस्थल है, अतः दीवारें मोटी होती हैं और पशु नीचे रखे जाते हैं। वर्षा कम होती है और सपाट छतों पर खाद्य सामग्री सुखाई जाती है।
   - id: environment-094
     topicId: food-shelter-water-travel
@@ -1071,11 +1071,11 @@ questions:
     level: advanced
     en:
       stem: "Which statements about preserving food are correct?\nI. Salt in a pickle draws water out of microbes.\nII. Refrigeration kills all the microbes in food.\nIII. Pasteurised milk is heated and then quickly cooled."
-      options: [I and III, I and II, II and III, All three]
+      options: [I and III only, I and II only, II and III only, All three]
       solution: Salt dehydrates microbes, and pasteurisation kills most of them with heat. Cold only slows their growth.
     hi:
       stem: "खाद्य परिरक्षण के बारे में कौन-से कथन सही हैं?\nI. अचार का नमक सूक्ष्मजीवों से जल खींच लेता है।\nII. फ्रिज में भोजन के सभी सूक्ष्मजीव मर जाते हैं।\nIII. पाश्चुरीकरण में दूध गर्म करके तुरंत ठंडा किया जाता है।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      options: [केवल I और III, केवल I और II, केवल II और III, तीनों]
       solution: नमक सूक्ष्मजीवों को सुखाता है और पाश्चुरीकरण की गर्मी अधिकांश को मार देती है। ठंड केवल उनकी वृद्धि धीमी करती है।
   - id: environment-097
     topicId: pollution-and-conservation

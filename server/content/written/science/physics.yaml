@@ -682,11 +682,11 @@ questions:
     level: advanced
     en:
       stem: "Which statements about acceleration due to gravity are correct?\nI. It is greater at the poles than at the equator.\nII. It is greatest at the centre of the Earth.\nIII. It decreases with height above the surface."
-      options: [I and III, I and II, II and III, All three]
+      options: [I and III only, I and II only, II and III only, All three]
       solution: The poles are nearer the centre, so g is greater there, and it falls with height. At the centre g is zero.
     hi:
       stem: "गुरुत्वीय त्वरण के बारे में कौन-से कथन सही हैं?\nI. यह विषुवत रेखा की अपेक्षा ध्रुवों पर अधिक है।\nII. यह पृथ्वी के केंद्र पर अधिकतम है।\nIII. यह सतह से ऊँचाई के साथ घटता है।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      options: [केवल I और III, केवल I और II, केवल II और III, तीनों]
       solution: ध्रुव केंद्र के अधिक निकट हैं, अतः वहाँ g अधिक है और ऊँचाई के साथ यह घटता है। केंद्र पर g शून्य है।
   - id: physics-062
     topicId: mechanics
@@ -725,12 +725,12 @@ questions:
     topicId: mechanics
     level: advanced
     en:
-      stem: "Which statements about uniform circular motion are correct?\nI. The acceleration is zero.\nII. The kinetic energy is constant.\nIII. The centripetal force does no work."
-      options: [II and III, I and II, I and III, All three]
+      stem: "Which of these statements about uniform circular motion is or are correct?\nI. The acceleration is zero.\nII. The kinetic energy is constant.\nIII. The centripetal force does no work."
+      options: [II and III only, II only, I and III only, I and II only]
       solution: The direction keeps changing, so there is acceleration towards the centre. The force is perpendicular to the motion, does no work and leaves the speed unchanged.
     hi:
-      stem: "एकसमान वृत्तीय गति के बारे में कौन-से कथन सही हैं?\nI. त्वरण शून्य होता है।\nII. गतिज ऊर्जा नियत रहती है।\nIII. अभिकेंद्र बल कोई कार्य नहीं करता।"
-      options: [II और III, I और II, I और III, तीनों कथन]
+      stem: "एकसमान वृत्तीय गति के बारे में कौन-सा/से कथन सही है/हैं?\nI. त्वरण शून्य होता है।\nII. गतिज ऊर्जा नियत रहती है।\nIII. अभिकेंद्र बल कोई कार्य नहीं करता।"
+      options: [केवल II और III, केवल II, केवल I और III, केवल I और II]
       solution: दिशा बदलती रहने से केंद्र की ओर त्वरण होता है। बल गति के लंबवत है, अतः वह कार्य नहीं करता और चाल नहीं बदलती।
   - id: physics-066
     topicId: mechanics
@@ -792,11 +792,11 @@ questions:
     level: advanced
     en:
       stem: "Which of these are caused by atmospheric refraction?\nI. The twinkling of stars\nII. The Sun being seen shortly before it actually rises\nIII. The red colour of the setting Sun"
-      options: [I and II, I and III, II and III, All three]
+      options: [I and II only, I only, I and III only, All three]
       solution: Air of varying density bends light, causing twinkling and an early sunrise. The red sunset comes from the scattering away of blue light.
     hi:
       stem: "इनमें से किनका कारण वायुमंडलीय अपवर्तन है?\nI. तारों का टिमटिमाना\nII. वास्तविक उदय से कुछ पहले सूर्य का दिखना\nIII. डूबते सूर्य का लाल रंग"
-      options: [I और II, I और III, II और III, ये तीनों]
+      options: [केवल I और II, केवल I, केवल I और III, तीनों]
       solution: बदलते घनत्व की वायु प्रकाश को मोड़ती है, जिससे तारे टिमटिमाते हैं और सूर्य पहले दिखता है। लाल रंग नीले प्रकाश के प्रकीर्णन से होता है।
   - id: physics-072
     topicId: heat-light-sound
@@ -814,11 +814,11 @@ questions:
     level: advanced
     en:
       stem: "Which statements are correct?\nI. A hole in a metal plate widens when the plate is heated.\nII. A good absorber of heat radiation is also a good emitter.\nIII. Water has a higher specific heat than sand."
-      options: [All three, I and II, I and III, II and III]
+      options: [All three, I and II only, I and III only, II and III only]
       solution: A hole expands like the metal around it, and good absorbers are good emitters (Kirchhoff’s law). Water’s high specific heat is the cause of sea breezes.
     hi:
       stem: "कौन-से कथन सही हैं?\nI. धातु की प्लेट गर्म करने पर उसका छेद बड़ा होता है।\nII. ऊष्मा विकिरण का अच्छा अवशोषक अच्छा उत्सर्जक भी होता है।\nIII. जल की विशिष्ट ऊष्मा रेत से अधिक है।"
-      options: [तीनों कथन, I और II, I और III, II और III]
+      options: [तीनों, केवल I और II, केवल I और III, केवल II और III]
       solution: छेद आसपास की धातु की तरह फैलता है और अच्छे अवशोषक अच्छे उत्सर्जक होते हैं (किरचॉफ का नियम)। जल की अधिक विशिष्ट ऊष्मा से ही समुद्र समीर चलती है।
   - id: physics-074
     topicId: heat-light-sound
@@ -868,23 +868,23 @@ questions:
     topicId: electricity
     level: advanced
     en:
-      stem: "Which statements about an ideal step-up transformer are correct?\nI. Its secondary has more turns than its primary.\nII. It raises the frequency of the supply.\nIII. Its output current is less than its input current."
-      options: [I and III, I and II, II and III, All three]
+      stem: "Which of these statements about an ideal step-up transformer is or are correct?\nI. Its secondary has more turns than its primary.\nII. It raises the frequency of the supply.\nIII. Its output current is more than its input current."
+      options: [I only, I and III only, II and III only, I and II only]
       solution: More secondary turns raise the voltage, and the current falls because power is conserved. The frequency does not change.
     hi:
-      stem: "आदर्श उच्चायी ट्रांसफॉर्मर के बारे में कौन-से कथन सही हैं?\nI. द्वितीयक में प्राथमिक से अधिक फेरे होते हैं।\nII. यह आपूर्ति की आवृत्ति बढ़ाता है।\nIII. निर्गत धारा निवेशी धारा से कम होती है।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      stem: "आदर्श उच्चायी ट्रांसफॉर्मर के बारे में कौन-सा/से कथन सही है/हैं?\nI. द्वितीयक में प्राथमिक से अधिक फेरे होते हैं।\nII. यह आपूर्ति की आवृत्ति बढ़ाता है।\nIII. निर्गत धारा निवेशी धारा से अधिक होती है।"
+      options: [केवल I, केवल I और III, केवल II और III, केवल I और II]
       solution: द्वितीयक के अधिक फेरे वोल्टता बढ़ाते हैं और शक्ति संरक्षित रहने से धारा घटती है। आवृत्ति नहीं बदलती।
   - id: physics-079
     topicId: electricity
     level: advanced
     en:
-      stem: "Which statements about magnetic field lines are correct?\nI. They form closed loops.\nII. Inside a bar magnet they run from the north pole to the south pole.\nIII. Inside a long current-carrying solenoid they are parallel."
-      options: [I and III, I and II, II and III, All three]
+      stem: "Which of these statements about magnetic field lines is or are correct?\nI. They form closed loops.\nII. Inside a bar magnet they run from the south pole to the north pole.\nIII. Inside a long current-carrying solenoid they are parallel."
+      options: [All three, I and III only, I and II only, III only]
       solution: The lines close on themselves, running north to south outside a magnet and south to north inside. The field in a long solenoid is uniform.
     hi:
-      stem: "चुंबकीय क्षेत्र रेखाओं के बारे में कौन-से कथन सही हैं?\nI. ये बंद वक्र बनाती हैं।\nII. छड़ चुंबक के भीतर ये उत्तरी से दक्षिणी ध्रुव की ओर होती हैं।\nIII. लंबी धारावाही परिनालिका के भीतर ये समांतर होती हैं।"
-      options: [I और III, I और II, II और III, तीनों कथन]
+      stem: "चुंबकीय क्षेत्र रेखाओं के बारे में कौन-सा/से कथन सही है/हैं?\nI. ये बंद वक्र बनाती हैं।\nII. छड़ चुंबक के भीतर ये दक्षिणी से उत्तरी ध्रुव की ओर होती हैं।\nIII. लंबी धारावाही परिनालिका के भीतर ये समांतर होती हैं।"
+      options: [तीनों, केवल I और III, केवल I और II, केवल III]
       solution: ये बंद वक्र चुंबक के बाहर उत्तर से दक्षिण और भीतर दक्षिण से उत्तर की ओर होते हैं। लंबी परिनालिका में क्षेत्र एकसमान होता है।
   - id: physics-080
     topicId: electricity
