@@ -1,0 +1,40 @@
+import type { AnswerInput, Attempt, ErrorCode, Profile } from '@/src/lib/api/generated-endpoints';
+
+export interface FakeAttempt extends Omit<Attempt, 'answers' | 'serverTime'> {
+  userId: string;
+  clientId: string | undefined;
+  answers: Map<string, AnswerInput & { savedAt: string }>;
+}
+
+/** The fake server's rows. A feature's route file adds the fields that it needs. */
+export interface FakeState {
+  /** By user id. */
+  profiles: Map<string, Profile>;
+  userIdsByToken: Map<string, string>;
+  codesByEmail: Map<string, string>;
+  attempts: Map<string, FakeAttempt>;
+}
+
+export interface RouteContext<Body> {
+  state: FakeState;
+  nowMs: number;
+  /** The value of the path's `:id` segment. */
+  id: string;
+  query: URLSearchParams;
+  body: Body;
+  /** Returns the session's profile, or throws `unauthenticated`. */
+  getProfile: () => Profile;
+}
+
+/** Handlers by "METHOD /path". A handler returns the response body or throws `FakeApiError`. */
+export type Routes = Record<string, (context: RouteContext<never>) => unknown>;
+
+export class FakeApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: ErrorCode,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(`${status} ${code}`);
+  }
+}

@@ -1,0 +1,54 @@
+import type { Services } from '@/src/lib/services/services';
+import type { FakeApi } from '../fake-api/fake-api';
+
+/** A phone whose clocks, connection and foreground state a test controls. */
+export class FakeDevice {
+  /** The error of the wall clock. */
+  wallClockOffsetMs = 0;
+  private sleepDurationMs = 0;
+  private isOnline = true;
+  private connectivityListener?: (isOnline: boolean) => void;
+  private foregroundListener?: (isForeground: boolean) => void;
+
+  constructor(private readonly api: FakeApi) {}
+
+  createServices(): Services {
+    return {
+      apiBaseUrl: 'http://api.test',
+      fetch: (request) =>
+        this.isOnline
+          ? this.api.fetch(request)
+          : Promise.reject(new TypeError('Network request failed')),
+      clock: {
+        getWallTimeMs: () => Date.now() + this.wallClockOffsetMs,
+        getMonotonicTimeMs: () => Date.now() - this.sleepDurationMs,
+      },
+      deviceStatus: {
+        subscribeToConnectivity: (listener) => {
+          this.connectivityListener = listener;
+          listener(this.isOnline);
+          return () => (this.connectivityListener = undefined);
+        },
+        subscribeToForeground: (listener) => {
+          this.foregroundListener = listener;
+          return () => (this.foregroundListener = undefined);
+        },
+      },
+    };
+  }
+
+  setOnline(isOnline: boolean) {
+    this.isOnline = isOnline;
+    this.connectivityListener?.(isOnline);
+  }
+
+  setForeground(isForeground: boolean) {
+    this.foregroundListener?.(isForeground);
+  }
+
+  /** Lets real time pass while no timer fires and the monotonic clock is paused. */
+  sleep(durationMs: number) {
+    jest.setSystemTime(Date.now() + durationMs);
+    this.sleepDurationMs += durationMs;
+  }
+}

@@ -1,0 +1,89 @@
+import path from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { createInstance, type TFunction } from 'i18next';
+import en from '@/locales/en.json';
+import hi from '@/locales/hi.json';
+import type { Language } from '@/src/lib/i18n/language';
+import { SCREENSHOT_DIRECTORY } from '../../scripts/output-directories';
+import { createUser, type TestUser, type UserValues } from './backend';
+
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+
+export interface AppOptions {
+  language: Language;
+}
+
+interface AppFixtures {
+  /** Translates in the project's language, for locators that work in both. */
+  t: TFunction;
+  /** Creates a user who has completed Onboarding. The next page load is signed in as that user. */
+  signIn: (values?: UserValues) => Promise<TestUser>;
+  /** Saves the screen in light and dark; with `narrow`, also at 320 dp width. */
+  capture: (name: string, options?: { narrow?: boolean }) => Promise<void>;
+}
+
+export const test = base.extend<AppOptions & AppFixtures>({
+  language: ['en', { option: true }],
+
+  locale: ({ language }, provide) => provide(`${language}-IN`),
+
+  baseURL: process.env.E2E_PREVIEW_URL,
+
+  context: async ({ context }, provide) => {
+    await context.addInitScript((apiBaseUrl) => {
+      globalThis.e2eApiBaseUrl = apiBaseUrl;
+    }, process.env.E2E_API_URL);
+    const uncaughtErrors: Error[] = [];
+    context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+    await provide(context);
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  t: async ({ language }, provide) => {
+    const resources = { en: { translation: en }, hi: { translation: hi } };
+    await provide(
+      await createInstance().init({
+        lng: language,
+        resources,
+        interpolation: { escapeValue: false },
+      }),
+    );
+  },
+
+  signIn: ({ page, language }, provide) =>
+    provide(async (values) => {
+      const user = await createUser({ language, ...values });
+      // Any file of the preview gives access to its origin's storage without starting the app.
+      await page.goto('/metadata.json');
+      await page.evaluate((session) => localStorage.setItem('session', JSON.stringify(session)), {
+        ...user,
+        isOnboarded: true,
+      });
+      return user;
+    }),
+
+  capture: ({ page, language }, provide) =>
+    provide(async (name, { narrow = false } = {}) => {
+      const saveScreenshot = async (variant: string): Promise<void> => {
+        await page.evaluate(
+          () =>
+            new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+        );
+        await page.screenshot({
+          path: path.join(SCREENSHOT_DIRECTORY, `${name}.${language}.${variant}.png`),
+        });
+      };
+      for (const colorScheme of ['dark', 'light'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await saveScreenshot(colorScheme);
+      }
+      const viewport = page.viewportSize();
+      if (narrow && viewport) {
+        await page.setViewportSize(NARROW_VIEWPORT);
+        await saveScreenshot('narrow');
+        await page.setViewportSize(viewport);
+      }
+    }),
+});
+
+export { expect };

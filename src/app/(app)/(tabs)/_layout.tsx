@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { Tabs } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { createTabOptions, useTabBarOptions } from '@/src/lib/features/shell/tab-options';
+
+export default function TabLayout(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tabs screenOptions={useTabBarOptions()}>
+      <Tabs.Screen name="index" options={createTabOptions(t('home.tab'), 'home-variant')} />
+      <Tabs.Screen
+        name="mocks"
+        options={createTabOptions(t('mocks.tab'), 'file-document-edit-outline')}
+      />
+    </Tabs>
+  );
+}

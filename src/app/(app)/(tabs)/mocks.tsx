@@ -1,0 +1,1 @@
+export { MocksScreen as default } from '@/src/lib/features/mocks/mocks-screen';

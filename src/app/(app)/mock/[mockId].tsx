@@ -1,0 +1,1 @@
+export { TestIntroScreen as default } from '@/src/lib/features/mocks/test-intro-screen';

@@ -1,0 +1,1 @@
+export { SolutionsScreen as default } from '@/src/lib/features/results/solutions-screen';

@@ -1,0 +1,1 @@
+export { OnboardingScreen as default } from '@/src/lib/features/profile/onboarding-screen';

@@ -1,0 +1,1 @@
+export { OfficialSourcesScreen as default } from '@/src/lib/features/profile/official-sources-screen';

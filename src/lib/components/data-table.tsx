@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from '../theme/theme';
+import { spacing, type ColorName } from '../theme/tokens';
+import { Text } from './text';
+
+const LABEL_COLUMN_MIN_WIDTH = 72;
+const DEFAULT_COLUMN_WIDTH = 50;
+
+export interface DataColumn<Item> {
+  title: string;
+  getValue: (item: Item) => string | number;
+  color?: ColorName;
+  bold?: boolean;
+  width?: number;
+}
+
+interface DataTableProps<Item> {
+  /** The first column holds the row labels and takes the remaining width. */
+  columns: DataColumn<Item>[];
+  items: readonly Item[];
+}
+
+/** A table of figures. It scrolls horizontally when a large font makes it wider than its parent. */
+export function DataTable<Item>({ columns, items }: DataTableProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const cellStyles = columns.map(({ width = DEFAULT_COLUMN_WIDTH }, index) =>
+    index === 0
+      ? { flexGrow: 1, width: LABEL_COLUMN_MIN_WIDTH * fontScale }
+      : { width: width * fontScale, textAlign: 'right' as const },
+  );
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={styles.scrollView}
+      contentContainerStyle={styles.grow}
+    >
+      <View role="table" style={styles.grow}>
+        <View role="row" style={styles.row}>
+          {columns.map((column, index) => (
+            <Text
+              key={column.title}
+              role="columnheader"
+              variant="caption"
+              color="textMuted"
+              style={cellStyles[index]}
+            >
+              {column.title}
+            </Text>
+          ))}
+        </View>
+        {items.map((item, rowIndex) => (
+          <View
+            key={rowIndex}
+            role="row"
+            accessible
+            aria-label={columns
+              .map((column) => `${column.title} ${column.getValue(item)}`)
+              .join(', ')}
+            style={[styles.row, { borderTopWidth: 1, borderColor: colors.border }]}
+          >
+            {columns.map((column, index) => (
+              <Text
+                key={column.title}
+                role="cell"
+                variant="small"
+                color={column.color}
+                bold={column.bold}
+                style={cellStyles[index]}
+              >
+                {column.getValue(item)}
+              </Text>
+            ))}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginVertical: -spacing.xs },
+  grow: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
+});

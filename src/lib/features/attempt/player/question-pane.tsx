@@ -1,0 +1,71 @@
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/src/lib/components/badge';
+import { Row } from '@/src/lib/components/layout';
+import { ScreenContent } from '@/src/lib/components/screen';
+import { Heading, Text } from '@/src/lib/components/text';
+import { useAppSelector } from '@/src/lib/store/hooks';
+import { spacing } from '@/src/lib/theme/tokens';
+import { QuestionLanguageControl } from '../../questions/question-language-control';
+import { QuestionView } from '../../questions/question-view';
+import { useQuestionLanguage } from '../../questions/use-question-language';
+import { selectAnswer, type AnswerChange } from '../attempts-slice';
+import type { AttemptHeader } from '../local-attempt';
+import type { Position } from './paper-layout';
+
+interface QuestionPaneProps {
+  header: AttemptHeader;
+  position: Position;
+  onChangeAnswer: (change: AnswerChange) => void;
+}
+
+export function QuestionPane({
+  header,
+  position,
+  onChangeAnswer,
+}: QuestionPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const { question, questionIndex, sectionLayout } = position;
+  const { section, firstIndex, questions } = sectionLayout;
+  const [language, setLanguage] = useQuestionLanguage(question.id, header.language);
+  const chosenIndex = useAppSelector(
+    (state) => selectAnswer(state, header.id, question.id)?.chosenIndex ?? null,
+  );
+  const selectOption = useCallback(
+    (index: number) => onChangeAnswer({ chosenIndex: index }),
+    [onChangeAnswer],
+  );
+
+  return (
+    // The key resets the scroll position for each question.
+    <ScreenContent key={question.id} contentContainerStyle={styles.content}>
+      <Row wrap justify="space-between" gap="xs">
+        <Row>
+          <Heading variant="body" style={styles.number}>
+            {t('questions.number', { number: questionIndex - firstIndex + 1 })}
+            <Text color="textMuted">{` / ${questions.length}`}</Text>
+          </Heading>
+          <Badge tone="success" label={`+${section.marksCorrectText}`} />
+          {section.marksWrong > 0 && <Badge tone="danger" label={`−${section.marksWrongText}`} />}
+        </Row>
+        <QuestionLanguageControl
+          sourceLang={question.sourceLang}
+          language={language}
+          onChange={setLanguage}
+        />
+      </Row>
+      <QuestionView
+        question={question}
+        language={language}
+        chosenIndex={chosenIndex}
+        onSelect={selectOption}
+      />
+    </ScreenContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xs },
+  number: { paddingLeft: spacing.xs },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { api, TAG_TYPES, useGetProfileQuery } from '@/src/lib/api/api';
+import { QueryState } from '@/src/lib/components/query-state';
+import { ScreenContent } from '@/src/lib/components/screen';
+import { useAppDispatch } from '@/src/lib/store/hooks';
+import { TabScreen } from '../shell/tab-screen';
+import { QuotaCards } from './quota-cards';
+import { RecentResults } from './recent-results';
+import { ResumeCards } from './resume-cards';
+
+export function HomeScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const profileQuery = useGetProfileQuery();
+  const refreshCards = (): Promise<unknown> => {
+    dispatch(api.util.invalidateTags([...TAG_TYPES]));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  };
+
+  return (
+    <TabScreen>
+      <QueryState
+        query={{ ...profileQuery, refetch: refreshCards }}
+        skeletonHeights={[180, 96, 80, 180]}
+      >
+        {(profile) => (
+          <ScreenContent onRefresh={refreshCards}>
+            <ResumeCards />
+            <QuotaCards profile={profile} />
+            <RecentResults />
+          </ScreenContent>
+        )}
+      </QueryState>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useListResultsQuery } from '@/src/lib/api/api';
+import { Banner } from '@/src/lib/components/banner';
+import { Card } from '@/src/lib/components/card';
+import { EmptyState } from '@/src/lib/components/empty-state';
+import { ListGroup, SectionHeader } from '@/src/lib/components/list';
+import { Skeleton } from '@/src/lib/components/skeleton';
+import { getErrorMessage } from '@/src/lib/i18n/error-message';
+import { ResultRow } from '../results/result-row';
+
+const RECENT_RESULT_COUNT = 3;
+
+export function RecentResults(): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useListResultsQuery({ limit: RECENT_RESULT_COUNT });
+
+  if (!data) {
+    return error ? (
+      <Banner
+        tone="warning"
+        message={getErrorMessage(t, error)}
+        action={{ label: t('common.retry'), onPress: () => void refetch() }}
+      />
+    ) : (
+      <Skeleton height={180} />
+    );
+  }
+  if (data.items.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          illustration="answerSheet"
+          title={t('home.emptyTitle')}
+          message={t('home.emptyMessage')}
+          action={{ label: t('home.takeFirstMock'), onPress: () => router.navigate('/mocks') }}
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <SectionHeader title={t('home.recentResults')} />
+      <ListGroup>
+        {data.items.map((result) => (
+          <ResultRow key={result.id} result={result} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

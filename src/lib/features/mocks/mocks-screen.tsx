@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useListExamsQuery, useListMocksQuery, type MockSummary } from '@/src/lib/api/api';
+import { EmptyState } from '@/src/lib/components/empty-state';
+import { Column } from '@/src/lib/components/layout';
+import { ListGroup, SectionHeader } from '@/src/lib/components/list';
+import { QueryState } from '@/src/lib/components/query-state';
+import { screenContentStyle } from '@/src/lib/components/screen';
+import { useRefresh } from '@/src/lib/hooks/use-refresh';
+import { useTargetExams } from '../profile/use-target-exams';
+import { TabScreen } from '../shell/tab-screen';
+import { MockRow } from './mock-row';
+
+export function MocksScreen(): ReactElement {
+  const mocksQuery = useListMocksQuery();
+  return (
+    <TabScreen>
+      <QueryState query={mocksQuery} skeletonHeights={[32, 260, 32, 260]}>
+        {({ items }) => <MockList mocks={items} onRefresh={mocksQuery.refetch} />}
+      </QueryState>
+    </TabScreen>
+  );
+}
+
+/** Groups the mocks by exam: the selected exam, then the other target exams, then the rest. */
+function MockList({
+  mocks,
+  onRefresh,
+}: {
+  mocks: MockSummary[];
+  onRefresh: () => unknown;
+}): ReactElement {
+  const { t } = useTranslation();
+  const refreshProps = useRefresh(onRefresh);
+  const { data: exams } = useListExamsQuery();
+  const { selectedExam, targetExams } = useTargetExams();
+  const examIds = new Set([
+    selectedExam?.id,
+    ...targetExams.map((exam) => exam.id),
+    ...mocks.map((mock) => mock.examId),
+  ]);
+  const groups = [...examIds]
+    .map((examId) => ({
+      examId,
+      exam: exams?.items.find(({ id }) => id === examId),
+      mocks: mocks.filter((mock) => mock.examId === examId),
+    }))
+    .filter((group) => group.mocks.length > 0);
+
+  return (
+    <FlatList
+      // The key scrolls back to the top when another exam is selected.
+      key={selectedExam?.id}
+      data={groups}
+      keyExtractor={(group) => String(group.examId)}
+      initialNumToRender={3}
+      contentContainerStyle={screenContentStyle}
+      {...refreshProps}
+      renderItem={({ item }) => (
+        <Column gap="sm">
+          {item.exam && <SectionHeader title={item.exam.name} />}
+          <ListGroup>
+            {item.mocks.map((mock) => (
+              <MockRow key={mock.id} mock={mock} />
+            ))}
+          </ListGroup>
+        </Column>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          illustration="answerSheet"
+          title={t('mocks.emptyTitle')}
+          message={t('mocks.emptyMessage')}
+          action={{ label: t('common.retry'), onPress: refreshProps.onRefresh }}
+        />
+      }
+    />
+  );
+}

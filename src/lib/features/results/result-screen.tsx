@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useGetResultQuery, type ScoredResult } from '@/src/lib/api/api';
+import { Button } from '@/src/lib/components/button';
+import { Row } from '@/src/lib/components/layout';
+import { QueryState } from '@/src/lib/components/query-state';
+import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
+import { TopBar } from '@/src/lib/components/top-bar';
+import { useLanguage } from '@/src/lib/i18n/use-language';
+import { DiscardedAnswersBanner } from '../attempt/attempt-banners';
+import { SubmissionGate } from '../attempt/submission-gate';
+import { ComparisonCard } from './comparison-card';
+import { NegativeMarksCard } from './negative-marks-card';
+import { PendingResultView } from './pending-result-view';
+import { ScoreCard } from './score-card';
+import { SectionResultsCard } from './section-results-card';
+
+export function ResultScreen(): ReactElement {
+  const { attemptId } = useLocalSearchParams<{ attemptId: string }>();
+  return (
+    <SubmissionGate attemptId={attemptId}>
+      <ResultLoader attemptId={attemptId} />
+    </SubmissionGate>
+  );
+}
+
+function ResultLoader({ attemptId }: { attemptId: string }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const resultQuery = useGetResultQuery(attemptId);
+  return (
+    <Screen
+      header={<TopBar title={resultQuery.currentData?.title[language] ?? t('results.title')} />}
+    >
+      <DiscardedAnswersBanner attemptId={attemptId} />
+      <QueryState query={resultQuery} skeletonHeights={[204, 68, 168, 104]}>
+        {(result) =>
+          result.status === 'scored' ? (
+            <ScoredResultView result={result} onRefresh={resultQuery.refetch} />
+          ) : (
+            <PendingResultView result={result} onRefresh={resultQuery.refetch} />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+function ScoredResultView({
+  result,
+  onRefresh,
+}: {
+  result: ScoredResult;
+  onRefresh: () => unknown;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScreenContent onRefresh={onRefresh}>
+        <ScoreCard result={result} />
+        <NegativeMarksCard result={result} />
+        <SectionResultsCard sections={result.sections} />
+        <ComparisonCard result={result} />
+      </ScreenContent>
+      <ScreenFooter>
+        <Row align="stretch">
+          <Button
+            fill
+            label={t('results.solutions')}
+            onPress={() => router.push(`/result/${result.id}/solutions`)}
+          />
+        </Row>
+      </ScreenFooter>
+    </>
+  );
+}

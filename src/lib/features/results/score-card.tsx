@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScoredResult } from '@/src/lib/api/api';
+import { Card } from '@/src/lib/components/card';
+import { Column, Divider, Row } from '@/src/lib/components/layout';
+import { ProgressRing } from '@/src/lib/components/progress';
+import { Statistic, ValueWithSuffix } from '@/src/lib/components/statistic';
+import { Text } from '@/src/lib/components/text';
+import { formatDuration, formatNumber, formatPercent } from '@/src/lib/i18n/format';
+
+/** A longer score does not fit inside the ring at display size. */
+const MAX_DISPLAY_SCORE_LENGTH = 5;
+
+export function ScoreCard({ result }: { result: ScoredResult }): ReactElement {
+  const { t } = useTranslation();
+  const score = formatNumber(result.score);
+  const maxScore = formatNumber(result.maxScore);
+  return (
+    <Card>
+      <Row gap="lg">
+        <ProgressRing progress={result.score / result.maxScore}>
+          <Column
+            align="center"
+            accessible
+            role="group"
+            aria-label={t('results.scoreLabel', { score, maxScore })}
+          >
+            <Text
+              variant={score.length > MAX_DISPLAY_SCORE_LENGTH ? 'title' : 'display'}
+              bold
+              maxFontSizeMultiplier={1}
+            >
+              {score}
+            </Text>
+            <Text
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={1.25}
+              style={{ marginTop: -8 }}
+            >
+              {t('results.outOf', { total: maxScore })}
+            </Text>
+          </Column>
+        </ProgressRing>
+        <Column fill gap="xs">
+          <AttemptFigures result={result} />
+        </Column>
+      </Row>
+      <Divider />
+      <Row gap="xs" align="flex-start">
+        <Statistic value={String(result.correct)} label={t('common.correct')} color="success" />
+        <Statistic value={String(result.wrong)} label={t('common.wrong')} color="danger" />
+        <Statistic value={String(result.skipped)} label={t('common.skipped')} color="textMuted" />
+        <Statistic value={formatPercent(result.accuracy)} label={t('common.accuracy')} />
+      </Row>
+    </Card>
+  );
+}
+
+function AttemptFigures({ result }: { result: ScoredResult }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <LabelledFigure
+        label={t('results.attempted')}
+        value={String(result.correct + result.wrong)}
+        suffix={t('results.outOf', { total: result.questionCount })}
+      />
+      <LabelledFigure label={t('results.timeUsed')} value={formatDuration(t, result.timeUsedMs)} />
+    </>
+  );
+}
+
+export function LabelledFigure({
+  label,
+  value,
+  suffix = '',
+}: {
+  label: string;
+  value: string;
+  suffix?: string;
+}): ReactElement {
+  return (
+    <Column accessible>
+      <Text variant="small" color="textMuted">
+        {label}
+      </Text>
+      <ValueWithSuffix value={value} suffix={suffix} />
+    </Column>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Solution, SolutionList } from '@/src/lib/api/api';
+import { Column } from '@/src/lib/components/layout';
+import { Sheet } from '@/src/lib/components/sheet';
+import { Text } from '@/src/lib/components/text';
+import { useLanguage } from '@/src/lib/i18n/use-language';
+import { markerAppearances, NumberCell, NumberGrid } from '../questions/number-grid';
+
+const appearances = {
+  correct: markerAppearances.positive,
+  wrong: markerAppearances.negative,
+  skipped: markerAppearances.blank,
+};
+
+interface SolutionJumpSheetProps {
+  visible: boolean;
+  sections: SolutionList['sections'];
+  solutions: Solution[];
+  currentSolution: Solution;
+  onSelect: (solution: Solution) => void;
+  onClose: () => void;
+}
+
+export function SolutionJumpSheet({
+  visible,
+  sections,
+  solutions,
+  currentSolution,
+  onSelect,
+  onClose,
+}: SolutionJumpSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  if (!visible) {
+    return null;
+  }
+  const groups = sections
+    .map((section, sectionIndex) => ({
+      section,
+      sectionIndex,
+      items: solutions.filter((solution) => solution.sectionIndex === sectionIndex),
+    }))
+    .filter(({ items }) => items.length > 0);
+
+  return (
+    <Sheet visible title={t('results.jumpTitle')} onClose={onClose}>
+      {groups.map(({ section, sectionIndex, items }) => (
+        <Column key={sectionIndex} gap="xs">
+          <Text variant="small" color="textMuted">
+            {section.title[language]}
+          </Text>
+          <NumberGrid>
+            {items.map((solution) => (
+              <NumberCell
+                key={solution.questionIndex}
+                number={solution.questionIndex + 1}
+                appearance={appearances[solution.outcome]}
+                label={`${t('questions.number', { number: solution.questionIndex + 1 })}, ${t(`common.${solution.outcome}`)}`}
+                isCurrent={solution === currentSolution}
+                onPress={() => {
+                  onClose();
+                  onSelect(solution);
+                }}
+              />
+            ))}
+          </NumberGrid>
+        </Column>
+      ))}
+    </Sheet>
+  );
+}

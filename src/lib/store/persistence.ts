@@ -1,0 +1,52 @@
+import { storageFailureChanged } from '../api/device-slice';
+import { selectSession, selectUserId, sessionStarted, type Session } from '../api/session-slice';
+import { getAttemptEntries, restoreAttempts } from '../features/attempt/attempt-storage';
+import { preferencesChanged, type Preferences } from '../features/profile/preferences-slice';
+import { getDeviceLanguage } from '../i18n/i18n';
+import { EntryWriter, type StorageEntries } from '../storage/entry-writer';
+import { getUserKeyPrefix, readJson } from '../storage/json-storage';
+import type { AppThunk, RootState } from './store-types';
+
+const PREFERENCES_KEY = 'preferences';
+const SESSION_KEY = 'session';
+
+function getStorageEntries(state: RootState): StorageEntries {
+  const session = selectSession(state);
+  return new Map<string, unknown>([
+    [PREFERENCES_KEY, state.preferences],
+    [SESSION_KEY, session],
+    ...(session ? getAttemptEntries(session.userId, state.attempts) : []),
+  ]);
+}
+
+/** Loads the preferences, the session and the session user's attempts from storage. */
+export function restoreState(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const [preferences, session] = await Promise.all([
+      readJson<Preferences>(PREFERENCES_KEY),
+      readJson<Session | null>(SESSION_KEY),
+    ]);
+    dispatch(preferencesChanged(preferences ?? { language: getDeviceLanguage() }));
+    if (session) {
+      await dispatch(restoreAttempts(session.userId));
+      dispatch(sessionStarted(session));
+    }
+  };
+}
+
+/** Returns a store subscriber that writes each later change of persistent state to storage. */
+export function createStateWriter(): AppThunk<() => void> {
+  return (dispatch, getState, { readCache }) => {
+    const writer = new EntryWriter({
+      initialEntries: getStorageEntries(getState()),
+      // Signing out empties the store, but the user's unsent answers stay on the device.
+      canRemove: (key) => {
+        const userId = selectUserId(getState());
+        return userId !== undefined && key.startsWith(getUserKeyPrefix(userId));
+      },
+      freeSpace: () => readCache.evictUnpinned(),
+      onFailureChange: (hasFailure) => dispatch(storageFailureChanged(hasFailure)),
+    });
+    return () => writer.update(getStorageEntries(getState()));
+  };
+}

@@ -1,0 +1,14 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { api } from '../api/api';
+import { deviceSlice } from '../api/device-slice';
+import { sessionSlice } from '../api/session-slice';
+import { attemptsSlice } from '../features/attempt/attempts-slice';
+import { preferencesSlice } from '../features/profile/preferences-slice';
+
+export const rootReducer = combineSlices(
+  api,
+  sessionSlice,
+  deviceSlice,
+  preferencesSlice,
+  attemptsSlice,
+);
