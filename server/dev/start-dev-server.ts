@@ -7,6 +7,7 @@ import { DATABASE } from '../src/database/database.module.js';
 import { JobsModule } from '../src/jobs/jobs.module.js';
 import { AdjustableClock } from './adjustable-clock.js';
 import { createControlServer } from './control-server.js';
+import { FakeReceiptValidator } from './fake-receipt-validator.js';
 import { FakeSmtpServer } from './fake-smtp-server.js';
 import { createDatabaseIfAbsent, dropDatabase, getLocalDatabaseUrl } from './local-database.js';
 
@@ -37,7 +38,7 @@ export async function startDevServer({
     MAIL_FROM: 'Kasauti <sign-in@kasauti.test>',
   });
   const app = await createApp(
-    { config, clock, imports: [JobsModule] },
+    { config, clock, receiptValidator: FakeReceiptValidator, imports: [JobsModule] },
     { logger: ['warn', 'error'] },
   );
   // The browser preview is served from another port.

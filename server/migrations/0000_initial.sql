@@ -259,6 +259,20 @@ CREATE TABLE "daily_tests" (
 	CONSTRAINT "daily_tests_user_id_ist_date_pk" PRIMARY KEY("user_id","ist_date")
 );
 --> statement-breakpoint
+CREATE TABLE "activation_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"plan_id" text NOT NULL,
+	"duration_days" integer NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "redemptions" (
+	"purchase_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"plan_id" text NOT NULL,
+	"redeemed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -293,12 +307,14 @@ ALTER TABLE "answer_history" ADD CONSTRAINT "answer_history_attempt_id_attempts_
 ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_tests" ADD CONSTRAINT "daily_tests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "attempts_one_in_progress" ON "attempts" USING btree ("user_id","kind","ref_id") WHERE state = 'in_progress' and level is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "attempts_one_in_progress_per_level" ON "attempts" USING btree ("user_id","ref_id","level") WHERE state = 'in_progress' and level is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "attempts_one_live_or_daily" ON "attempts" USING btree ("user_id","kind","ref_id") WHERE kind in ('live', 'daily');--> statement-breakpoint
 CREATE INDEX "attempts_user_id_submitted_at_index" ON "attempts" USING btree ("user_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "attempts_ref_id_kind_index" ON "attempts" USING btree ("ref_id","kind");--> statement-breakpoint
+CREATE INDEX "attempts_snapshot_id_index" ON "attempts" USING btree ("snapshot_id");--> statement-breakpoint
 CREATE INDEX "attempts_due_at_index" ON "attempts" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "question_versions_created_by_index" ON "question_versions" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "questions_topic_id_level_index" ON "questions" USING btree ("topic_id","level");--> statement-breakpoint
@@ -317,6 +333,7 @@ CREATE INDEX "reports_resolved_by_index" ON "reports" USING btree ("resolved_by"
 CREATE INDEX "answer_history_attempt_id_index" ON "answer_history" USING btree ("attempt_id");--> statement-breakpoint
 CREATE INDEX "answer_history_user_id_topic_id_index" ON "answer_history" USING btree ("user_id","topic_id");--> statement-breakpoint
 CREATE INDEX "bookmarks_user_id_created_at_index" ON "bookmarks" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "redemptions_user_id_index" ON "redemptions" USING btree ("user_id");--> statement-breakpoint
 CREATE VIEW "public"."graded_questions" AS (
   select attempts.id as attempt_id, question.question_index, question.question_id,
     question.question_version, question.section_index, question.correct_units,

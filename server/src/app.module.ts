@@ -1,5 +1,6 @@
-import { Module, type DynamicModule } from '@nestjs/common';
+import { Module, type DynamicModule, type Type } from '@nestjs/common';
 import { ConfigModule } from '@nestjs/config';
+import { AccountModule } from './account/account.module.js';
 import { AnalysisModule } from './analysis/analysis.module.js';
 import { AnswersModule } from './answers/answers.module.js';
 import { AttemptsModule } from './attempts/attempts.module.js';
@@ -16,16 +17,22 @@ import { MocksModule } from './mocks/mocks.module.js';
 import { PracticeModule } from './practice/practice.module.js';
 import { ProfileModule } from './profile/profile.module.js';
 import { ResultsModule } from './results/results.module.js';
+import { ActivationCodeValidator } from './subscription/activation-code-validator.js';
+import { ReceiptValidator } from './subscription/receipt-validator.js';
+import { SubscriptionModule } from './subscription/subscription.module.js';
 
 /** What an entry point supplies. Production and dev differ only in these values. */
 export interface AppOptions {
   config: ServerConfig;
   clock: Clock;
+  /** Defaults to the validator of activation codes. */
+  receiptValidator?: Type<ReceiptValidator>;
   imports?: DynamicModule['imports'];
 }
 
 @Module({
   imports: [
+    AccountModule,
     AnalysisModule,
     AnswersModule,
     AttemptsModule,
@@ -40,10 +47,16 @@ export interface AppOptions {
     PracticeModule,
     ProfileModule,
     ResultsModule,
+    SubscriptionModule,
   ],
 })
 export class AppModule {
-  static register({ config, clock, imports = [] }: AppOptions): DynamicModule {
+  static register({
+    config,
+    clock,
+    receiptValidator = ActivationCodeValidator,
+    imports = [],
+  }: AppOptions): DynamicModule {
     const configModule = ConfigModule.forRoot({
       isGlobal: true,
       ignoreEnvFile: true,
@@ -54,8 +67,11 @@ export class AppModule {
       module: AppModule,
       global: true,
       imports: [configModule, ...imports],
-      providers: [{ provide: Clock, useValue: clock }],
-      exports: [Clock],
+      providers: [
+        { provide: Clock, useValue: clock },
+        { provide: ReceiptValidator, useClass: receiptValidator },
+      ],
+      exports: [Clock, ReceiptValidator],
     };
   }
 }

@@ -48,6 +48,10 @@ export async function deleteMatchingCode(
   return rowCount === 1;
 }
 
+export async function deleteCode(executor: Executor, email: string): Promise<void> {
+  await executor.delete(signInCodes).where(eq(signInCodes.emailHash, computeSha256(email)));
+}
+
 export async function deleteExpiredCodes(executor: Executor, now: Date): Promise<void> {
   await executor.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
 }

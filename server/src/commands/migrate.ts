@@ -1,5 +1,8 @@
 import { parseDatabaseUrl } from '../config/server-config.js';
 import { migrateDatabase, withDatabase } from '../database/database.js';
+import { runCommand } from './run-command.js';
 
-await withDatabase(parseDatabaseUrl(process.env), migrateDatabase);
-console.log('The database schema is up to date.');
+await runCommand(async () => {
+  await withDatabase(parseDatabaseUrl(process.env), migrateDatabase);
+  console.log('The database schema is up to date.');
+});

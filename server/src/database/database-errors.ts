@@ -1,3 +1,5 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
 /** SQLSTATE classes 08 (connection), 40 (rollback), 53 (resources), 57 (shutdown); socket errors. */
 const TRANSIENT_CODE_PATTERN = /^(08|40|53|57)...$|^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
 
@@ -7,8 +9,20 @@ const TRANSIENT_MESSAGE_PATTERN =
 
 /** True when the same request can succeed later. */
 export function isTransientDatabaseError(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
-  return 'code' in error
-    ? TRANSIENT_CODE_PATTERN.test(String(error.code))
-    : TRANSIENT_MESSAGE_PATTERN.test(error.message);
+  const cause = unwrapQueryError(error);
+  if (!(cause instanceof Error)) return false;
+  return 'code' in cause
+    ? TRANSIENT_CODE_PATTERN.test(String(cause.code))
+    : TRANSIENT_MESSAGE_PATTERN.test(cause.message);
+}
+
+/** Returns text that is safe to log: a stack trace without query parameters or row values. */
+export function describeError(error: unknown): string {
+  const cause = unwrapQueryError(error);
+  return cause instanceof Error ? (cause.stack ?? cause.message) : String(cause);
+}
+
+/** The message of a DrizzleQueryError lists the query parameters, which can hold an email. */
+function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
 }

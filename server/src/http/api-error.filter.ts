@@ -5,9 +5,8 @@ import {
   type ArgumentsHost,
   type ExceptionFilter,
 } from '@nestjs/common';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
-import { isTransientDatabaseError } from '../database/database-errors.js';
+import { describeError, isTransientDatabaseError } from '../database/database-errors.js';
 import { ApiError, ERROR_STATUSES, type ErrorCode } from './api-error.js';
 
 const FRAMEWORK_ERROR_CODES: Record<number, ErrorCode | undefined> = {
@@ -36,10 +35,8 @@ export class ApiErrorFilter implements ExceptionFilter {
       const code = FRAMEWORK_ERROR_CODES[exception.getStatus()];
       if (code) return new ApiError(code, exception.message);
     }
-    // The message of a DrizzleQueryError lists the query parameters, which can hold an email.
-    const cause = exception instanceof DrizzleQueryError ? exception.cause : exception;
-    this.logger.error(cause instanceof Error ? cause.stack : cause);
-    return isTransientDatabaseError(cause)
+    this.logger.error(describeError(exception));
+    return isTransientDatabaseError(exception)
       ? new ApiError('service_unavailable', 'The database is unavailable', { retryAfterSeconds: 2 })
       : new ApiError('internal_error', 'Unexpected server error');
   }

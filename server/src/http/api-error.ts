@@ -4,6 +4,7 @@ import { z } from 'zod';
 export const ERROR_STATUSES = {
   invalid_request: 400,
   invalid_code: 400,
+  invalid_receipt: 400,
   question_not_in_attempt: 400,
 
   unauthenticated: 401,
@@ -23,6 +24,7 @@ export const ERROR_STATUSES = {
   live_entry_closed: 409,
   live_not_started: 409,
   no_questions: 409,
+  receipt_already_used: 409,
   question_incomplete: 409,
   score_pending: 409,
   timing_group_locked: 409,

@@ -1,9 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, notExists } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { computeSha256 } from '../common/hash.js';
 import type { BilingualText } from '../common/localized-text.js';
 import type { Executor } from '../database/database.js';
 import {
+  attempts,
   snapshotQuestions,
   testSnapshots,
   type TestSnapshot,
@@ -80,6 +81,27 @@ export function storeUntimedSnapshot(
   };
   const outline = { timingGroups: [], sections: [section] };
   return storeSnapshot(transaction, { title, outline, marksScale: 1, questions });
+}
+
+/** Deletes those of `snapshotIds` that no attempt references, committed or being inserted. */
+export async function deleteUnusedSnapshots(
+  transaction: Executor,
+  snapshotIds: string[],
+): Promise<void> {
+  const references = transaction
+    .select({ id: attempts.id })
+    .from(attempts)
+    .where(eq(attempts.snapshotId, testSnapshots.id));
+  const rows = await transaction
+    .select({ id: testSnapshots.id })
+    .from(testSnapshots)
+    .where(and(inArray(testSnapshots.id, snapshotIds), notExists(references)))
+    .for('update', { skipLocked: true });
+  const unusedIds = rows.map((row) => row.id);
+  await transaction
+    .delete(snapshotQuestions)
+    .where(inArray(snapshotQuestions.snapshotId, unusedIds));
+  await transaction.delete(testSnapshots).where(inArray(testSnapshots.id, unusedIds));
 }
 
 export async function getSnapshot(executor: Executor, snapshotId: string): Promise<TestSnapshot> {

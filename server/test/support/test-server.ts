@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject, vi } from 'vitest';
 import { AdjustableClock } from '../../dev/adjustable-clock.js';
 import { FakeSmtpServer } from '../../dev/fake-smtp-server.js';
 import {
@@ -21,6 +21,7 @@ class TestServer {
   clock = new AdjustableClock(false);
   smtpServer = new FakeSmtpServer();
   databaseUrl = getLocalDatabaseUrl(`kasauti_test_${randomUUID()}`);
+  smtpUrl;
   app;
   database;
   /** A client without a session. */
@@ -28,9 +29,10 @@ class TestServer {
 
   async start(appOptions) {
     await createDatabaseIfAbsent(this.databaseUrl, inject('templateUrl'));
+    this.smtpUrl = await this.smtpServer.listen();
     const config = parseServerConfig({
       DATABASE_URL: this.databaseUrl,
-      SMTP_URL: await this.smtpServer.listen(),
+      SMTP_URL: this.smtpUrl,
       MAIL_FROM: 'sign-in@kasauti.test',
     });
     this.app = await createApp({ config, clock: this.clock, ...appOptions }, { logger: ['error'] });
@@ -53,6 +55,26 @@ class TestServer {
   /** Runs what the scheduler runs every second. Tests have no scheduler. */
   runDueWork() {
     return runDueWork(this.database, this.clock.now());
+  }
+
+  /** Scans every column of every table, and returns the names of the tables that hold `text`. */
+  async findTablesContaining(text) {
+    const tables = await this.query(`select tablename from pg_tables where schemaname = 'public'`);
+    const tableNames = [];
+    for (const { tablename } of tables) {
+      const rows = await this.query(
+        `select from "${tablename}" entry where strpos(entry::text, $1) > 0 limit 1`,
+        [text],
+      );
+      if (rows.length > 0) tableNames.push(tablename);
+    }
+    return tableNames;
+  }
+
+  /** Resolves once a query on this database waits for a lock. */
+  waitUntilQueryIsBlocked() {
+    const text = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    return vi.waitUntil(async () => (await this.query(text)).length > 0, { timeout: 20_000 });
   }
 
   async query(text, values = []) {

@@ -123,6 +123,7 @@ export const attempts = pgTable(
       .where(sql`kind in ('live', 'daily')`),
     index().on(table.userId, table.submittedAt),
     index().on(table.refId, table.kind),
+    index().on(table.snapshotId),
     index()
       .on(table.dueAt)
       .where(sql`due_at is not null`),
