@@ -119,3 +119,10 @@ export async function createLiveExam(server, { startsInMin = 0, ...mockOptions }
     .returning();
   return { ...liveExam, mock };
 }
+
+export function subscribeUser(server, user, expiresAt) {
+  return server.query(
+    `insert into entitlements (user_id, plan, expires_at) values ($1, 'monthly', $2)`,
+    [user.userId, expiresAt],
+  );
+}
