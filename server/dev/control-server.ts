@@ -1,13 +1,12 @@
-import { eq } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Database } from '../src/database/database.js';
 import type { User } from '../src/database/schema/accounts.js';
-import { attempts } from '../src/database/schema/attempts.js';
 import { requireFound } from '../src/http/api-error.js';
 import { runDueWork } from '../src/jobs/run-due-work.js';
-import { listSnapshotQuestions } from '../src/snapshots/snapshots.repository.js';
 import type { AdjustableClock } from './adjustable-clock.js';
+import { listAnswerKeys } from './answer-keys.js';
 import type { FakeSmtpServer } from './fake-smtp-server.js';
+import { insertTestLiveExam } from './test-live-exams.js';
 import { signInTestUser } from './test-users.js';
 
 export interface ControlTargets {
@@ -39,12 +38,20 @@ export function createControlServer({
     signInTestUser(database, body, clock.now()),
   );
 
-  server.get<{ Params: { id: string } }>('/attempts/:id/keys', async ({ params }) => {
-    const rows = await database.select().from(attempts).where(eq(attempts.id, params.id));
-    const { snapshotId } = requireFound(rows.at(0), 'attempt', params.id);
-    const questions = await listSnapshotQuestions(database, snapshotId);
-    return questions.map(({ id, correctIndex }) => ({ questionId: id, correctIndex }));
-  });
+  server.post<{ Body: { mockTestId?: string; startsAt: string; endsAt?: string } }>(
+    '/live-exams',
+    ({ body: { mockTestId = 'rrb-ntpc-live-1', startsAt, endsAt } }) =>
+      insertTestLiveExam(
+        database,
+        mockTestId,
+        new Date(startsAt),
+        endsAt ? new Date(endsAt) : undefined,
+      ),
+  );
+
+  server.get<{ Params: { id: string } }>('/attempts/:id/keys', ({ params }) =>
+    listAnswerKeys(database, params.id),
+  );
 
   return server;
 }

@@ -1,4 +1,4 @@
-import { loadBank } from '../content/load-bank.js';
+import { loadValidBank } from '../content/report/bank-defects.js';
 import { seedBank } from '../content/seed/seed-bank.js';
 import { parseServerConfig } from '../src/config/server-config.js';
 import { createApp, SERVER_TIME_HEADER } from '../src/create-app.js';
@@ -7,6 +7,7 @@ import { DATABASE } from '../src/database/database.module.js';
 import { JobsModule } from '../src/jobs/jobs.module.js';
 import { AdjustableClock } from './adjustable-clock.js';
 import { createControlServer } from './control-server.js';
+import { DEMO_EMAILS, seedDemoData } from './demo/seed-demo-data.js';
 import { FakeReceiptValidator } from './fake-receipt-validator.js';
 import { FakeSmtpServer } from './fake-smtp-server.js';
 import { createDatabaseIfAbsent, dropDatabase, getLocalDatabaseUrl } from './local-database.js';
@@ -37,16 +38,15 @@ export async function startDevServer({
     SMTP_URL: await smtpServer.listen(),
     MAIL_FROM: 'Kasauti <sign-in@kasauti.test>',
   });
-  const app = await createApp(
-    { config, clock, receiptValidator: FakeReceiptValidator, imports: [JobsModule] },
-    { logger: ['warn', 'error'] },
-  );
+  const options = { config, clock, receiptValidator: FakeReceiptValidator, imports: [JobsModule] };
+  const app = await createApp(options, { logger: ['warn', 'error'] });
   // The browser preview is served from another port.
   app.enableCors({ methods: '*', exposedHeaders: [SERVER_TIME_HEADER], maxAge: 3600 });
 
   const database = app.get<Database>(DATABASE);
   await migrateDatabase(database);
-  await seedBank(database, await loadBank(), clock.now());
+  await seedBank(database, await loadValidBank(), clock.now());
+  await seedDemoData(database, options);
 
   const controlPort = Number(process.env.CONTROL_PORT ?? DEFAULT_CONTROL_PORT);
   await createControlServer({ database, clock, smtpServer }).listen({
@@ -55,4 +55,5 @@ export async function startDevServer({
   });
   await app.listen(config.PORT, host);
   console.log(`API on port ${config.PORT}; dev controls on http://127.0.0.1:${controlPort}`);
+  console.log(`Sign in with any email, or with ${DEMO_EMAILS.join(' or ')}. The code prints here.`);
 }
