@@ -13,7 +13,7 @@ export class ApiClient {
   }
 
   /** Returns `{ status, body, headers, rawBody }` whatever the status. */
-  async send(method, url, payload = undefined, headers = {}) {
+  async send(method, url, payload?, headers = {}) {
     const authorization = this.token ? { authorization: `Bearer ${this.token}` } : {};
     const response = await this.#server.app.inject({
       method,
@@ -32,14 +32,14 @@ export class ApiClient {
   }
 
   /** Returns the body of a request that must succeed. */
-  async call(method, url, payload = undefined) {
+  async call(method, url, payload?) {
     const { status, body } = await this.send(method, url, payload);
     expect(status, `${method} ${url}: ${status >= 300 && JSON.stringify(body)}`).toBeLessThan(300);
     return body;
   }
 
   /** Returns `"<status> <code>"`, for asserting on a refusal. */
-  async getError(method, url, payload = undefined) {
+  async getError(method, url, payload?) {
     const { status, body } = await this.send(method, url, payload);
     return `${status} ${body?.code}`;
   }
