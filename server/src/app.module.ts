@@ -10,12 +10,14 @@ import { Clock } from './common/clock.js';
 import type { ServerConfig } from './config/server-config.js';
 import { DailyTestModule } from './daily-test/daily-test.module.js';
 import { DatabaseModule } from './database/database.module.js';
+import { EditorModule } from './editor/editor.module.js';
 import { ExamsModule } from './exams/exams.module.js';
 import { HealthModule } from './health/health.module.js';
 import { LiveModule } from './live/live.module.js';
 import { MocksModule } from './mocks/mocks.module.js';
 import { PracticeModule } from './practice/practice.module.js';
 import { ProfileModule } from './profile/profile.module.js';
+import { ReportsModule } from './reports/reports.module.js';
 import { ResultsModule } from './results/results.module.js';
 import { ActivationCodeValidator } from './subscription/activation-code-validator.js';
 import { ReceiptValidator } from './subscription/receipt-validator.js';
@@ -40,12 +42,14 @@ export interface AppOptions {
     BookmarksModule,
     DailyTestModule,
     DatabaseModule,
+    EditorModule,
     ExamsModule,
     HealthModule,
     LiveModule,
     MocksModule,
     PracticeModule,
     ProfileModule,
+    ReportsModule,
     ResultsModule,
     SubscriptionModule,
   ],

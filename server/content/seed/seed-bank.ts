@@ -75,7 +75,10 @@ async function seedExams(transaction: Executor, definitions: ExamDefinition[]): 
 }
 
 async function insertMockIfAbsent(transaction: Executor, mock: ContentMock): Promise<boolean> {
-  const { rowCount } = await transaction.insert(mockTests).values(mock).onConflictDoNothing();
+  const { rowCount } = await transaction
+    .insert(mockTests)
+    .values({ ...mock, isReserved: mock.status === 'draft' })
+    .onConflictDoNothing();
   if (rowCount === 0) return false;
 
   const available = await listAvailableKeys(transaction, Object.values(mock.questionIds).flat());

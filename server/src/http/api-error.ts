@@ -18,14 +18,22 @@ export const ERROR_STATUSES = {
 
   not_found: 404,
 
+  already_reported: 409,
   attempt_in_progress: 409,
   client_id_reused: 409,
   daily_test_expired: 409,
+  duplicate_title: 409,
+  edit_conflict: 409,
+  exposure_not_confirmed: 409,
   live_entry_closed: 409,
+  live_not_editable: 409,
   live_not_started: 409,
+  mock_does_not_fit: 409,
+  mock_in_use: 409,
   no_questions: 409,
   receipt_already_used: 409,
   question_incomplete: 409,
+  question_unavailable: 409,
   score_pending: 409,
   timing_group_locked: 409,
 

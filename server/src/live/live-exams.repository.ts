@@ -102,14 +102,17 @@ export function listUserLiveExams(
     .limit(MAX_LISTED_COUNT);
 }
 
+/** For a row of `questions`: a mock that holds it and has a scheduled live exam, or null. */
+export const scheduledHolderColumn = sql<string | null>`(
+  select mock_questions.mock_id from mock_questions
+  join live_exams on live_exams.mock_test_id = mock_questions.mock_id
+  where mock_questions.question_id = questions.id and live_exams.stage = 'scheduled'
+  limit 1)`;
+
 /** Ends the reservation of a mock's questions, unless another scheduled live exam holds them. */
 export async function releaseReservedQuestions(executor: Executor, mockId: string): Promise<void> {
+  await executor.update(mockTests).set({ isReserved: false }).where(eq(mockTests.id, mockId));
   await executor.execute(sql`
-    update questions set reserved_mock_id = (
-      select mock_questions.mock_id from mock_questions
-      join live_exams on live_exams.mock_test_id = mock_questions.mock_id
-      where mock_questions.question_id = questions.id and live_exams.stage = 'scheduled'
-      limit 1
-    )
+    update questions set reserved_mock_id = ${scheduledHolderColumn}
     where reserved_mock_id = ${mockId}`);
 }

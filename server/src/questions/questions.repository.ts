@@ -1,5 +1,6 @@
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
+import type { LocalizedText } from '../common/localized-text.js';
 import type { Executor } from '../database/database.js';
 import { questions, questionVersions } from '../database/schema/content.js';
 
@@ -45,3 +46,5 @@ export async function listAvailableKeys(
 export function createShuffledOrder(seed: string): SQL {
   return sql`hashtext(coalesce(${questions.groupId}, ${questions.id}) || ${seed}), ${questions.id}`;
 }
+
+export const stemColumn = sql<LocalizedText>`${questionVersions.content} -> 'stem'`;

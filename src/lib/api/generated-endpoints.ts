@@ -1,24 +1,33 @@
-import { baseApi as api } from './base-api';
+import { baseApi as api } from "./base-api";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: () => ({ url: `/account`, method: "DELETE" }),
+    }),
     getAnalysis: build.query<GetAnalysisApiResponse, GetAnalysisApiArg>({
       query: () => ({ url: `/analysis` }),
     }),
     saveAnswers: build.mutation<SaveAnswersApiResponse, SaveAnswersApiArg>({
       query: (queryArg) => ({
         url: `/attempts/${encodeURIComponent(String(queryArg.id))}/answers`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.saveAnswersRequest,
       }),
     }),
     startAttempt: build.mutation<StartAttemptApiResponse, StartAttemptApiArg>({
       query: (queryArg) => ({
         url: `/attempts`,
-        method: 'POST',
+        method: "POST",
         body: queryArg,
       }),
     }),
-    listOpenAttempts: build.query<ListOpenAttemptsApiResponse, ListOpenAttemptsApiArg>({
+    listOpenAttempts: build.query<
+      ListOpenAttemptsApiResponse,
+      ListOpenAttemptsApiArg
+    >({
       query: () => ({ url: `/attempts` }),
     }),
     getAttempt: build.query<GetAttemptApiResponse, GetAttemptApiArg>({
@@ -31,36 +40,42 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/attempts/${encodeURIComponent(String(queryArg))}/paper`,
       }),
     }),
-    finishTimingGroup: build.mutation<FinishTimingGroupApiResponse, FinishTimingGroupApiArg>({
+    finishTimingGroup: build.mutation<
+      FinishTimingGroupApiResponse,
+      FinishTimingGroupApiArg
+    >({
       query: (queryArg) => ({
         url: `/attempts/${encodeURIComponent(String(queryArg.id))}/finish-timing-group`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.finishTimingGroupRequest,
       }),
     }),
-    submitAttempt: build.mutation<SubmitAttemptApiResponse, SubmitAttemptApiArg>({
+    submitAttempt: build.mutation<
+      SubmitAttemptApiResponse,
+      SubmitAttemptApiArg
+    >({
       query: (queryArg) => ({
         url: `/attempts/${encodeURIComponent(String(queryArg.id))}/submit`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.body,
       }),
     }),
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/code`,
-        method: 'POST',
+        method: "POST",
         body: queryArg,
       }),
     }),
     verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/verify`,
-        method: 'POST',
+        method: "POST",
         body: queryArg,
       }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: () => ({ url: `/auth/session`, method: 'DELETE' }),
+      query: () => ({ url: `/auth/session`, method: "DELETE" }),
     }),
     listBookmarks: build.query<ListBookmarksApiResponse, ListBookmarksApiArg>({
       query: (queryArg) => ({
@@ -75,17 +90,326 @@ const injectedRtkApi = api.injectEndpoints({
     addBookmark: build.mutation<AddBookmarkApiResponse, AddBookmarkApiArg>({
       query: (queryArg) => ({
         url: `/bookmarks/${encodeURIComponent(String(queryArg))}`,
-        method: 'PUT',
+        method: "PUT",
       }),
     }),
-    removeBookmark: build.mutation<RemoveBookmarkApiResponse, RemoveBookmarkApiArg>({
+    removeBookmark: build.mutation<
+      RemoveBookmarkApiResponse,
+      RemoveBookmarkApiArg
+    >({
       query: (queryArg) => ({
         url: `/bookmarks/${encodeURIComponent(String(queryArg))}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     getDailyTest: build.query<GetDailyTestApiResponse, GetDailyTestApiArg>({
       query: () => ({ url: `/daily-test` }),
+    }),
+    getCatalog: build.query<GetCatalogApiResponse, GetCatalogApiArg>({
+      query: () => ({ url: `/editor/catalog` }),
+    }),
+    createChapter: build.mutation<
+      CreateChapterApiResponse,
+      CreateChapterApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/chapters`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    renameChapter: build.mutation<
+      RenameChapterApiResponse,
+      RenameChapterApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/chapters/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.renameRequest,
+      }),
+    }),
+    createTopic: build.mutation<CreateTopicApiResponse, CreateTopicApiArg>({
+      query: (queryArg) => ({
+        url: `/editor/topics`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    renameTopic: build.mutation<RenameTopicApiResponse, RenameTopicApiArg>({
+      query: (queryArg) => ({
+        url: `/editor/topics/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.renameRequest,
+      }),
+    }),
+    listEditorMocks: build.query<
+      ListEditorMocksApiResponse,
+      ListEditorMocksApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/mocks`,
+        params: {
+          examId: queryArg,
+        },
+      }),
+    }),
+    createMock: build.mutation<CreateMockApiResponse, CreateMockApiArg>({
+      query: (queryArg) => ({
+        url: `/editor/mocks`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    getEditorMock: build.query<GetEditorMockApiResponse, GetEditorMockApiArg>({
+      query: (queryArg) => ({
+        url: `/editor/mocks/${encodeURIComponent(String(queryArg))}`,
+      }),
+    }),
+    updateMock: build.mutation<UpdateMockApiResponse, UpdateMockApiArg>({
+      query: (queryArg) => ({
+        url: `/editor/mocks/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.updateMockRequest,
+      }),
+    }),
+    deleteMock: build.mutation<DeleteMockApiResponse, DeleteMockApiArg>({
+      query: (queryArg) => ({
+        url: `/editor/mocks/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    listMockCandidates: build.query<
+      ListMockCandidatesApiResponse,
+      ListMockCandidatesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/mocks/${encodeURIComponent(String(queryArg.id))}/sections/${encodeURIComponent(String(queryArg.sectionId))}/candidates`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          subjectId: queryArg.subjectId,
+          chapterId: queryArg.chapterId,
+          topicId: queryArg.topicId,
+          level: queryArg.level,
+        },
+      }),
+    }),
+    fillMock: build.mutation<FillMockApiResponse, FillMockApiArg>({
+      query: (queryArg) => ({
+        url: `/editor/mocks/${encodeURIComponent(String(queryArg.id))}/fill`,
+        method: "POST",
+        body: queryArg.fillMockRequest,
+      }),
+    }),
+    replaceMockQuestion: build.mutation<
+      ReplaceMockQuestionApiResponse,
+      ReplaceMockQuestionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/mocks/${encodeURIComponent(String(queryArg.id))}/replace-question`,
+        method: "POST",
+        body: queryArg.replaceMockQuestionRequest,
+      }),
+    }),
+    setMockStatus: build.mutation<
+      SetMockStatusApiResponse,
+      SetMockStatusApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/mocks/${encodeURIComponent(String(queryArg.id))}/status`,
+        method: "PUT",
+        body: queryArg.mockStatusRequest,
+      }),
+    }),
+    searchQuestions: build.query<
+      SearchQuestionsApiResponse,
+      SearchQuestionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/questions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          subjectId: queryArg.subjectId,
+          chapterId: queryArg.chapterId,
+          topicId: queryArg.topicId,
+          level: queryArg.level,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    createQuestion: build.mutation<
+      CreateQuestionApiResponse,
+      CreateQuestionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/questions`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    countQuestions: build.query<
+      CountQuestionsApiResponse,
+      CountQuestionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/questions/count`,
+        params: {
+          search: queryArg.search,
+          subjectId: queryArg.subjectId,
+          chapterId: queryArg.chapterId,
+          topicId: queryArg.topicId,
+          level: queryArg.level,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    getEditorQuestion: build.query<
+      GetEditorQuestionApiResponse,
+      GetEditorQuestionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/questions/${encodeURIComponent(String(queryArg))}`,
+      }),
+    }),
+    updateQuestion: build.mutation<
+      UpdateQuestionApiResponse,
+      UpdateQuestionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/questions/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.updateQuestionRequest,
+      }),
+    }),
+    setQuestionStatus: build.mutation<
+      SetQuestionStatusApiResponse,
+      SetQuestionStatusApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/questions/${encodeURIComponent(String(queryArg.id))}/status`,
+        method: "PUT",
+        body: queryArg.questionStatusRequest,
+      }),
+    }),
+    setQuestionStatuses: build.mutation<
+      SetQuestionStatusesApiResponse,
+      SetQuestionStatusesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/questions/status`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    listEditorLiveExams: build.query<
+      ListEditorLiveExamsApiResponse,
+      ListEditorLiveExamsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/live`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    scheduleLiveExam: build.mutation<
+      ScheduleLiveExamApiResponse,
+      ScheduleLiveExamApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/live`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    getEditorLiveExam: build.query<
+      GetEditorLiveExamApiResponse,
+      GetEditorLiveExamApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/live/${encodeURIComponent(String(queryArg))}`,
+      }),
+    }),
+    rescheduleLiveExam: build.mutation<
+      RescheduleLiveExamApiResponse,
+      RescheduleLiveExamApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/live/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.liveWindowRequest,
+      }),
+    }),
+    cancelLiveExam: build.mutation<
+      CancelLiveExamApiResponse,
+      CancelLiveExamApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/live/${encodeURIComponent(String(queryArg))}/cancel`,
+        method: "POST",
+      }),
+    }),
+    getEditorOverview: build.query<
+      GetEditorOverviewApiResponse,
+      GetEditorOverviewApiArg
+    >({
+      query: () => ({ url: `/editor/overview` }),
+    }),
+    listEditorExams: build.query<
+      ListEditorExamsApiResponse,
+      ListEditorExamsApiArg
+    >({
+      query: () => ({ url: `/editor/exams` }),
+    }),
+    getEditorExam: build.query<GetEditorExamApiResponse, GetEditorExamApiArg>({
+      query: (queryArg) => ({
+        url: `/editor/exams/${encodeURIComponent(String(queryArg))}`,
+      }),
+    }),
+    updateExam: build.mutation<UpdateExamApiResponse, UpdateExamApiArg>({
+      query: (queryArg) => ({
+        url: `/editor/exams/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.updateExamRequest,
+      }),
+    }),
+    previewPattern: build.mutation<
+      PreviewPatternApiResponse,
+      PreviewPatternApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/exams/${encodeURIComponent(String(queryArg.id))}/preview`,
+        method: "POST",
+        body: queryArg.previewPatternRequest,
+      }),
+    }),
+    getReportQueue: build.query<
+      GetReportQueueApiResponse,
+      GetReportQueueApiArg
+    >({
+      query: () => ({ url: `/editor/reports` }),
+    }),
+    getReportedQuestion: build.query<
+      GetReportedQuestionApiResponse,
+      GetReportedQuestionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/reports/${encodeURIComponent(String(queryArg))}`,
+      }),
+    }),
+    resolveReports: build.mutation<
+      ResolveReportsApiResponse,
+      ResolveReportsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/reports/${encodeURIComponent(String(queryArg.questionId))}/resolve`,
+        method: "POST",
+        body: queryArg.resolveReportsRequest,
+      }),
     }),
     listExams: build.query<ListExamsApiResponse, ListExamsApiArg>({
       query: () => ({ url: `/exams` }),
@@ -98,10 +422,13 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/live/${encodeURIComponent(String(queryArg))}`,
       }),
     }),
-    registerForLiveExam: build.mutation<RegisterForLiveExamApiResponse, RegisterForLiveExamApiArg>({
+    registerForLiveExam: build.mutation<
+      RegisterForLiveExamApiResponse,
+      RegisterForLiveExamApiArg
+    >({
       query: (queryArg) => ({
         url: `/live/${encodeURIComponent(String(queryArg))}/register`,
-        method: 'POST',
+        method: "POST",
       }),
     }),
     listMocks: build.query<ListMocksApiResponse, ListMocksApiArg>({
@@ -112,14 +439,36 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/mocks/${encodeURIComponent(String(queryArg))}`,
       }),
     }),
-    getPracticeCatalog: build.query<GetPracticeCatalogApiResponse, GetPracticeCatalogApiArg>({
+    getPracticeCatalog: build.query<
+      GetPracticeCatalogApiResponse,
+      GetPracticeCatalogApiArg
+    >({
       query: () => ({ url: `/practice` }),
     }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
       query: () => ({ url: `/profile` }),
     }),
-    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
-      query: (queryArg) => ({ url: `/profile`, method: 'PUT', body: queryArg }),
+    updateProfile: build.mutation<
+      UpdateProfileApiResponse,
+      UpdateProfileApiArg
+    >({
+      query: (queryArg) => ({ url: `/profile`, method: "PUT", body: queryArg }),
+    }),
+    createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
     }),
     listResults: build.query<ListResultsApiResponse, ListResultsApiArg>({
       query: (queryArg) => ({
@@ -140,10 +489,25 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/results/${encodeURIComponent(String(queryArg))}/solutions`,
       }),
     }),
+    listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
+      query: () => ({ url: `/plans` }),
+    }),
+    validateReceipt: build.mutation<
+      ValidateReceiptApiResponse,
+      ValidateReceiptApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/entitlements/validate`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type GetAnalysisApiResponse = /** status 200  */ Analysis;
 export type GetAnalysisApiArg = void;
 export type SaveAnswersApiResponse = /** status 200  */ AnswersSaved;
@@ -188,6 +552,147 @@ export type RemoveBookmarkApiResponse = unknown;
 export type RemoveBookmarkApiArg = string;
 export type GetDailyTestApiResponse = /** status 200  */ DailyTest;
 export type GetDailyTestApiArg = void;
+export type GetCatalogApiResponse = /** status 200  */ Catalog;
+export type GetCatalogApiArg = void;
+export type CreateChapterApiResponse = /** status 200  */ CatalogEntry;
+export type CreateChapterApiArg = CreateChapterRequest;
+export type RenameChapterApiResponse = /** status 200  */ CatalogEntry;
+export type RenameChapterApiArg = {
+  id: string;
+  renameRequest: RenameRequest;
+};
+export type CreateTopicApiResponse = /** status 200  */ CatalogEntry;
+export type CreateTopicApiArg = CreateTopicRequest;
+export type RenameTopicApiResponse = /** status 200  */ CatalogEntry;
+export type RenameTopicApiArg = {
+  id: string;
+  renameRequest: RenameRequest;
+};
+export type ListEditorMocksApiResponse = /** status 200  */ EditorMockList;
+export type ListEditorMocksApiArg = string | undefined;
+export type CreateMockApiResponse = /** status 200  */ EditorMock;
+export type CreateMockApiArg = CreateMockRequest;
+export type GetEditorMockApiResponse = /** status 200  */ EditorMock;
+export type GetEditorMockApiArg = string;
+export type UpdateMockApiResponse = /** status 200  */ EditorMock;
+export type UpdateMockApiArg = {
+  id: string;
+  updateMockRequest: UpdateMockRequest;
+};
+export type DeleteMockApiResponse = unknown;
+export type DeleteMockApiArg = string;
+export type ListMockCandidatesApiResponse = /** status 200  */ QuestionPage;
+export type ListMockCandidatesApiArg = {
+  id: string;
+  sectionId: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+  /** Words in either language, or an id. */
+  search?: string;
+  subjectId?: string;
+  chapterId?: string;
+  topicId?: string;
+  level?: Level;
+};
+export type FillMockApiResponse = /** status 200  */ EditorMock;
+export type FillMockApiArg = {
+  id: string;
+  fillMockRequest: FillMockRequest;
+};
+export type ReplaceMockQuestionApiResponse = /** status 200  */ EditorMock;
+export type ReplaceMockQuestionApiArg = {
+  id: string;
+  replaceMockQuestionRequest: ReplaceMockQuestionRequest;
+};
+export type SetMockStatusApiResponse = /** status 200  */ EditorMock;
+export type SetMockStatusApiArg = {
+  id: string;
+  mockStatusRequest: MockStatusRequest;
+};
+export type SearchQuestionsApiResponse = /** status 200  */ QuestionPage;
+export type SearchQuestionsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+  /** Words in either language, or an id. */
+  search?: string;
+  subjectId?: string;
+  chapterId?: string;
+  topicId?: string;
+  level?: Level;
+  status?: QuestionStatus;
+};
+export type CreateQuestionApiResponse = /** status 200  */ EditorQuestion;
+export type CreateQuestionApiArg = CreateQuestionRequest;
+export type CountQuestionsApiResponse = /** status 200  */ QuestionCount;
+export type CountQuestionsApiArg = {
+  /** Words in either language, or an id. */
+  search?: string;
+  subjectId?: string;
+  chapterId?: string;
+  topicId?: string;
+  level?: Level;
+  status?: QuestionStatus;
+};
+export type GetEditorQuestionApiResponse = /** status 200  */ EditorQuestion;
+export type GetEditorQuestionApiArg = string;
+export type UpdateQuestionApiResponse = /** status 200  */ EditorQuestion;
+export type UpdateQuestionApiArg = {
+  id: string;
+  updateQuestionRequest: UpdateQuestionRequest;
+};
+export type SetQuestionStatusApiResponse = /** status 200  */ StatusChange;
+export type SetQuestionStatusApiArg = {
+  id: string;
+  questionStatusRequest: QuestionStatusRequest;
+};
+export type SetQuestionStatusesApiResponse = /** status 200  */ StatusChange;
+export type SetQuestionStatusesApiArg = BulkStatusRequest;
+export type ListEditorLiveExamsApiResponse =
+  /** status 200  */ EditorLiveExamPage;
+export type ListEditorLiveExamsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type ScheduleLiveExamApiResponse = /** status 200  */ EditorLiveExam;
+export type ScheduleLiveExamApiArg = ScheduleLiveExamRequest;
+export type GetEditorLiveExamApiResponse = /** status 200  */ EditorLiveExam;
+export type GetEditorLiveExamApiArg = string;
+export type RescheduleLiveExamApiResponse = /** status 200  */ EditorLiveExam;
+export type RescheduleLiveExamApiArg = {
+  id: string;
+  liveWindowRequest: LiveWindowRequest;
+};
+export type CancelLiveExamApiResponse = /** status 200  */ EditorLiveExam;
+export type CancelLiveExamApiArg = string;
+export type GetEditorOverviewApiResponse = /** status 200  */ EditorOverview;
+export type GetEditorOverviewApiArg = void;
+export type ListEditorExamsApiResponse = /** status 200  */ EditorExamList;
+export type ListEditorExamsApiArg = void;
+export type GetEditorExamApiResponse = /** status 200  */ EditorExam;
+export type GetEditorExamApiArg = string;
+export type UpdateExamApiResponse = /** status 200  */ EditorExam;
+export type UpdateExamApiArg = {
+  id: string;
+  updateExamRequest: UpdateExamRequest;
+};
+export type PreviewPatternApiResponse = /** status 200  */ PatternPreview;
+export type PreviewPatternApiArg = {
+  id: string;
+  previewPatternRequest: PreviewPatternRequest;
+};
+export type GetReportQueueApiResponse = /** status 200  */ ReportQueue;
+export type GetReportQueueApiArg = void;
+export type GetReportedQuestionApiResponse =
+  /** status 200  */ ReportedQuestion;
+export type GetReportedQuestionApiArg = string;
+export type ResolveReportsApiResponse = /** status 200  */ ReportResolution;
+export type ResolveReportsApiArg = {
+  questionId: string;
+  resolveReportsRequest: ResolveReportsRequest;
+};
 export type ListExamsApiResponse = /** status 200  */ ExamList;
 export type ListExamsApiArg = void;
 export type ListLiveExamsApiResponse = /** status 200  */ LiveExamList;
@@ -206,6 +711,14 @@ export type GetProfileApiResponse = /** status 200  */ Profile;
 export type GetProfileApiArg = void;
 export type UpdateProfileApiResponse = /** status 200  */ Profile;
 export type UpdateProfileApiArg = UpdateProfileRequest;
+export type CreateReportApiResponse = /** status 200  */ Report;
+export type CreateReportApiArg = CreateReportRequest;
+export type ListReportsApiResponse = /** status 200  */ ReportPage;
+export type ListReportsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
 export type ListResultsApiResponse = /** status 200  */ ResultPage;
 export type ListResultsApiArg = {
   /** The nextCursor of the previous page. */
@@ -216,6 +729,56 @@ export type GetResultApiResponse = /** status 200  */ Result;
 export type GetResultApiArg = string;
 export type ListSolutionsApiResponse = /** status 200  */ SolutionList;
 export type ListSolutionsApiArg = string;
+export type ListPlansApiResponse = /** status 200  */ PlanList;
+export type ListPlansApiArg = void;
+export type ValidateReceiptApiResponse = /** status 200  */ Entitlement;
+export type ValidateReceiptApiArg = ValidateReceiptRequest;
+export type ErrorCode =
+  | "invalid_request"
+  | "invalid_code"
+  | "invalid_receipt"
+  | "question_not_in_attempt"
+  | "unauthenticated"
+  | "quota_exhausted"
+  | "subscription_required"
+  | "editor_required"
+  | "level_locked"
+  | "solution_not_open"
+  | "not_found"
+  | "already_reported"
+  | "attempt_in_progress"
+  | "client_id_reused"
+  | "daily_test_expired"
+  | "duplicate_title"
+  | "edit_conflict"
+  | "exposure_not_confirmed"
+  | "live_entry_closed"
+  | "live_not_editable"
+  | "live_not_started"
+  | "mock_does_not_fit"
+  | "mock_in_use"
+  | "no_questions"
+  | "receipt_already_used"
+  | "question_incomplete"
+  | "question_unavailable"
+  | "score_pending"
+  | "timing_group_locked"
+  | "payload_too_large"
+  | "rate_limited"
+  | "too_many_code_tries"
+  | "internal_error"
+  | "mail_unavailable"
+  | "service_unavailable";
+export type ErrorResponse = {
+  code: ErrorCode;
+  /** Technical text, not for display. */
+  message: string;
+  details?: {
+    path: string;
+    code: string;
+  }[];
+  retryAfterSeconds?: number;
+};
 export type BilingualText = {
   hi: string;
   en: string;
@@ -254,41 +817,6 @@ export type Analysis = {
   /** The last mocks, oldest first. */
   trend: TrendPoint[];
 };
-export type ErrorCode =
-  | 'invalid_request'
-  | 'invalid_code'
-  | 'question_not_in_attempt'
-  | 'unauthenticated'
-  | 'quota_exhausted'
-  | 'subscription_required'
-  | 'editor_required'
-  | 'level_locked'
-  | 'solution_not_open'
-  | 'not_found'
-  | 'attempt_in_progress'
-  | 'client_id_reused'
-  | 'daily_test_expired'
-  | 'live_entry_closed'
-  | 'live_not_started'
-  | 'no_questions'
-  | 'score_pending'
-  | 'timing_group_locked'
-  | 'payload_too_large'
-  | 'rate_limited'
-  | 'too_many_code_tries'
-  | 'internal_error'
-  | 'mail_unavailable'
-  | 'service_unavailable';
-export type ErrorResponse = {
-  code: ErrorCode;
-  /** Technical text, not for display. */
-  message: string;
-  details?: {
-    path: string;
-    code: string;
-  }[];
-  retryAfterSeconds?: number;
-};
 export type AnswersSaved = {
   /** Questions whose new answer came too late to be stored. */
   discardedCount: number;
@@ -306,9 +834,10 @@ export type AnswerInput = {
 export type SaveAnswersRequest = {
   answers: AnswerInput[];
 };
-export type AttemptKind = 'mock' | 'live' | 'practice' | 'daily' | 'retry';
-export type Level = 'easy' | 'medium' | 'hard' | 'advanced';
-export type AttemptState = 'in_progress' | 'submitted' | 'auto_submitted' | 'ranked';
+export type AttemptKind = "mock" | "live" | "practice" | "daily" | "retry";
+export type Level = "easy" | "medium" | "hard" | "advanced";
+export type AttemptState =
+  "in_progress" | "submitted" | "auto_submitted" | "ranked";
 export type SavedAnswer = {
   questionId: string;
   chosenIndex: number | null;
@@ -379,7 +908,7 @@ export type Section = {
   maxScore: number;
   timingGroupIndex: number;
 };
-export type SourceLang = 'hi' | 'en' | 'both';
+export type SourceLang = "hi" | "en" | "both";
 export type LocalizedText = {
   hi?: string;
   en?: string;
@@ -424,7 +953,7 @@ export type SubmitAttemptRequest = {
 export type CodeSent = {
   expiresInSeconds: number;
 };
-export type Language = 'hi' | 'en';
+export type Language = "hi" | "en";
 export type RequestCodeRequest = {
   email: string;
   language?: Language;
@@ -472,7 +1001,7 @@ export type DailyTest = {
   /** The IST date, and the refId that starts the test. */
   date: string;
   expiresAt: string;
-  state: 'not_started' | 'in_progress' | 'done';
+  state: "not_started" | "in_progress" | "done";
   attemptId: string | null;
   questionCount: number;
   /** Null until the test is done. */
@@ -482,6 +1011,488 @@ export type DailyTest = {
   /** The weak topics, or all topics of a mix. */
   topicTitles: BilingualText[];
   streakDayCount: number;
+};
+export type CatalogTopic = {
+  id: string;
+  title: BilingualText;
+  questionCount: number;
+};
+export type CatalogChapter = {
+  id: string;
+  title: BilingualText;
+  questionCount: number;
+  topics: CatalogTopic[];
+};
+export type CatalogSubject = {
+  id: string;
+  title: BilingualText;
+  questionCount: number;
+  chapters: CatalogChapter[];
+};
+export type Catalog = {
+  subjects: CatalogSubject[];
+};
+export type CatalogEntry = {
+  id: string;
+  title: BilingualText;
+};
+export type TitleInput = {
+  hi: string;
+  en: string;
+};
+export type CreateChapterRequest = {
+  title: TitleInput;
+  subjectId: string;
+};
+export type RenameRequest = {
+  title: TitleInput;
+};
+export type CreateTopicRequest = {
+  title: TitleInput;
+  chapterId: string;
+};
+export type MockStatus = "draft" | "published";
+export type EditorMockSummary = {
+  id: string;
+  examId: string;
+  examShortName: string;
+  title: BilingualText;
+  status: MockStatus;
+  isFree: boolean;
+  /** Its questions are held back for a live exam. */
+  isReserved: boolean;
+  /** Published or scheduled, but does not fit its pattern. */
+  isFlagged: boolean;
+  /** Its live exam that has not closed. */
+  liveExamId: string | null;
+  fitsPattern: boolean;
+  questionCount: number;
+  /** Of all sections, including those that are a choice. */
+  expectedCount: number;
+  missingCount: number;
+  surplusCount: number;
+};
+export type EditorMockList = {
+  items: EditorMockSummary[];
+};
+export type QuestionStatus = "draft" | "published" | "withdrawn";
+export type QuestionSummary = {
+  id: string;
+  stem: LocalizedText;
+  sourceLang: SourceLang;
+  chapterTitle: BilingualText;
+  topicTitle: BilingualText;
+  level: Level;
+  status: QuestionStatus;
+  isReserved: boolean;
+  isComplete: boolean;
+  updatedAt: string;
+};
+export type EditorMockSection = {
+  id: string;
+  title: BilingualText;
+  expectedCount: number;
+  questions: QuestionSummary[];
+};
+export type EditorMock = {
+  id: string;
+  examId: string;
+  examShortName: string;
+  title: BilingualText;
+  status: MockStatus;
+  isFree: boolean;
+  /** Its questions are held back for a live exam. */
+  isReserved: boolean;
+  /** Published or scheduled, but does not fit its pattern. */
+  isFlagged: boolean;
+  /** Its live exam that has not closed. */
+  liveExamId: string | null;
+  fitsPattern: boolean;
+  questionCount: number;
+  /** Of all sections, including those that are a choice. */
+  expectedCount: number;
+  missingCount: number;
+  surplusCount: number;
+  updatedAt: string;
+  /** Null for the seed and for a deleted account. */
+  updatedByName: string | null;
+  durationMin: number;
+  /** A live exam on it must last exactly durationMin. */
+  isDurationFixed: boolean;
+  /** Questions that users have seen or can see. */
+  exposedQuestionCount: number;
+  /** Its live exam is open, so its questions cannot change. */
+  isFrozen: boolean;
+  canDelete: boolean;
+  sections: EditorMockSection[];
+};
+export type CreateMockRequest = {
+  title: TitleInput;
+  isFree: boolean;
+  examId: string;
+  /** True for a live exam. */
+  isReserved: boolean;
+};
+export type UpdateMockRequest = {
+  title: TitleInput;
+  isFree: boolean;
+};
+export type QuestionPage = {
+  /** Last changed first. */
+  items: QuestionSummary[];
+  nextCursor: string | null;
+};
+export type FillMockRequest = {
+  /** Discards the current questions first. */
+  replaceAll?: boolean;
+};
+export type ReplaceMockQuestionRequest = {
+  questionId: string;
+  /** Without it, the server selects one. */
+  replacementId?: string;
+};
+export type MockStatusRequest = {
+  status: MockStatus;
+};
+export type QuestionDefect = {
+  path: string;
+  code: "missing_text" | "duplicate_option";
+};
+export type EditorQuestion = {
+  id: string;
+  stem: LocalizedText;
+  sourceLang: SourceLang;
+  chapterTitle: BilingualText;
+  topicTitle: BilingualText;
+  level: Level;
+  status: QuestionStatus;
+  isReserved: boolean;
+  isComplete: boolean;
+  updatedAt: string;
+  stimulus?: Stimulus;
+  options: LocalizedText[];
+  correctIndex: number;
+  solution: LocalizedText;
+  /** Null for the seed and for a deleted account. */
+  updatedByName: string | null;
+  subjectId: string;
+  chapterId: string;
+  topicId: string;
+  externalId: string | null;
+  revision: number;
+  version: number;
+  /** The questions that share its stimulus, itself included. */
+  groupSize: number;
+  /** What prevents publication. */
+  defects: QuestionDefect[];
+  mocks: CatalogEntry[];
+};
+export type CreateQuestionRequest = {
+  topicId: string;
+  level: Level;
+  sourceLang: SourceLang;
+  /** Applies to the whole group. A stored figure is kept. */
+  stimulus?: {
+    passage?: {
+      hi?: string;
+      en?: string;
+    };
+    table?: {
+      hi?: string;
+      en?: string;
+    }[][];
+  };
+  stem: {
+    hi?: string;
+    en?: string;
+  };
+  options: {
+    hi?: string;
+    en?: string;
+  }[];
+  correctIndex: number;
+  solution: {
+    hi?: string;
+    en?: string;
+  };
+  /** Makes a retried request idempotent. */
+  clientId?: string;
+};
+export type QuestionCount = {
+  matchCount: number;
+  isBulkAllowed: boolean;
+};
+export type UpdateQuestionRequest = {
+  topicId: string;
+  level: Level;
+  sourceLang: SourceLang;
+  /** Applies to the whole group. A stored figure is kept. */
+  stimulus?: {
+    passage?: {
+      hi?: string;
+      en?: string;
+    };
+    table?: {
+      hi?: string;
+      en?: string;
+    }[][];
+  };
+  stem: {
+    hi?: string;
+    en?: string;
+  };
+  options: {
+    hi?: string;
+    en?: string;
+  }[];
+  correctIndex: number;
+  solution: {
+    hi?: string;
+    en?: string;
+  };
+  /** As last read; a stale one gets edit_conflict. */
+  revision: number;
+};
+export type StatusChange = {
+  changedCount: number;
+  /** Not published, because they have defects. */
+  incompleteCount: number;
+  /** Positions in mocks that received another question. */
+  replacedCount: number;
+  /** Mocks for which no replacement exists. */
+  shortMocks: CatalogEntry[];
+};
+export type QuestionStatusRequest = {
+  status: QuestionStatus;
+};
+export type BulkStatusRequest = {
+  status: QuestionStatus;
+  questionIds?: string[];
+  filter?: {
+    /** Words in either language, or an id. */
+    search?: string;
+    subjectId?: string;
+    chapterId?: string;
+    topicId?: string;
+    level?: Level;
+    status?: QuestionStatus;
+    /** As the editor confirmed it. */
+    matchCount: number;
+  };
+};
+export type LiveStatus =
+  "scheduled" | "open" | "closed" | "ranked" | "cancelled";
+export type EditorLiveExam = {
+  updatedAt: string;
+  /** Null for the seed and for a deleted account. */
+  updatedByName: string | null;
+  id: string;
+  mockTestId: string;
+  examShortName: string;
+  title: BilingualText;
+  status: LiveStatus;
+  startsAt: string;
+  endsAt: string;
+  registeredCount: number;
+  /** Registrations that used a free live exam. */
+  freeRegistrationCount: number;
+  /** Users who have entered so far. */
+  participantCount: number;
+  canReschedule: boolean;
+  canCancel: boolean;
+};
+export type EditorLiveExamPage = {
+  /** Latest start first. */
+  items: EditorLiveExam[];
+  nextCursor: string | null;
+};
+export type ScheduleLiveExamRequest = {
+  startsAt: string;
+  /** Defaults to startsAt plus the mock's duration. */
+  endsAt?: string;
+  mockTestId: string;
+  /** The mock's exposedQuestionCount, as the editor confirmed it. Defaults to 0. */
+  confirmedExposedCount?: number;
+};
+export type LiveWindowRequest = {
+  startsAt: string;
+  /** Defaults to startsAt plus the mock's duration. */
+  endsAt?: string;
+};
+export type EditorOverview = {
+  publishedQuestionCount: number;
+  draftQuestionCount: number;
+  reportedQuestionCount: number;
+  mockCount: number;
+  /** Published or scheduled mocks that do not fit their pattern. */
+  misfitMockCount: number;
+  scheduledLiveExamCount: number;
+};
+export type EditorExamSummary = {
+  id: string;
+  name: string;
+  shortName: string;
+  questionCount: number;
+  maxScore: number;
+  /** Null for a test without a fixed duration. */
+  durationMin: number | null;
+  patternYear: number;
+  mockCount: number;
+  misfitMockCount: number;
+};
+export type EditorExamList = {
+  items: EditorExamSummary[];
+};
+export type QuestionSource = {
+  chapterIds: string[];
+  topicIds?: string[];
+  questionCount: number;
+};
+export type PatternSection = {
+  id: string;
+  title: TitleInput;
+  shortTitle: TitleInput;
+  questionCount: number;
+  /** 2, 0.25 or 1/3. */
+  marksCorrect: string;
+  /** 2, 0.25 or 1/3. */
+  marksWrong: string;
+  timingGroupIndex: number;
+  sources: QuestionSource[];
+  isOrderedBySource?: boolean;
+};
+export type PatternChoice = {
+  id: string;
+  title: TitleInput;
+  options: {
+    id: string;
+    title: TitleInput;
+    sections: {
+      sectionId: string;
+      title: TitleInput;
+    }[];
+  }[];
+};
+export type ExamPattern = {
+  year: number;
+  notes: {
+    hi: string;
+    en: string;
+  }[];
+  timingGroups: {
+    durationMin: number;
+  }[];
+  sections: PatternSection[];
+  choices: PatternChoice[];
+  levelWeights: {
+    easy: number;
+    medium: number;
+    hard: number;
+    advanced: number;
+  };
+};
+export type PatternDefect = {
+  /** A dotted path into the pattern. */
+  path: string;
+  code:
+    | "duplicate_id"
+    | "empty_source"
+    | "empty_timing_group"
+    | "marks_too_fine"
+    | "no_level_weight"
+    | "timing_group_order"
+    | "too_many_questions"
+    | "unknown_section"
+    | "unknown_timing_group"
+    | "zero_marks";
+};
+export type PatternPreview = {
+  /** Of one attempt, with the default section choices. */
+  totals: {
+    questionCount: number;
+    maxScore: number;
+    /** Null for a test without a fixed duration. */
+    durationMin: number | null;
+  };
+  sections: {
+    id: string;
+    maxScore: number;
+  }[];
+  misfitMocks: EditorMockSummary[];
+  /** What prevents saving. */
+  defects: PatternDefect[];
+};
+export type EditorExam = {
+  id: string;
+  name: string;
+  shortName: string;
+  updatedAt: string;
+  /** Null for the seed and for a deleted account. */
+  updatedByName: string | null;
+  conductingBody: BilingualText;
+  officialUrl: string;
+  pattern: ExamPattern;
+  revision: number;
+  preview: PatternPreview;
+};
+export type UpdateExamRequest = {
+  pattern: ExamPattern;
+  /** As last read; a stale one gets edit_conflict. */
+  revision: number;
+  conductingBody: TitleInput;
+  officialUrl: string;
+};
+export type PreviewPatternRequest = {
+  pattern: ExamPattern;
+};
+export type ReportReason =
+  "wrong_answer" | "wrong_question" | "translation_error" | "other";
+export type ReportQueueItem = {
+  questionId: string;
+  stem: LocalizedText;
+  reportCount: number;
+  topReason: ReportReason;
+  firstReportedAt: string;
+};
+export type ReportQueue = {
+  /** The 100 most reported questions, then oldest first. */
+  items: ReportQueueItem[];
+  questionCount: number;
+};
+export type AnswerSplit = {
+  answeredCount: number;
+  skippedCount: number;
+  /** In the order of the current options; percent is of answeredCount. */
+  options: {
+    answerCount: number;
+    percent: number;
+  }[];
+};
+export type ReportedQuestion = {
+  question: EditorQuestion;
+  reportCount: number;
+  /** The latest open reports. */
+  reports: {
+    id: string;
+    reason: ReportReason;
+    note: string;
+    createdAt: string;
+  }[];
+  answerSplit: AnswerSplit;
+};
+export type ReportResolution = {
+  /** Positions in mocks that received another question. */
+  replacedCount: number;
+  /** Mocks for which no replacement exists. */
+  shortMocks: CatalogEntry[];
+  resolvedCount: number;
+};
+export type ReportAction = "fix" | "withdraw" | "reject";
+export type ResolveReportsRequest = {
+  action: ReportAction;
+  /** The reply. Required to reject. */
+  editorNote?: string;
+  question?: UpdateQuestionRequest;
 };
 export type Exam = {
   id: string;
@@ -495,7 +1506,6 @@ export type Exam = {
 export type ExamList = {
   items: Exam[];
 };
-export type LiveStatus = 'scheduled' | 'open' | 'closed' | 'ranked' | 'cancelled';
 export type LiveExam = {
   id: string;
   mockTestId: string;
@@ -694,6 +1704,27 @@ export type UpdateProfileRequest = {
   language: Language;
   displayName?: string;
 };
+export type ReportStatus = "open" | "accepted" | "rejected";
+export type Report = {
+  id: string;
+  questionId: string;
+  stem: LocalizedText;
+  reason: ReportReason;
+  note: string;
+  status: ReportStatus;
+  editorNote: string | null;
+  createdAt: string;
+  resolvedAt: string | null;
+};
+export type CreateReportRequest = {
+  questionId: string;
+  reason: ReportReason;
+  note?: string;
+};
+export type ReportPage = {
+  items: Report[];
+  nextCursor: string | null;
+};
 export type ResultSummary = {
   id: string;
   kind: AttemptKind;
@@ -777,7 +1808,7 @@ export type ScoredResult = {
   negativeLost: number;
   /** Percent of the answered questions. */
   accuracy: number;
-  status: 'scored';
+  status: "scored";
   sections: SectionResult[];
   comparison: Comparison | null;
   insight: ResultInsight;
@@ -804,13 +1835,13 @@ export type PendingResult = {
   durationMin: number | null;
   submittedAt: string;
   timeUsedMs: number;
-  status: 'pending';
+  status: "pending";
   answeredCount: number;
   scoreAvailableAt: string;
   rankingAt: string;
 };
 export type Result = ScoredResult | PendingResult;
-export type Outcome = 'correct' | 'wrong' | 'skipped';
+export type Outcome = "correct" | "wrong" | "skipped";
 export type Solution = {
   question: SolvedQuestion;
   questionIndex: number;
@@ -830,7 +1861,22 @@ export type SolutionList = {
   }[];
   items: Solution[];
 };
+export type Plan = {
+  id: string;
+  durationDays: number;
+  /** Whole rupees, tax included. */
+  priceInr: number;
+};
+export type PlanList = {
+  items: Plan[];
+  codeInstructions: BilingualText;
+  codePurchaseUrl: string | null;
+};
+export type ValidateReceiptRequest = {
+  receipt: string;
+};
 export const {
+  useDeleteAccountMutation,
   useGetAnalysisQuery,
   useSaveAnswersMutation,
   useStartAttemptMutation,
@@ -846,6 +1892,40 @@ export const {
   useAddBookmarkMutation,
   useRemoveBookmarkMutation,
   useGetDailyTestQuery,
+  useGetCatalogQuery,
+  useCreateChapterMutation,
+  useRenameChapterMutation,
+  useCreateTopicMutation,
+  useRenameTopicMutation,
+  useListEditorMocksQuery,
+  useCreateMockMutation,
+  useGetEditorMockQuery,
+  useUpdateMockMutation,
+  useDeleteMockMutation,
+  useListMockCandidatesQuery,
+  useFillMockMutation,
+  useReplaceMockQuestionMutation,
+  useSetMockStatusMutation,
+  useSearchQuestionsQuery,
+  useCreateQuestionMutation,
+  useCountQuestionsQuery,
+  useGetEditorQuestionQuery,
+  useUpdateQuestionMutation,
+  useSetQuestionStatusMutation,
+  useSetQuestionStatusesMutation,
+  useListEditorLiveExamsQuery,
+  useScheduleLiveExamMutation,
+  useGetEditorLiveExamQuery,
+  useRescheduleLiveExamMutation,
+  useCancelLiveExamMutation,
+  useGetEditorOverviewQuery,
+  useListEditorExamsQuery,
+  useGetEditorExamQuery,
+  useUpdateExamMutation,
+  usePreviewPatternMutation,
+  useGetReportQueueQuery,
+  useGetReportedQuestionQuery,
+  useResolveReportsMutation,
   useListExamsQuery,
   useListLiveExamsQuery,
   useGetLiveExamQuery,
@@ -855,7 +1935,11 @@ export const {
   useGetPracticeCatalogQuery,
   useGetProfileQuery,
   useUpdateProfileMutation,
+  useCreateReportMutation,
+  useListReportsQuery,
   useListResultsQuery,
   useGetResultQuery,
   useListSolutionsQuery,
+  useListPlansQuery,
+  useValidateReceiptMutation,
 } = injectedRtkApi;

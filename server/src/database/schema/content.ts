@@ -76,6 +76,8 @@ export const mockTests = pgTable('mock_tests', {
   title: jsonb().$type<BilingualText>().notNull(),
   isFree: boolean().notNull().default(true),
   status: mockStatusEnum().notNull(),
+  /** Whether the mock reserves its questions for a live exam. */
+  isReserved: boolean().notNull().default(false),
   position: integer().notNull().generatedByDefaultAsIdentity(),
   ...auditColumns,
 });

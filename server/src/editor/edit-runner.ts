@@ -1,0 +1,53 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { Clock } from '../common/clock.js';
+import type { Database, Executor } from '../database/database.js';
+import { InjectDatabase } from '../database/database.module.js';
+import { liveExams } from '../database/schema/live.js';
+import { ApiError } from '../http/api-error.js';
+import { freezeLiveExam } from '../live/freeze-live-exam.js';
+
+export interface EditContext {
+  transaction: Executor;
+  editorId: string;
+  now: Date;
+  /** The values of `auditColumns` for every row that the edit changes. */
+  audit: { updatedBy: string; updatedAt: Date };
+}
+
+@Injectable()
+export class EditRunner {
+  constructor(
+    @InjectDatabase() private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /**
+   * Runs `edit` in a transaction. An advisory lock serializes edits across replicas, because the
+   * invariants span questions, mocks, patterns and live exams. No aspirant's request takes it.
+   */
+  run<Result>(editorId: string, edit: (context: EditContext) => Promise<Result>): Promise<Result> {
+    return this.database.transaction(async (transaction) => {
+      await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('editor'))`);
+      const now = this.clock.now();
+      await freezeOpenedExams(transaction, now);
+      return edit({ transaction, editorId, now, audit: { updatedBy: editorId, updatedAt: now } });
+    });
+  }
+}
+
+export function requireRevision(storedRevision: number, revision: number): void {
+  if (storedRevision !== revision) {
+    throw new ApiError('edit_conflict', `revision is ${revision}, but ${storedRevision} is stored`);
+  }
+}
+
+/** An edit made after `startsAt` must not reach the paper, even if the scheduled job is late. */
+async function freezeOpenedExams(transaction: Executor, now: Date): Promise<void> {
+  const { id, stage, startsAt, snapshots } = liveExams;
+  const openedExams = await transaction
+    .select({ id })
+    .from(liveExams)
+    .where(and(eq(stage, 'scheduled'), lte(startsAt, now), isNull(snapshots)));
+  for (const liveExam of openedExams) await freezeLiveExam(transaction, liveExam.id);
+}

@@ -1,0 +1,209 @@
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import type { Executor } from '../../database/database.js';
+import { attempts } from '../../database/schema/attempts.js';
+import {
+  exams,
+  mockQuestions,
+  mockTests,
+  questions,
+  topics,
+} from '../../database/schema/content.js';
+import { liveExams } from '../../database/schema/live.js';
+import type { QuestionSource } from '../../exams/exam-pattern.js';
+import { requireFound } from '../../http/api-error.js';
+import { scheduledHolderColumn } from '../../live/live-exams.repository.js';
+import {
+  sectionCountsColumn,
+  type MockWithCounts,
+  type MockWithPattern,
+} from '../../mocks/mocks.repository.js';
+import type { MockCandidate } from '../../mocks/select-mock-questions.js';
+import { isAvailable } from '../../questions/questions.repository.js';
+import { selectEditorName } from '../editor.schemas.js';
+
+/** Bounds the memory and time of a selection from a large bank. */
+const MAX_CANDIDATE_UNITS_PER_TOPIC = 200;
+
+export interface EditorMockRow extends MockWithPattern, MockWithCounts {
+  examShortName: string;
+  updatedByName: string | null;
+  liveExamId: string | null;
+  isFrozen: boolean;
+}
+
+export interface MockSlot extends Omit<MockCandidate, 'useCount'> {
+  sectionId: string;
+}
+
+export interface RankedCandidate extends MockCandidate {
+  /** Whether another mock of the same exam holds the question. */
+  isRepeat: boolean;
+}
+
+const slotColumns = {
+  id: questions.id,
+  chapterId: topics.chapterId,
+  topicId: questions.topicId,
+  level: questions.level,
+  groupId: questions.groupId,
+  problemTypeId: questions.problemTypeId,
+};
+
+const isInSnapshot = sql`exists (select from snapshot_questions where question_id = questions.id)`;
+
+export function listEditorMocks(executor: Executor, condition?: SQL): Promise<EditorMockRow[]> {
+  return executor
+    .select({
+      ...getTableColumns(mockTests),
+      pattern: exams.pattern,
+      examShortName: exams.shortName,
+      sectionCounts: sectionCountsColumn,
+      updatedByName: selectEditorName(mockTests.updatedBy),
+      liveExamId: liveExams.id,
+      isFrozen: sql<boolean>`${liveExams.snapshots} is not null`,
+    })
+    .from(mockTests)
+    .innerJoin(exams, eq(exams.id, mockTests.examId))
+    .leftJoin(
+      liveExams,
+      and(eq(liveExams.mockTestId, mockTests.id), eq(liveExams.stage, 'scheduled')),
+    )
+    .where(condition)
+    .orderBy(exams.position, mockTests.position);
+}
+
+export async function getEditorMock(executor: Executor, mockId: string): Promise<EditorMockRow> {
+  const mocks = await listEditorMocks(executor, eq(mockTests.id, mockId));
+  return requireFound(mocks.at(0), 'mock', mockId);
+}
+
+export async function updateMock(
+  executor: Executor,
+  mockId: string,
+  values: Partial<typeof mockTests.$inferInsert>,
+): Promise<void> {
+  await executor.update(mockTests).set(values).where(eq(mockTests.id, mockId));
+}
+
+export function listMockSlots(executor: Executor, mockId: string): Promise<MockSlot[]> {
+  return executor
+    .select({ ...slotColumns, sectionId: mockQuestions.sectionId })
+    .from(mockQuestions)
+    .innerJoin(questions, eq(questions.id, mockQuestions.questionId))
+    .innerJoin(topics, eq(topics.id, questions.topicId))
+    .where(eq(mockQuestions.mockId, mockId))
+    .orderBy(mockQuestions.position);
+}
+
+/** Makes `slots` the questions of the mock, and moves its reservation to them. */
+export async function storeMockSlots(
+  transaction: Executor,
+  mock: EditorMockRow,
+  slots: Pick<MockSlot, 'id' | 'sectionId'>[],
+): Promise<void> {
+  await transaction.delete(mockQuestions).where(eq(mockQuestions.mockId, mock.id));
+  const rows = slots.map(({ id, sectionId }, position) => ({
+    mockId: mock.id,
+    questionId: id,
+    sectionId,
+    position,
+  }));
+  if (rows.length > 0) await transaction.insert(mockQuestions).values(rows);
+  // A question removed from a frozen mock is still in the paper, so it stays reserved until the close.
+  if (!mock.isFrozen) {
+    const slotIds = slots.map((slot) => slot.id);
+    await transaction
+      .update(questions)
+      .set({ reservedMockId: scheduledHolderColumn })
+      .where(and(eq(questions.reservedMockId, mock.id), notInArray(questions.id, slotIds)));
+  }
+  if (mock.isReserved) await reserveMockQuestions(transaction, mock.id);
+}
+
+/** A question that another mock has reserved passes to this one when that mock releases it. */
+export async function reserveMockQuestions(transaction: Executor, mockId: string): Promise<void> {
+  await transaction
+    .update(questions)
+    .set({ reservedMockId: mockId })
+    .where(and(matchMockQuestions(mockId), isNull(questions.reservedMockId)));
+}
+
+export function matchMockQuestions(mockId: string): SQL {
+  return sql`${questions.id} in (select question_id from mock_questions where mock_id = ${mockId})`;
+}
+
+/** Counts the questions that are open to practice, in a published mock, or in an earlier test. */
+export function countExposedQuestions(executor: Executor, mockId: string): Promise<number> {
+  const isInPublishedMock = sql`exists (
+    select from mock_questions join mock_tests on mock_tests.id = mock_id
+    where question_id = questions.id and mock_tests.status = 'published')`;
+  return executor.$count(
+    questions,
+    and(
+      matchMockQuestions(mockId),
+      or(isNull(questions.reservedMockId), isInPublishedMock, isInSnapshot),
+    ),
+  );
+}
+
+/** Matches the questions of `sources` that may enter `mock`. A reserved mock shares none. */
+export function matchCandidates(mock: EditorMockRow, sources: QuestionSource[]): SQL {
+  const isInSources = or(
+    ...sources.map(({ chapterIds, topicIds }) =>
+      and(inArray(topics.chapterId, chapterIds), topicIds && inArray(topics.id, topicIds)),
+    ),
+  );
+  const isBlockingMock = mock.isReserved ? sql`true` : sql`mock_id = ${mock.id}`;
+  return sql`${isAvailable}
+    and ${questions.topicId} in (select topics.id from topics where ${isInSources ?? sql`false`})
+    and not exists (select from mock_questions where question_id = questions.id and ${isBlockingMock})`;
+}
+
+/** Returns a sample, fixed by `seed`, of the questions of `sources` that may enter `mock`. */
+export function listCandidates(
+  executor: Executor,
+  mock: EditorMockRow,
+  sources: QuestionSource[],
+  seed: string,
+): Promise<RankedCandidate[]> {
+  const isSampled = sql`${questions.id} in (
+    select id from (
+      select id, dense_rank() over (
+        partition by topic_id order by hashtext(coalesce(group_id, id) || ${seed})) as unit_rank
+      from questions where ${matchCandidates(mock, sources)}
+    ) ranked where unit_rank <= ${MAX_CANDIDATE_UNITS_PER_TOPIC})`;
+  return executor
+    .select({
+      ...slotColumns,
+      // A reserved mock takes only unused questions, and prefers those that nobody has seen.
+      useCount: mock.isReserved
+        ? sql<number>`(${isInSnapshot})::int`
+        : sql<number>`(select count(*)::int from mock_questions where question_id = questions.id)`,
+      isRepeat: sql<boolean>`exists (
+        select from mock_questions join mock_tests on mock_tests.id = mock_id
+        where question_id = questions.id and exam_id = ${mock.examId})`,
+    })
+    .from(questions)
+    .innerJoin(topics, eq(topics.id, questions.topicId))
+    .where(isSampled);
+}
+
+/** Only a draft that no attempt or live exam refers to can be deleted. */
+export async function canDeleteMock(executor: Executor, mock: EditorMockRow): Promise<boolean> {
+  const isMockAttempt = and(eq(attempts.refId, mock.id), eq(attempts.kind, 'mock'));
+  return (
+    mock.status === 'draft' &&
+    (await executor.$count(liveExams, eq(liveExams.mockTestId, mock.id))) === 0 &&
+    (await executor.$count(attempts, isMockAttempt)) === 0
+  );
+}
