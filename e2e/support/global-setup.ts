@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import { PassThrough } from 'node:stream';
 import { promisify } from 'node:util';
 import { concurrently } from 'concurrently';
 import sirv from 'sirv';
@@ -41,6 +42,7 @@ async function startApi(): Promise<() => Promise<void>> {
   process.env.E2E_CONTROL_URL = `http://${HOST}:${control.port}`;
 
   const databaseName = `kasauti_e2e_${createHash('sha1').update(OUTPUT_DIRECTORY).digest('hex').slice(0, 8)}`;
+  const outputStream = new PassThrough({ encoding: 'utf8' });
   const {
     commands: [command],
     result,
@@ -51,12 +53,12 @@ async function startApi(): Promise<() => Promise<void>> {
         env: { PORT: api.port, CONTROL_PORT: control.port },
       },
     ],
-    { hide: [0] },
+    { outputStream },
   );
   const exited = Promise.allSettled([result]);
   command?.stderr.subscribe((output) => process.stderr.write(output));
   await new Promise<void>((resolve, reject) => {
-    command?.stdout.subscribe((output) => output.includes(API_READY_TEXT) && resolve());
+    outputStream.on('data', (output: string) => output.includes(API_READY_TEXT) && resolve());
     void exited.then(() => reject(new Error('The API exited before it was ready.')));
   });
   return async () => {

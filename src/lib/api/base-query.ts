@@ -71,7 +71,10 @@ async function sendRequest(
   const { data, error, meta } = await fetchJson(args, api, {});
   const serverTime = meta?.response?.headers.get('X-Server-Time');
   if (serverTime) {
-    serverClock.synchronize(Date.parse(serverTime), Math.max(0, serverClock.getTimeMs() - sentAtMs));
+    serverClock.synchronize(
+      Date.parse(serverTime),
+      Math.max(0, serverClock.getTimeMs() - sentAtMs),
+    );
   }
   if (error?.status === 401 && token) {
     api.dispatch(tokenRejected(token));

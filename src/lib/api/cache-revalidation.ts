@@ -12,7 +12,9 @@ interface QueryActionMeta {
   baseQueryMeta?: ResponseMeta;
 }
 
-type Prefetch = (endpointName: string, args: unknown, options: { force: true }) => UnknownAction;
+interface UntypedApiUtil {
+  prefetch: (endpointName: string, args: unknown, options: { force: true }) => UnknownAction;
+}
 
 /** Requests fresh data for every query that the read cache answered. */
 export const cacheRevalidationMiddleware: Middleware<
@@ -24,7 +26,8 @@ export const cacheRevalidationMiddleware: Middleware<
   if (isFulfilled(action)) {
     const { arg, baseQueryMeta } = action.meta as QueryActionMeta;
     if (arg && baseQueryMeta?.isStale) {
-      const prefetch = api.util.prefetch as unknown as Prefetch;
+      // The endpoint is known only at run time, which the typed signature cannot express.
+      const { prefetch } = api.util as unknown as UntypedApiUtil;
       store.dispatch(prefetch(arg.endpointName, arg.originalArgs, { force: true }));
     }
   }

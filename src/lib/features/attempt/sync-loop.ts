@@ -64,19 +64,19 @@ function getDueTimeMs(attempt: LocalAttempt, nowMs: number): number {
 }
 
 /** Runs for the life of the store, with at most one request in flight per attempt. */
-async function runSyncLoop({
-  dispatch,
-  getState,
-  take,
-  extra,
-}: ListenerEffectAPI<RootState, AppDispatch, StoreDependencies>): Promise<never> {
+async function runSyncLoop(
+  listenerApi: ListenerEffectAPI<RootState, AppDispatch, StoreDependencies>,
+): Promise<never> {
+  const { dispatch, take, extra } = listenerApi;
   let failureCount = 0;
   let retryAfterMs = 0;
 
-  const listSyncableAttempts = (): LocalAttempt[] =>
-    selectSession(getState()) && !selectIsSessionExpired(getState())
-      ? Object.values(selectLocalAttempts(getState()))
+  const listSyncableAttempts = (): LocalAttempt[] => {
+    const state = listenerApi.getState();
+    return selectSession(state) && !selectIsSessionExpired(state)
+      ? Object.values(selectLocalAttempts(state))
       : [];
+  };
   const listDueAttempts = (nowMs: number): LocalAttempt[] =>
     listSyncableAttempts().filter((attempt) => getDueTimeMs(attempt, nowMs) <= nowMs);
 
