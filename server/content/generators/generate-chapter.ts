@@ -9,12 +9,12 @@ const QUESTION_COUNT_PER_LEVEL = 40;
 const RESERVED_COUNT_PER_LEVEL = 5;
 const MAX_DRAW_COUNT = 5000;
 
-export interface GeneratedQuestion extends ContentQuestion {
+interface GeneratedQuestion extends ContentQuestion {
   problemTypeId: string;
   parameters: Problem['parameters'];
 }
 
-export interface GeneratedChapter extends ContentChapter {
+interface GeneratedChapter extends ContentChapter {
   questions: GeneratedQuestion[];
 }
 

@@ -1,4 +1,4 @@
-import type { BilingualText } from '../../src/common/localized-text.js';
+import Fraction from 'fraction.js';
 
 const indianNumberFormat = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 2 });
 
@@ -15,8 +15,24 @@ export function formatPercent(value: number): string {
   return `${formatNumber(value)}%`;
 }
 
-export function formatQuantity(value: number, unit: BilingualText): BilingualText {
-  return { en: `${formatNumber(value)} ${unit.en}`, hi: `${formatNumber(value)} ${unit.hi}` };
+export function formatDegrees(value: number): string {
+  return `${formatNumber(value)}°`;
+}
+
+/** Formats a fraction of integers in lowest terms: 3/4, or 2 when it is whole. */
+export function formatFraction(numerator: number, denominator: number): string {
+  return new Fraction(numerator, denominator).toFraction().replace('-', '−');
+}
+
+/** "+3" or "−3" */
+export function formatSigned(value: number): string {
+  return value < 0 ? `−${-value}` : `+${value}`;
+}
+
+/** " + 3" or " − 3" to append to an expression; empty for 0. */
+export function formatAddend(value: number): string {
+  if (value === 0) return '';
+  return value < 0 ? ` − ${-value}` : ` + ${value}`;
 }
 
 /** True when `value` has at most `decimalCount` decimals, allowing for floating-point error. */

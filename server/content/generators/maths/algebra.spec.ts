@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
+import { verifyCondition, verifyValue } from '../support/equation-verifiers.test-support.js';
+import { isClose, parseNumbers } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './algebra.js';
-import { verifyValue } from './support/equation-verifiers.test-support.js';
-import { findRoot, verifyCondition } from './support/numeric-solving.test-support.js';
-import { isClose, parseNumbers } from './support/option-parsing.test-support.js';
+import { findRoot } from './support/numeric-solving.test-support.js';
 
 const PAIRS = range(1, 21).flatMap((a) => range(1, 21).map((b) => [a, b]));
 const TRIPLES = PAIRS.flatMap((pair) => range(1, 21).map((c) => [...pair, c]));

@@ -1,19 +1,19 @@
-import { verifyKeys } from '../verify-keys.test-support.js';
-import generator from './average.js';
+import { sum } from 'es-toolkit';
 import {
   applyChanges,
-  listIntegers,
   verifyEquation,
   verifyValue,
-} from './support/equation-verifiers.test-support.js';
-import { getSum } from './support/integer-math.js';
+} from '../support/equation-verifiers.test-support.js';
+import { createRange } from '../support/integer-math.js';
+import { verifyKeys } from '../verify-keys.test-support.js';
+import generator from './average.js';
 
-const getMean = (values) => getSum(values) / values.length;
+const getMean = (values) => sum(values) / values.length;
 const repeatValue = (value, count) => Array.from({ length: count }, () => value);
 
 verifyKeys(generator, {
   'list-average': verifyEquation(({ values }, average) => [
-    getSum(values.map((value) => value - average)),
+    sum(values.map((value) => value - average)),
     0,
   ]),
   'missing-value': verifyEquation(({ values, average }, missing) => [
@@ -21,7 +21,7 @@ verifyKeys(generator, {
     average,
   ]),
   'consecutive-numbers': verifyEquation(({ count, average }, largest) => [
-    getMean(listIntegers(0, count - 1).map((index) => largest - 2 * index)),
+    getMean(createRange(0, count - 1).map((index) => largest - 2 * index)),
     average,
   ]),
   'replaced-member': verifyEquation(({ count, weight, rise }, newWeight) => {

@@ -1,9 +1,11 @@
+import { sum } from 'es-toolkit';
 import { formatNumber, formatRupees, isExact } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import { buildChoices } from './support/arithmetic-choices.js';
-import { formatKilograms, formatList, formatYears } from './support/arithmetic-notation.js';
+import { joinList } from '../support/bilingual-text.js';
+import { drawAscending, drawMultiple, reduceRatio } from '../support/integer-math.js';
+import { buildChoices } from '../support/numeric-choices.js';
+import { formatKilograms, formatYears } from '../support/unit-formats.js';
 import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
-import { drawAscending, drawMultiple, getSum, reduceRatio } from './support/integer-math.js';
 
 const problemTypes: ProblemType[] = [
   {
@@ -11,13 +13,13 @@ const problemTypes: ProblemType[] = [
     level: 'easy',
     generate(random) {
       const values = random.shuffle(drawAscending(random, random.integer(5, 6), 24, 96));
-      const [sum, count, list] = [getSum(values), values.length, formatList(values)];
+      const [total, count, list] = [sum(values), values.length, joinList(values)];
       return {
         parameters: { values },
         ...buildChoices(
           random,
-          sum / count,
-          [sum / (count - 1), (Math.min(...values) + Math.max(...values)) / 2],
+          total / count,
+          [total / (count - 1), (Math.min(...values) + Math.max(...values)) / 2],
           formatNumber,
           { step: 2 },
         ),
@@ -29,8 +31,8 @@ const problemTypes: ProblemType[] = [
           },
         ]),
         solution: formatSteps`
-          [Sum|योग] = ${values.join(' + ')} = ${sum}
-          [Average|औसत] = ${sum} ÷ ${count} = ${sum / count}`,
+          [Sum|योग] = ${values.join(' + ')} = ${total}
+          [Average|औसत] = ${total} ÷ ${count} = ${total / count}`,
       };
     },
   },
@@ -39,7 +41,7 @@ const problemTypes: ProblemType[] = [
     level: 'easy',
     generate(random) {
       const [missing, ...values] = random.shuffle(drawAscending(random, 5, 12, 70));
-      const knownSum = getSum(values);
+      const knownSum = sum(values);
       const average = (knownSum + missing) / 5;
       if (!isExact(average)) return undefined;
       return {

@@ -1,19 +1,17 @@
+import { formatDegrees } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
 import {
-  drawDiagram,
-  findIntersection,
   ORIGIN,
   constructTriangleByAngles,
   constructTriangleBySides,
+  drawDiagram,
+  findIntersection,
 } from '../support/geometry-diagram.js';
 import { getPolarPoint, interpolate, type Point } from '../support/svg.js';
-import { createNumericProblem, formatDegrees, labelStep } from '../support/worked-problem.js';
+import { formatCentimetres, formatSquareCentimetres } from '../support/unit-formats.js';
+import { createNumericProblem, labelStep } from '../support/worked-problem.js';
 import { CIRCLE_PROBLEM_TYPES, CIRCLE_TOPIC_ID } from './support/circle-problem-types.js';
-import {
-  drawPythagoreanTriple,
-  formatCentimetres,
-  formatSquareCentimetres,
-} from './support/shape-measures.js';
+import { drawPythagoreanTriple } from './support/pythagorean-triples.js';
 
 const problemTypes: ProblemType[] = [
   {

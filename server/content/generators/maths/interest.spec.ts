@@ -1,20 +1,20 @@
-import { verifyKeys } from '../verify-keys.test-support.js';
-import generator from './interest.js';
+import { sum } from 'es-toolkit';
 import {
   applyChanges,
-  listIntegers,
   verifyEquation,
   verifyValue,
-} from './support/equation-verifiers.test-support.js';
-import { getSum } from './support/integer-math.js';
+} from '../support/equation-verifiers.test-support.js';
+import { createRange } from '../support/integer-math.js';
+import { verifyKeys } from '../verify-keys.test-support.js';
+import generator from './interest.js';
 
 /** Accrues interest one period at a time, on the principal only. */
 const accrueSimple = (principal, rate, periodCount) =>
-  getSum(listIntegers(1, periodCount).map(() => (principal * rate) / 100));
+  sum(createRange(1, periodCount).map(() => (principal * rate) / 100));
 
 /** Accrues interest one period at a time, on the running balance. */
 const accrueCompound = (principal, rate, periodCount) =>
-  applyChanges(principal, ...listIntegers(1, periodCount).map(() => rate)) - principal;
+  applyChanges(principal, ...createRange(1, periodCount).map(() => rate)) - principal;
 
 verifyKeys(generator, {
   'simple-interest': verifyValue(({ principal, rate, years }) =>
@@ -53,7 +53,7 @@ verifyKeys(generator, {
   'equal-instalments': verifyEquation(({ loan, rate, count }, interest) => {
     const instalment = (loan + interest) / count;
     return [
-      listIntegers(1, count).reduce((balance) => applyChanges(balance, rate) - instalment, loan),
+      createRange(1, count).reduce((balance) => applyChanges(balance, rate) - instalment, loan),
       0,
     ];
   }),

@@ -1,9 +1,10 @@
-import { formatPercent, formatRupees, isExact } from '../number-format.js';
+import { sum } from 'es-toolkit';
+import { formatFraction, formatPercent, formatRupees, isExact } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import { buildChoices } from './support/arithmetic-choices.js';
-import { formatFraction, formatYears } from './support/arithmetic-notation.js';
+import { drawAscending, drawMultiple, reduceRatio } from '../support/integer-math.js';
+import { buildChoices } from '../support/numeric-choices.js';
+import { formatYears } from '../support/unit-formats.js';
 import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
-import { drawAscending, drawMultiple, getSum, reduceRatio } from './support/integer-math.js';
 import { NAMES } from './support/word-problem-nouns.js';
 
 function getCompoundAmount(principal: number, rate: number, periodCount: number): number {
@@ -259,7 +260,7 @@ const problemTypes: ProblemType[] = [
         { length: count },
         (_, index) => (instalment * p ** (index + 1)) / q ** (index + 1),
       );
-      const loan = getSum(values);
+      const loan = sum(values);
       const factors = values.map((_, index) => `${p ** (index + 1)}/${q ** (index + 1)}`);
       const interest = count * instalment - loan;
       return {

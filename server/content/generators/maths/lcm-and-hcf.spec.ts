@@ -1,16 +1,13 @@
+import { sum } from 'es-toolkit';
+import { findInteger, verifyValue } from '../support/equation-verifiers.test-support.js';
+import { createRange, getDigits } from '../support/integer-math.js';
+import { parseNumber } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './lcm-and-hcf.js';
-import {
-  findInteger,
-  listIntegers,
-  verifyValue,
-} from './support/equation-verifiers.test-support.js';
-import { getDigits, getSum } from './support/integer-math.js';
-import { parseNumber } from './support/option-parsing.test-support.js';
 
 const searchLcm = (values) =>
   findInteger((multiple) => values.every((value) => multiple % value === 0));
-const findGreatest = (max, predicate) => listIntegers(1, max).findLast(predicate) ?? NaN;
+const findGreatest = (max, predicate) => createRange(1, max).findLast(predicate) ?? NaN;
 const searchHcf = (values) =>
   findGreatest(values[0], (divisor) => values.every((value) => value % divisor === 0));
 
@@ -23,7 +20,7 @@ verifyKeys(generator, {
   },
   'bells-together': verifyValue(
     ({ divisors, hours }) =>
-      listIntegers(0, hours * 3600).filter((second) =>
+      createRange(0, hours * 3600).filter((second) =>
         divisors.every((divisor) => second % divisor === 0),
       ).length,
   ),
@@ -47,7 +44,7 @@ verifyKeys(generator, {
     ({ length, width }) => (length * width) / searchHcf([length, width]) ** 2,
   ),
   'remainder-and-multiple': verifyValue(({ divisors, remainder, prime }) =>
-    getSum(
+    sum(
       getDigits(
         findInteger(
           (value) =>
@@ -65,8 +62,7 @@ verifyKeys(generator, {
   }),
   'count-of-pairs': verifyValue(
     ({ hcf, sum }) =>
-      listIntegers(1, Math.floor(sum / 2)).filter(
-        (value) => searchHcf([value, sum - value]) === hcf,
-      ).length,
+      createRange(1, Math.floor(sum / 2)).filter((value) => searchHcf([value, sum - value]) === hcf)
+        .length,
   ),
 });

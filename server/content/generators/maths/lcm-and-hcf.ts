@@ -1,17 +1,13 @@
+import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import { formatNumber, isExact } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import { buildChoices } from './support/arithmetic-choices.js';
-import { formatFactorisation, formatList, formatSeconds } from './support/arithmetic-notation.js';
+import { joinList } from '../support/bilingual-text.js';
+import { drawAscending, drawCoprimes, getDigits, getHcf, getLcm } from '../support/integer-math.js';
+import { buildChoices } from '../support/numeric-choices.js';
+import { formatSeconds } from '../support/unit-formats.js';
+import { formatFactorisation } from './support/arithmetic-notation.js';
 import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
-import {
-  drawAscending,
-  drawCoprimes,
-  getDigits,
-  getHcf,
-  getLcm,
-  getSum,
-} from './support/integer-math.js';
 
 const DIVISORS = [6, 8, 9, 10, 12, 14, 15, 16, 18, 20, 21, 24, 25, 28, 30, 32, 35, 36];
 
@@ -48,8 +44,8 @@ const problemTypes: ProblemType[] = [
           { step: divisors[2] },
         ),
         stem: {
-          en: formatEn`Find the LCM of ${formatList(divisors)}.`,
-          hi: formatHi`${formatList(divisors)} का लघुत्तम समापवर्त्य (ल.स.) ज्ञात कीजिए।`,
+          en: formatEn`Find the LCM of ${joinList(divisors)}.`,
+          hi: formatHi`${joinList(divisors)} का लघुत्तम समापवर्त्य (ल.स.) ज्ञात कीजिए।`,
         },
         solution: formatSteps`
           ${formatFactorisations(divisors)}
@@ -68,8 +64,8 @@ const problemTypes: ProblemType[] = [
         parameters: { values },
         ...buildChoices(random, hcf, [getHcf(values[0], values[1]), hcf / 2, hcf * 2]),
         stem: {
-          en: formatEn`Find the HCF of ${formatList(values)}.`,
-          hi: formatHi`${formatList(values)} का महत्तम समापवर्तक (म.स.) ज्ञात कीजिए।`,
+          en: formatEn`Find the HCF of ${joinList(values)}.`,
+          hi: formatHi`${joinList(values)} का महत्तम समापवर्तक (म.स.) ज्ञात कीजिए।`,
         },
         solution: formatSteps`
           ${formatFactorisations(values)}
@@ -110,8 +106,8 @@ const problemTypes: ProblemType[] = [
         parameters: { divisors, hours },
         ...buildChoices(random, intervalCount + 1, [intervalCount], formatNumber, { step: 1 }),
         stem: {
-          en: formatEn`Four bells ring at intervals of ${formatList(divisors)} seconds. They ring together at noon. How many times do they ring together from noon to ${hours} p.m., both instants included?`,
-          hi: formatHi`चार घंटियाँ क्रमशः ${formatList(divisors)} सेकंड के अंतराल पर बजती हैं। वे ठीक मध्याह्न में एक साथ बजती हैं। तब से दोपहर ${hours} बजे तक (दोनों समय सम्मिलित) वे कितनी बार एक साथ बजेंगी?`,
+          en: formatEn`Four bells ring at intervals of ${joinList(divisors)} seconds. They ring together at noon. How many times do they ring together from noon to ${hours} p.m., both instants included?`,
+          hi: formatHi`चार घंटियाँ क्रमशः ${joinList(divisors)} सेकंड के अंतराल पर बजती हैं। वे ठीक मध्याह्न में एक साथ बजती हैं। तब से दोपहर ${hours} बजे तक (दोनों समय सम्मिलित) वे कितनी बार एक साथ बजेंगी?`,
         },
         solution: formatSteps`
           [LCM of the intervals|अंतरालों का ल.स.] = ${formatSeconds(lcm)}
@@ -132,8 +128,8 @@ const problemTypes: ProblemType[] = [
         parameters: { values, remainders },
         ...buildChoices(random, hcf, [hcf / 2, hcf * 2], formatNumber, { min: 9 }),
         stem: {
-          en: formatEn`Find the greatest number that divides ${formatList(values)} leaving the remainders ${formatList(remainders)} respectively.`,
-          hi: formatHi`वह बड़ी से बड़ी संख्या ज्ञात कीजिए जिससे ${formatList(values)} को भाग देने पर क्रमशः ${formatList(remainders)} शेष बचें।`,
+          en: formatEn`Find the greatest number that divides ${joinList(values)} leaving the remainders ${joinList(remainders)} respectively.`,
+          hi: formatHi`वह बड़ी से बड़ी संख्या ज्ञात कीजिए जिससे ${joinList(values)} को भाग देने पर क्रमशः ${joinList(remainders)} शेष बचें।`,
         },
         solution: formatSteps`
           [Subtract the remainders|शेषफल घटाने पर]: ${multiples.join(', ')}
@@ -182,8 +178,8 @@ const problemTypes: ProblemType[] = [
           { step: divisors[3], max: 10000 },
         ),
         stem: {
-          en: formatEn`Find the greatest four-digit number that leaves the remainder ${remainder} when divided by each of ${formatList(divisors)}.`,
-          hi: formatHi`चार अंकों की वह सबसे बड़ी संख्या ज्ञात कीजिए जिसे ${formatList(divisors)} में से प्रत्येक से भाग देने पर ${remainder} शेष बचे।`,
+          en: formatEn`Find the greatest four-digit number that leaves the remainder ${remainder} when divided by each of ${joinList(divisors)}.`,
+          hi: formatHi`चार अंकों की वह सबसे बड़ी संख्या ज्ञात कीजिए जिसे ${joinList(divisors)} में से प्रत्येक से भाग देने पर ${remainder} शेष बचे।`,
         },
         solution: formatSteps`
           [LCM|ल.स.] = ${formatFactorisation(lcm)} = ${lcm}
@@ -209,8 +205,8 @@ const problemTypes: ProblemType[] = [
           { step: divisors[2] },
         ),
         stem: {
-          en: formatEn`Find the least number that leaves the remainders ${formatList(remainders)} when divided by ${formatList(divisors)} respectively.`,
-          hi: formatHi`वह छोटी से छोटी संख्या ज्ञात कीजिए जिसे ${formatList(divisors)} से भाग देने पर क्रमशः ${formatList(remainders)} शेष बचें।`,
+          en: formatEn`Find the least number that leaves the remainders ${joinList(remainders)} when divided by ${joinList(divisors)} respectively.`,
+          hi: formatHi`वह छोटी से छोटी संख्या ज्ञात कीजिए जिसे ${joinList(divisors)} से भाग देने पर क्रमशः ${joinList(remainders)} शेष बचें।`,
         },
         solution: formatSteps`
           [Each remainder is ${shortfall} less than its divisor.|प्रत्येक शेषफल अपने भाजक से ${shortfall} कम है।]
@@ -251,15 +247,15 @@ const problemTypes: ProblemType[] = [
       const multiplier = [2, 3, 4, 5, 6, 7, 8].find((k) => (lcm * k + remainder) % prime === 0);
       if (!multiplier) return undefined;
       const number = lcm * multiplier + remainder;
-      const digitSum = getSum(getDigits(number));
+      const digitSum = sum(getDigits(number));
       return {
         parameters: { divisors, remainder, prime },
-        ...buildChoices(random, digitSum, [getSum(getDigits(lcm + remainder))], formatNumber, {
+        ...buildChoices(random, digitSum, [sum(getDigits(lcm + remainder))], formatNumber, {
           step: random.integer(1, 3),
         }),
         stem: {
-          en: formatEn`N is the least number that is divisible by ${prime} and leaves the remainder ${remainder} when divided by each of ${formatList(divisors)}. What is the sum of the digits of N?`,
-          hi: formatHi`N वह छोटी से छोटी संख्या है जो ${prime} से विभाज्य है और जिसे ${formatList(divisors)} में से प्रत्येक से भाग देने पर ${remainder} शेष बचता है। N के अंकों का योग कितना है?`,
+          en: formatEn`N is the least number that is divisible by ${prime} and leaves the remainder ${remainder} when divided by each of ${joinList(divisors)}. What is the sum of the digits of N?`,
+          hi: formatHi`N वह छोटी से छोटी संख्या है जो ${prime} से विभाज्य है और जिसे ${joinList(divisors)} में से प्रत्येक से भाग देने पर ${remainder} शेष बचता है। N के अंकों का योग कितना है?`,
         },
         solution: formatSteps`
           [LCM|ल.स.] = ${lcm} ⇒ N = ${lcm}k + ${remainder}
@@ -282,8 +278,8 @@ const problemTypes: ProblemType[] = [
         parameters: { values },
         ...buildChoices(random, divisor + remainder, [divisor - remainder, divisor]),
         stem: {
-          en: formatEn`x is the greatest number that divides ${formatList(values)} leaving the same remainder y in each case. What is x + y?`,
-          hi: formatHi`x वह बड़ी से बड़ी संख्या है जिससे ${formatList(values)} को भाग देने पर प्रत्येक स्थिति में समान शेषफल y बचता है। x + y का मान क्या है?`,
+          en: formatEn`x is the greatest number that divides ${joinList(values)} leaving the same remainder y in each case. What is x + y?`,
+          hi: formatHi`x वह बड़ी से बड़ी संख्या है जिससे ${joinList(values)} को भाग देने पर प्रत्येक स्थिति में समान शेषफल y बचता है। x + y का मान क्या है?`,
         },
         solution: formatSteps`
           [x divides the differences of the numbers|x संख्याओं के अंतरों को विभाजित करता है]: ${p * divisor}, ${q * divisor}

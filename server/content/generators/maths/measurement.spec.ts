@@ -1,9 +1,8 @@
 import { range, sum } from 'es-toolkit';
+import { verifyCondition, verifyValue } from '../support/equation-verifiers.test-support.js';
+import { isClose, parseNumber } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './measurement.js';
-import { verifyValue } from './support/equation-verifiers.test-support.js';
-import { verifyCondition } from './support/numeric-solving.test-support.js';
-import { isClose, parseNumber } from './support/option-parsing.test-support.js';
 
 const UNIT_FACTORS = { m: 100, cm: 1, kg: 1000, g: 1, L: 1000, mL: 1, h: 60, min: 1 };
 

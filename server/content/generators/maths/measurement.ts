@@ -1,12 +1,9 @@
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import { formatNumber, formatRupees } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import {
-  createNumericProblem,
-  createUnitFormat,
-  joinSteps,
-  labelStep,
-} from '../support/worked-problem.js';
+import { joinLines } from '../support/bilingual-text.js';
+import { createUnitFormat } from '../support/unit-formats.js';
+import { createNumericProblem, labelStep } from '../support/worked-problem.js';
 import { PRIMARY_PROBLEM_TYPES, PRIMARY_TOPIC_ID } from './support/primary-problem-types.js';
 
 interface CompoundUnit {
@@ -53,7 +50,7 @@ const problemTypes: ProblemType[] = [
       const [major, minor] = [random.integer(2, 9), (random.integer(1, 9) * unit.factor) / 100];
       const answer = major * unit.factor + minor;
       const given = formatCompound(answer, unit);
-      const formatMinor = createUnitFormat(unit.minor.en, unit.minor.hi);
+      const formatMinor = createUnitFormat(unit.minor);
       return {
         parameters: { given: given.en },
         stem: {
@@ -71,13 +68,13 @@ const problemTypes: ProblemType[] = [
             ].filter(Number.isInteger),
           )
           .map(formatMinor),
-        solution: joinSteps([
+        solution: joinLines(
           {
             en: `1 ${unit.major.en} = ${unit.factor} ${unit.minor.en}`,
             hi: `1 ${unit.major.hi} = ${unit.factor} ${unit.minor.hi}`,
           },
           `${major} × ${unit.factor} + ${minor} = ${answer}`,
-        ]),
+        ),
       };
     },
   },

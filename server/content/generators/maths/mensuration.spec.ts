@@ -1,9 +1,9 @@
 import { range, sum } from 'es-toolkit';
+import { verifyCondition, verifyValue } from '../support/equation-verifiers.test-support.js';
+import { isClose } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './mensuration.js';
-import { verifyValue } from './support/equation-verifiers.test-support.js';
-import { findRoot, integrate, verifyCondition } from './support/numeric-solving.test-support.js';
-import { isClose } from './support/option-parsing.test-support.js';
+import { findRoot, integrate } from './support/numeric-solving.test-support.js';
 
 const PI = 22 / 7;
 

@@ -1,12 +1,12 @@
 import { formatNumber, formatPercent, formatRupees } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import { createNumericProblem, labelStep } from '../support/worked-problem.js';
 import {
-  drawPythagoreanTriple,
   formatCentimetres,
   formatSquareCentimetres,
   formatSquareMetres,
-} from './support/shape-measures.js';
+} from '../support/unit-formats.js';
+import { createNumericProblem, labelStep } from '../support/worked-problem.js';
+import { drawPythagoreanTriple } from './support/pythagorean-triples.js';
 import { PI, PI_NOTE, SOLID_PROBLEM_TYPES, SOLID_TOPIC_ID } from './support/solid-problem-types.js';
 
 const problemTypes: ProblemType[] = [

@@ -1,11 +1,8 @@
+import { findInteger, verifyValue } from '../support/equation-verifiers.test-support.js';
+import { createRange } from '../support/integer-math.js';
+import { parseNumber } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './number-system.js';
-import {
-  findInteger,
-  listIntegers,
-  verifyValue,
-} from './support/equation-verifiers.test-support.js';
-import { parseNumber } from './support/option-parsing.test-support.js';
 
 const computePower = (base, exponent) => BigInt(base) ** BigInt(exponent);
 
@@ -18,7 +15,7 @@ verifyKeys(generator, {
     parseNumber(option) % divisor === remainder,
   'divisible-by-nine': ({ pattern }, option) => Number(pattern.replace('x', option)) % 9 === 0,
   'remainder-by-factor': ({ first, firstRemainder, divisor }, option) =>
-    listIntegers(1, 5).every(
+    createRange(1, 5).every(
       (quotient) => (first * quotient + firstRemainder) % divisor === parseNumber(option),
     ),
   'unit-digit': verifyValue(({ powers: [[a, m], [b, n]] }) =>
@@ -26,15 +23,15 @@ verifyKeys(generator, {
   ),
   'count-of-multiples': verifyValue(
     ({ divisor, low, high }) =>
-      listIntegers(low + 1, high - 1).filter((value) => value % divisor === 0).length,
+      createRange(low + 1, high - 1).filter((value) => value % divisor === 0).length,
   ),
   'even-factor-count': verifyValue(
     ({ number }) =>
-      listIntegers(1, number).filter((value) => value % 2 === 0 && number % value === 0).length,
+      createRange(1, number).filter((value) => value % 2 === 0 && number % value === 0).length,
   ),
   'trailing-zeros': verifyValue(({ last }) => {
     const digits = String(
-      listIntegers(1, last).reduce((product, value) => product * BigInt(value), 1n),
+      createRange(1, last).reduce((product, value) => product * BigInt(value), 1n),
     );
     return digits.length - digits.replace(/0+$/, '').length;
   }),
@@ -49,7 +46,7 @@ verifyKeys(generator, {
     return number % (a * b * c);
   }),
   'divisible-by-88': ({ pattern, p, q }, option) => {
-    const digitPairs = listIntegers(0, 99).map((value) => [Math.floor(value / 10), value % 10]);
+    const digitPairs = createRange(0, 99).map((value) => [Math.floor(value / 10), value % 10]);
     return digitPairs
       .filter(([x, y]) => Number(pattern.replace('x', x).replace('y', y)) % 88 === 0)
       .every(([x, y]) => p * x + q * y === parseNumber(option));
@@ -59,6 +56,6 @@ verifyKeys(generator, {
   ),
   'divisible-by-none': verifyValue(
     ({ primes, last }) =>
-      listIntegers(1, last).filter((value) => primes.every((prime) => value % prime !== 0)).length,
+      createRange(1, last).filter((value) => primes.every((prime) => value % prime !== 0)).length,
   ),
 });

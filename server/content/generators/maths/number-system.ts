@@ -1,9 +1,11 @@
+import { sum } from 'es-toolkit';
 import { formatNumber } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import { buildChoices, buildRangeChoices } from './support/arithmetic-choices.js';
-import { formatFactorisation, formatList, formatPower } from './support/arithmetic-notation.js';
+import { joinList } from '../support/bilingual-text.js';
+import { drawMultiple, getDigits } from '../support/integer-math.js';
+import { buildChoices, buildRangeChoices } from '../support/numeric-choices.js';
+import { formatFactorisation, formatPower } from './support/arithmetic-notation.js';
 import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
-import { drawMultiple, getDigits, getSum } from './support/integer-math.js';
 
 const UNIT_DIGIT_CYCLE_LENGTH = 4;
 
@@ -64,7 +66,7 @@ const problemTypes: ProblemType[] = [
     generate(random) {
       const digits = getDigits(9 * random.integer(11200, 111000));
       const index = random.integer(1, 4);
-      const [digit, knownSum] = [digits[index], getSum(digits) - digits[index]];
+      const [digit, knownSum] = [digits[index], sum(digits) - digits[index]];
       const pattern = digits.map((value, position) => (position === index ? 'x' : value)).join('');
       if (digit % 9 === 0) return undefined;
       return {
@@ -191,15 +193,15 @@ const problemTypes: ProblemType[] = [
       const counts = divisors.map((divisor) => Math.floor(last / divisor));
       return {
         parameters: { last },
-        ...buildChoices(random, getSum(counts), [counts[0]], formatNumber, { step: 1 }),
+        ...buildChoices(random, sum(counts), [counts[0]], formatNumber, { step: 1 }),
         stem: {
           en: formatEn`How many zeros are there at the end of the product 1 × 2 × 3 × … × ${last}?`,
           hi: formatHi`गुणनफल 1 × 2 × 3 × … × ${last} के अंत में कितने शून्य होंगे?`,
         },
         solution: formatSteps`
           [Each zero needs a 2 and a 5, and the factor 5 occurs less often.|प्रत्येक शून्य 2 और 5 के एक जोड़े से बनता है, और गुणनखंड 5 कम बार आता है।]
-          [Quotients of ${last} by ${formatList(divisors)}|${last} को ${formatList(divisors)} से भाग देने पर भागफल]: ${counts.join(', ')}
-          [Zeros|शून्यों की संख्या] = ${counts.join(' + ')} = ${getSum(counts)}`,
+          [Quotients of ${last} by ${joinList(divisors)}|${last} को ${joinList(divisors)} से भाग देने पर भागफल]: ${counts.join(', ')}
+          [Zeros|शून्यों की संख्या] = ${counts.join(' + ')} = ${sum(counts)}`,
       };
     },
   },
@@ -304,21 +306,21 @@ const problemTypes: ProblemType[] = [
         divisors.map(countMultiples),
       );
       const triple = countMultiples(a * b * c);
-      const union = getSum(singles) - getSum(pairs) + triple;
+      const union = sum(singles) - sum(pairs) + triple;
       return {
         parameters: { primes, last },
         ...buildChoices(random, last - union, [last - union + triple, union], formatNumber, {
           step: 3,
         }),
         stem: {
-          en: formatEn`How many of the numbers from 1 to ${last} are divisible by none of ${formatList(primes)}?`,
-          hi: formatHi`1 से ${last} तक की कितनी संख्याएँ ${formatList(primes)} में से किसी से भी विभाज्य नहीं हैं?`,
+          en: formatEn`How many of the numbers from 1 to ${last} are divisible by none of ${joinList(primes)}?`,
+          hi: formatHi`1 से ${last} तक की कितनी संख्याएँ ${joinList(primes)} में से किसी से भी विभाज्य नहीं हैं?`,
         },
         solution: formatSteps`
-          [Multiples of ${formatList(primes)}|${formatList(primes)} के गुणज]: ${singles.join(' + ')} = ${getSum(singles)}
-          [Multiples of ${formatList([a * b, a * c, b * c])}|${formatList([a * b, a * c, b * c])} के गुणज]: ${pairs.join(' + ')} = ${getSum(pairs)}
+          [Multiples of ${joinList(primes)}|${joinList(primes)} के गुणज]: ${singles.join(' + ')} = ${sum(singles)}
+          [Multiples of ${joinList([a * b, a * c, b * c])}|${joinList([a * b, a * c, b * c])} के गुणज]: ${pairs.join(' + ')} = ${sum(pairs)}
           [Multiples of ${a * b * c}|${a * b * c} के गुणज]: ${triple}
-          [Divisible by at least one|कम-से-कम एक से विभाज्य] = ${getSum(singles)} − ${getSum(pairs)} + ${triple} = ${union}
+          [Divisible by at least one|कम-से-कम एक से विभाज्य] = ${sum(singles)} − ${sum(pairs)} + ${triple} = ${union}
           [Divisible by none|किसी से भी विभाज्य नहीं] = ${last} − ${union} = ${last - union}`,
       };
     },

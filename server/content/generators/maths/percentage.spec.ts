@@ -1,10 +1,10 @@
-import { verifyKeys } from '../verify-keys.test-support.js';
-import generator from './percentage.js';
 import {
   applyChanges,
   verifyEquation,
   verifySignedEquation,
-} from './support/equation-verifiers.test-support.js';
+} from '../support/equation-verifiers.test-support.js';
+import { verifyKeys } from '../verify-keys.test-support.js';
+import generator from './percentage.js';
 
 verifyKeys(generator, {
   'remaining-count': verifyEquation(({ total, percent }, count) => [

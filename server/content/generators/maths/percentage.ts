@@ -1,8 +1,9 @@
 import { formatNumber, formatPercent, formatRupees, isExact } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import { buildChoices, buildSignedChoices, formatChange } from './support/arithmetic-choices.js';
+import { drawAscending, drawMultiple } from '../support/integer-math.js';
+import { buildChoices, buildSignedChoices } from '../support/numeric-choices.js';
+import { formatChange } from './support/arithmetic-notation.js';
 import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
-import { drawAscending, drawMultiple } from './support/integer-math.js';
 import { GOODS, NAMES } from './support/word-problem-nouns.js';
 
 const problemTypes: ProblemType[] = [

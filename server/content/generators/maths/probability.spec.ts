@@ -1,7 +1,7 @@
 import { memoize, range, sum } from 'es-toolkit';
+import { verifyValue } from '../support/equation-verifiers.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './probability.js';
-import { verifyValue } from './support/equation-verifiers.test-support.js';
 
 const getShare = (outcomes: any[], isFavourable) =>
   outcomes.filter(isFavourable).length / outcomes.length;

@@ -1,13 +1,9 @@
 import { range, sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
+import { formatFraction } from '../number-format.js';
 import type { ChapterGenerator, Problem, ProblemType } from '../problem-type.js';
-import {
-  createFractionProblem,
-  formatQuotient,
-  labelStep,
-  type Quotient,
-} from '../support/worked-problem.js';
+import { createFractionProblem, labelStep, type Quotient } from '../support/worked-problem.js';
 import {
   COUNTING_PROBLEM_TYPES,
   COUNTING_TOPIC_ID,
@@ -37,7 +33,7 @@ function createEventProblem(
   { favourable, total, outcomes, introduction, wrongCounts, ...problem }: EquallyLikelyEvent,
 ): Problem | undefined {
   const answer: Quotient = [favourable[1], total[1]];
-  const [unreduced, reduced] = [answer.join('/'), formatQuotient(answer)];
+  const [unreduced, reduced] = [answer.join('/'), formatFraction(...answer)];
   return createFractionProblem(random, {
     ...problem,
     answer,
@@ -208,7 +204,7 @@ const problemTypes: ProblemType[] = [
       const denominators = random.sample([2, 3, 4, 5, 6, 7], 3);
       const [a, b, c] = denominators;
       const [total, failureCount] = [a * b * c, (a - 1) * (b - 1) * (c - 1)];
-      const failure = formatQuotient([failureCount, total]);
+      const failure = formatFraction(failureCount, total);
       return createFractionProblem(random, {
         parameters: { denominators },
         stem: {
@@ -231,7 +227,7 @@ const problemTypes: ProblemType[] = [
           labelStep(
             'P(solved)',
             'P(प्रश्न हल हो)',
-            `1 − ${failure} = ${formatQuotient([total - failureCount, total])}`,
+            `1 − ${failure} = ${formatFraction(total - failureCount, total)}`,
           ),
         ],
       });
@@ -269,7 +265,7 @@ const problemTypes: ProblemType[] = [
             'P(नीली डाली गई, लाल निकली)',
             `${b}/${firstTotal} × ${c}/${secondTotal} = ${b * c}/${answer[1]}`,
           ),
-          labelStep('Sum', 'योग', formatQuotient(answer)),
+          labelStep('Sum', 'योग', formatFraction(...answer)),
         ],
       });
     },
@@ -309,7 +305,7 @@ const problemTypes: ProblemType[] = [
           labelStep(
             'Probability',
             'प्रायिकता',
-            `${first}/(${first} + ${second}) = ${formatQuotient([first, first + second])}`,
+            `${first}/(${first} + ${second}) = ${formatFraction(first, first + second)}`,
           ),
         ],
       });

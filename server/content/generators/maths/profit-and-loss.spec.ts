@@ -1,11 +1,11 @@
-import { verifyKeys } from '../verify-keys.test-support.js';
-import generator from './profit-and-loss.js';
 import {
   applyChanges,
   verifyEquation,
   verifySignedEquation,
-} from './support/equation-verifiers.test-support.js';
-import { isClose, parseRatio } from './support/option-parsing.test-support.js';
+} from '../support/equation-verifiers.test-support.js';
+import { isClose, parseRatio } from '../support/option-parsing.test-support.js';
+import { verifyKeys } from '../verify-keys.test-support.js';
+import generator from './profit-and-loss.js';
 
 verifyKeys(generator, {
   'profit-percent': verifySignedEquation(({ cost, price }, percent) => [

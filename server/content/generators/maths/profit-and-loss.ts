@@ -1,13 +1,10 @@
 import { formatPercent, formatRupees, isExact } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import {
-  buildChoices,
-  buildRatioChoices,
-  buildSignedChoices,
-  formatProfit,
-} from './support/arithmetic-choices.js';
+import { drawAscending, drawMultiple, getLcm, reduceRatio } from '../support/integer-math.js';
+import { buildChoices, buildSignedChoices } from '../support/numeric-choices.js';
+import { formatProfit } from './support/arithmetic-notation.js';
 import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
-import { drawAscending, drawMultiple, getLcm, reduceRatio } from './support/integer-math.js';
+import { buildRatioChoices } from './support/ratio-choices.js';
 import { GOODS, NAMES } from './support/word-problem-nouns.js';
 
 const problemTypes: ProblemType[] = [

@@ -1,12 +1,9 @@
+import { sum } from 'es-toolkit';
+import { applyChanges, verifyEquation } from '../support/equation-verifiers.test-support.js';
+import { createRange } from '../support/integer-math.js';
+import { isClose, matchesRatio, parseRatio } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './ratio.js';
-import {
-  applyChanges,
-  listIntegers,
-  verifyEquation,
-} from './support/equation-verifiers.test-support.js';
-import { getSum } from './support/integer-math.js';
-import { isClose, matchesRatio, parseRatio } from './support/option-parsing.test-support.js';
 
 verifyKeys(generator, {
   'share-of-sum': verifyEquation(({ a, b, total }, share) => [(total - share) / share, a / b]),
@@ -42,12 +39,10 @@ verifyKeys(generator, {
     return [remaining / (volume - remaining), milk / water];
   }),
   'working-partner': verifyEquation(({ a, b, withdrawn, months, fee, profit }, received) => {
-    const monthlyCapitals = listIntegers(1, 12).map((month) =>
-      month > months ? a - withdrawn : a,
-    );
+    const monthlyCapitals = createRange(1, 12).map((month) => (month > months ? a - withdrawn : a));
     return [
       (received - (profit * fee) / 100) / (profit - received),
-      getSum(monthlyCapitals) / (12 * b),
+      sum(monthlyCapitals) / (12 * b),
     ];
   }),
   'two-alloys': ({ a, b, c, d, e, f }, option) => {

@@ -1,10 +1,12 @@
 import { formatNumber, formatRupees } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import { buildChoices, buildRatioChoices, formatRatio } from './support/arithmetic-choices.js';
-import { formatYears } from './support/arithmetic-notation.js';
+import { drawAscending, drawCoprimes, drawMultiple, reduceRatio } from '../support/integer-math.js';
+import { buildChoices } from '../support/numeric-choices.js';
+import { formatYears } from '../support/unit-formats.js';
+import { formatRatio } from './support/arithmetic-notation.js';
 import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
-import { drawAscending, drawCoprimes, drawMultiple, reduceRatio } from './support/integer-math.js';
 import { MIXTURE_PROBLEM_TYPES } from './support/mixture-problem-types.js';
+import { buildRatioChoices } from './support/ratio-choices.js';
 import { NAMES } from './support/word-problem-nouns.js';
 
 const problemTypes: ProblemType[] = [

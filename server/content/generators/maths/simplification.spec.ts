@@ -1,7 +1,7 @@
+import { verifyValue } from '../support/equation-verifiers.test-support.js';
+import { isClose, parseNumber } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './simplification.js';
-import { verifyValue } from './support/equation-verifiers.test-support.js';
-import { isClose, parseNumber } from './support/option-parsing.test-support.js';
 
 /** Recursive-descent evaluator for the notation of the stems. */
 function evaluateExpression(expression) {

@@ -1,10 +1,10 @@
 import type { Random } from 'random-js';
-import { formatNumber, isExact } from '../number-format.js';
+import { formatFraction, formatNumber, isExact } from '../number-format.js';
 import type { ChapterGenerator, Problem, ProblemType } from '../problem-type.js';
-import { buildChoices } from './support/arithmetic-choices.js';
-import { formatFraction, formatPower, formatSuperscript } from './support/arithmetic-notation.js';
+import { drawCoprimes, drawMultiple, getHcf, getLcm } from '../support/integer-math.js';
+import { buildChoices } from '../support/numeric-choices.js';
+import { formatPower, formatSuperscript } from './support/arithmetic-notation.js';
 import { formatEn, formatSteps } from './support/bilingual-template.js';
-import { drawCoprimes, drawMultiple, getHcf, getLcm } from './support/integer-math.js';
 
 type Prompt = Pick<Problem, 'parameters' | 'stem'>;
 

@@ -1,7 +1,8 @@
+import { verifyEquation } from '../support/equation-verifiers.test-support.js';
+import { createRange } from '../support/integer-math.js';
+import { isClose, parseNumber } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './speed-and-distance.js';
-import { listIntegers, verifyEquation } from './support/equation-verifiers.test-support.js';
-import { isClose, parseNumber } from './support/option-parsing.test-support.js';
 
 const getMetresCovered = (kilometresPerHour, seconds) =>
   (kilometresPerHour * 1000 * seconds) / 3600;
@@ -46,7 +47,7 @@ verifyKeys(generator, {
   ]),
   'two-boat-trips': ({ trips }, option) => {
     const boat = parseNumber(option);
-    return listIntegers(1, boat - 1).some((stream) =>
+    return createRange(1, boat - 1).some((stream) =>
       trips.every(([up, down, hours]) =>
         isClose(up / (boat - stream) + down / (boat + stream), hours),
       ),

@@ -1,15 +1,15 @@
 import { isExact } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import { buildChoices } from './support/arithmetic-choices.js';
+import { drawAscending, drawCoprimes, drawMultiple, getLcm } from '../support/integer-math.js';
+import { buildChoices } from '../support/numeric-choices.js';
 import {
   formatKilometres,
   formatMetres,
   formatMinutes,
   formatSeconds,
   formatSpeed,
-} from './support/arithmetic-notation.js';
+} from '../support/unit-formats.js';
 import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
-import { drawAscending, drawCoprimes, drawMultiple, getLcm } from './support/integer-math.js';
 import { NAMES, VEHICLES } from './support/word-problem-nouns.js';
 
 function convertToMetresPerSecond(kilometresPerHour: number): number {

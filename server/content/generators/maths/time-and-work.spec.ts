@@ -1,11 +1,8 @@
+import { sum } from 'es-toolkit';
+import { applyChanges, verifyEquation } from '../support/equation-verifiers.test-support.js';
+import { createRange } from '../support/integer-math.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './time-and-work.js';
-import {
-  applyChanges,
-  listIntegers,
-  verifyEquation,
-} from './support/equation-verifiers.test-support.js';
-import { getSum } from './support/integer-math.js';
 
 verifyKeys(generator, {
   'working-together': verifyEquation(({ a, b }, days) => [days / a + days / b, 1]),
@@ -31,10 +28,10 @@ verifyKeys(generator, {
     1 / bc,
   ]),
   'alternate-days': verifyEquation(({ a, b }, days) => {
-    const dailyWork = listIntegers(0, Math.floor(days)).map(
+    const dailyWork = createRange(0, Math.floor(days)).map(
       (dayIndex) => Math.min(1, days - dayIndex) / (dayIndex % 2 === 0 ? a : b),
     );
-    return [getSum(dailyWork), 1];
+    return [sum(dailyWork), 1];
   }),
   'pipe-closed-early': verifyEquation(({ a, b, total }, minutes) => [total / a + minutes / b, 1]),
   'outlet-from-schedule': verifyEquation(({ a, b, openHours, closedHours }, c) => [

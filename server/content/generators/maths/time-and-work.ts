@@ -1,15 +1,15 @@
-import { formatRupees, isExact } from '../number-format.js';
+import { formatFraction, formatRupees, isExact } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
-import { buildChoices } from './support/arithmetic-choices.js';
-import { formatDays, formatFraction } from './support/arithmetic-notation.js';
-import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
 import {
   drawAscending,
   drawCoprimes,
   drawMultiple,
   getLcm,
   reduceRatio,
-} from './support/integer-math.js';
+} from '../support/integer-math.js';
+import { buildChoices } from '../support/numeric-choices.js';
+import { formatDays } from '../support/unit-formats.js';
+import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
 import { PIPE_PROBLEM_TYPES, PIPE_TOPIC_ID } from './support/pipe-problem-types.js';
 import { NAMES } from './support/word-problem-nouns.js';
 import { DURATIONS, drawWorkers } from './support/work-rates.js';

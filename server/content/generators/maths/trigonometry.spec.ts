@@ -1,14 +1,9 @@
 import { range, sumBy } from 'es-toolkit';
+import { verifyCondition, verifyValue } from '../support/equation-verifiers.test-support.js';
+import { isClose, parseNumbers } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
-import {
-  findRoot,
-  verifyCondition,
-  toDegrees,
-  toRadians,
-} from './support/numeric-solving.test-support.js';
-import { isClose, parseNumbers } from './support/option-parsing.test-support.js';
+import { findRoot, toDegrees, toRadians } from './support/numeric-solving.test-support.js';
 import generator from './trigonometry.js';
-import { verifyValue } from './support/equation-verifiers.test-support.js';
 
 const { sin, cos, tan } = Math;
 const RATIOS = {

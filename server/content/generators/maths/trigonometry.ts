@@ -1,18 +1,17 @@
 import Fraction from 'fraction.js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
+import { formatDegrees, formatFraction } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
+import { joinLines } from '../support/bilingual-text.js';
 import {
   createFractionProblem,
   createNumericProblem,
-  formatDegrees,
-  formatQuotient,
-  joinSteps,
   labelStep,
   type Quotient,
 } from '../support/worked-problem.js';
 import { askValue } from './support/expression-format.js';
 import { HEIGHT_PROBLEM_TYPES, HEIGHT_TOPIC_ID } from './support/height-problem-types.js';
-import { drawPythagoreanTriple } from './support/shape-measures.js';
+import { drawPythagoreanTriple } from './support/pythagorean-triples.js';
 
 const STANDARD_VALUES: [name: string, degrees: number, square: Quotient][] = [
   ['sin', 30, [1, 4]],
@@ -46,7 +45,7 @@ const problemTypes: ProblemType[] = [
         cosec: [h, p],
       };
       const [given, target] = random.sample(Object.keys(ratios), 2);
-      const value = formatQuotient(ratios[given]);
+      const value = formatFraction(...ratios[given]);
       return createFractionProblem(random, {
         parameters: { given, value: ratios[given], target },
         stem: askAcuteValue(`${given} θ = ${value}`, `${target} θ`),
@@ -57,7 +56,7 @@ const problemTypes: ProblemType[] = [
             en: `Take a right triangle with ${given} θ = ${value}. Since ${p}² + ${b}² = ${h}², its perpendicular is ${p}, base ${b} and hypotenuse ${h}.`,
             hi: `${given} θ = ${value} वाला समकोण त्रिभुज लीजिए। चूँकि ${p}² + ${b}² = ${h}², इसका लंब ${p}, आधार ${b} और कर्ण ${h} है।`,
           },
-          `${target} θ = ${formatQuotient(ratios[target])}`,
+          `${target} θ = ${formatFraction(...ratios[target])}`,
         ],
       });
     },
@@ -83,9 +82,9 @@ const problemTypes: ProblemType[] = [
         mistakes: [terms[0].weight + second, first + terms[1].weight, Math.abs(first - second)],
         steps: [
           ...terms.map(
-            ({ name, degrees, square }) => `${name}² ${degrees}° = ${formatQuotient(square)}`,
+            ({ name, degrees, square }) => `${name}² ${degrees}° = ${formatFraction(...square)}`,
           ),
-          `${terms.map(({ weight, square }) => `${weight} × ${formatQuotient(square)}`).join(' + ')} = ${first + second}`,
+          `${terms.map(({ weight, square }) => `${weight} × ${formatFraction(...square)}`).join(' + ')} = ${first + second}`,
         ],
       });
     },
@@ -145,7 +144,7 @@ const problemTypes: ProblemType[] = [
             en: `Divide the numerator and denominator by cos θ and put tan θ = ${p}/${q}.`,
             hi: `अंश और हर को cos θ से भाग देकर tan θ = ${p}/${q} रखने पर:`,
           },
-          `(${a} × ${p} − ${b} × ${q})/(${c} × ${p} + ${d} × ${q}) = ${formatQuotient(answer)}`,
+          `(${a} × ${p} − ${b} × ${q})/(${c} × ${p} + ${d} × ${q}) = ${formatFraction(...answer)}`,
         ],
       });
     },
@@ -173,8 +172,8 @@ const problemTypes: ProblemType[] = [
         ],
         steps: [
           `${major}² θ − ${minor}² θ = 1 ⇒ ${major} θ − ${minor} θ = 1/${k}`,
-          `${major} θ = ${formatQuotient([plus, 2 * k])}, ${minor} θ = ${formatQuotient([minus, 2 * k])}`,
-          `${target} θ = ${minor} θ ÷ ${major} θ = ${formatQuotient([minus, plus])}`,
+          `${major} θ = ${formatFraction(plus, 2 * k)}, ${minor} θ = ${formatFraction(minus, 2 * k)}`,
+          `${target} θ = ${minor} θ ÷ ${major} θ = ${formatFraction(minus, plus)}`,
         ],
       });
     },
@@ -196,11 +195,11 @@ const problemTypes: ProblemType[] = [
         stem: askAcuteValue(`${a} sin² θ + ${b} cos² θ = ${c}`, 'tan² θ'),
         answer: values[quarterCount - 1],
         distractors: [...values, random.pick(['3/4', '1/4', '1/2', '2'])],
-        solution: joinSteps([
+        solution: joinLines(
           `${a - b} sin² θ + ${b}(sin² θ + cos² θ) = ${c}`,
-          `sin² θ = (${c} − ${b}) ÷ ${a - b} = ${formatQuotient([quarterCount, 4])} ⇒ θ = ${angle}°`,
+          `sin² θ = (${c} − ${b}) ÷ ${a - b} = ${formatFraction(quarterCount, 4)} ⇒ θ = ${angle}°`,
           `tan² ${angle}° = ${values[quarterCount - 1]}`,
-        ]),
+        ),
       };
     },
   },
@@ -210,8 +209,8 @@ const problemTypes: ProblemType[] = [
     generate(random) {
       const [p, b, h] = drawPythagoreanTriple(random, 41);
       const sign = p > b ? -1 : 1;
-      const given = `sin θ ${sign > 0 ? '+' : '−'} cos θ = ${formatQuotient([p + sign * b, h])}`;
-      const product = formatQuotient([p * b, h * h]);
+      const given = `sin θ ${sign > 0 ? '+' : '−'} cos θ = ${formatFraction(p + sign * b, h)}`;
+      const product = formatFraction(p * b, h * h);
       return createFractionProblem(random, {
         parameters: { sign, value: (p + sign * b) / h },
         stem: askAcuteValue(given, 'tan θ + cot θ'),
@@ -227,9 +226,9 @@ const problemTypes: ProblemType[] = [
             en: 'Square both sides.',
             hi: 'दोनों पक्षों का वर्ग करने पर:',
           },
-          `1 ${sign > 0 ? '+' : '−'} 2 sin θ cos θ = ${formatQuotient([(p + sign * b) ** 2, h * h])}`,
+          `1 ${sign > 0 ? '+' : '−'} 2 sin θ cos θ = ${formatFraction((p + sign * b) ** 2, h * h)}`,
           `sin θ cos θ = ${product}`,
-          `tan θ + cot θ = 1/(sin θ cos θ) = ${formatQuotient([h * h, p * b])}`,
+          `tan θ + cot θ = 1/(sin θ cos θ) = ${formatFraction(h * h, p * b)}`,
         ],
       });
     },
@@ -294,8 +293,8 @@ const problemTypes: ProblemType[] = [
     generate(random) {
       const [p, q] = [random.integer(1, 4), random.integer(5, 20)];
       if (4 * p > q) return undefined;
-      const product = formatQuotient([p, q]);
-      const given = formatQuotient([q - 2 * p, q]);
+      const product = formatFraction(p, q);
+      const given = formatFraction(q - 2 * p, q);
       return createFractionProblem(random, {
         parameters: { fourthPowerSum: 1 - (2 * p) / q },
         stem: askValue(`sin⁴ θ + cos⁴ θ = ${given}`, 'sin⁶ θ + cos⁶ θ'),
@@ -310,7 +309,7 @@ const problemTypes: ProblemType[] = [
         steps: [
           `sin⁴ θ + cos⁴ θ = 1 − 2 sin² θ cos² θ = ${given}`,
           `sin² θ cos² θ = ${product}`,
-          `sin⁶ θ + cos⁶ θ = 1 − 3 sin² θ cos² θ = 1 − 3 × ${product} = ${formatQuotient([q - 3 * p, q])}`,
+          `sin⁶ θ + cos⁶ θ = 1 − 3 sin² θ cos² θ = 1 − 3 × ${product} = ${formatFraction(q - 3 * p, q)}`,
         ],
       });
     },

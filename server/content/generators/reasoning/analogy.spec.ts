@@ -1,6 +1,7 @@
+import { parseNumbers } from '../support/option-parsing.test-support.js';
 import generator from './analogy.js';
 import { haveSameLetterRule } from './support/letter-rules.test-support.js';
-import { haveSameNumberRule, parseNumbers } from './support/number-rules.test-support.js';
+import { haveSameNumberRule } from './support/number-rules.test-support.js';
 import { verifyKeysByPrefix } from './support/verify-by-prefix.test-support.js';
 import { haveSameWordRelation } from './support/word-relations.test-support.js';
 

@@ -2,9 +2,10 @@ import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import { LEVELS, type Level } from '../../../src/questions/question-content.js';
 import type { ChapterGenerator, Problem } from '../problem-type.js';
+import { composeText, joinLines, joinTexts, stateAnswer } from '../support/bilingual-text.js';
+import { drawSigned } from '../support/integer-math.js';
+import { drawDistractors } from '../support/numeric-choices.js';
 import { drawCluster } from './support/alphabet.js';
-import { composeText, joinLines, joinTexts, stateAnswer } from './support/bilingual-text.js';
-import { drawNumberDistractors, drawSigned } from './support/integers.js';
 import {
   LETTER_RULES,
   applyLetterRule,
@@ -88,7 +89,7 @@ function createMissingNumber(createRule: NumberRuleFactory): Generate {
     const answer = rule.evaluate(operands);
     const mistakes = [rule.evaluate(operands.with(0, operands[0] + random.pick([1, -1])))];
     const step = random.pick([2, operands[0]]);
-    const distractors = drawNumberDistractors(random, answer, mistakes, step);
+    const distractors = drawDistractors(random, answer, mistakes, { step });
     if (distractors.some((value) => fitsCommonNumberRule([...examples, [...operands, value]]))) {
       return;
     }

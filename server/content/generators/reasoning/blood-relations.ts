@@ -1,7 +1,6 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { ChapterGenerator, Problem } from '../problem-type.js';
-import { drawLabels } from './support/alphabet.js';
 import {
   appendFullStop,
   capitalizeText,
@@ -9,7 +8,8 @@ import {
   joinLines,
   joinTexts,
   stateAnswer,
-} from './support/bilingual-text.js';
+} from '../support/bilingual-text.js';
+import { drawLabels } from './support/alphabet.js';
 import {
   KIN_TERMS,
   drawKinChain,

@@ -1,6 +1,6 @@
 import { Fraction } from 'fraction.js';
+import { createRange } from '../support/integer-math.js';
 import generator from './calendar-and-clock.js';
-import { createRange } from './support/integers.js';
 import { verifyKeysByPrefix } from './support/verify-by-prefix.test-support.js';
 
 const MILLISECONDS_PER_DAY = 86_400_000;

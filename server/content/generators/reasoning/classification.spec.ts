@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
+import { createRange } from '../support/integer-math.js';
+import { parseNumbers } from '../support/option-parsing.test-support.js';
 import generator from './classification.js';
-import { createRange } from './support/integers.js';
-import { haveSameNumberRule, parseNumbers } from './support/number-rules.test-support.js';
+import { haveSameNumberRule } from './support/number-rules.test-support.js';
 import { NUMBER_PROPERTIES, hasSecondOutlier } from './support/outliers.js';
 import { verifyKeysByPrefix } from './support/verify-by-prefix.test-support.js';
 import { CATEGORY_PAIRS } from './support/word-categories.js';

@@ -3,17 +3,17 @@ import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { Level } from '../../../src/questions/question-content.js';
 import { toBilingualText } from '../generate-chapter.js';
+import { formatAddend, formatSigned } from '../number-format.js';
 import type { ChapterGenerator, OptionText, Problem } from '../problem-type.js';
-import { getPositions, shiftLetters, toLetters, toOppositeLetters } from './support/alphabet.js';
-import { composeText, joinLines, joinList, joinTexts } from './support/bilingual-text.js';
+import { composeText, joinLines, joinList, joinTexts } from '../support/bilingual-text.js';
 import {
   createRange,
   drawSigned,
-  formatAddend,
-  formatSigned,
+  getDigits,
   isConstant,
   isPrime,
-} from './support/integers.js';
+} from '../support/integer-math.js';
+import { getPositions, shiftLetters, toLetters, toOppositeLetters } from './support/alphabet.js';
 import { createLevelTypes, type Generate } from './support/level-types.js';
 import {
   NUMBER_RULES,
@@ -27,7 +27,6 @@ import {
   CLUSTER_PROPERTIES,
   NUMBER_PROPERTIES,
   TUPLE_PROPERTIES,
-  getDigits,
   getGaps,
   hasSecondOutlier,
 } from './support/outliers.js';

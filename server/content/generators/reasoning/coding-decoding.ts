@@ -2,9 +2,10 @@ import { sum, uniqBy } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { ChapterGenerator, Problem } from '../problem-type.js';
+import { joinLines, joinList, stateAnswer } from '../support/bilingual-text.js';
+import { createRange } from '../support/integer-math.js';
+import { drawDistractors } from '../support/numeric-choices.js';
 import { getPositions, toOppositeLetters } from './support/alphabet.js';
-import { joinLines, joinList, stateAnswer } from './support/bilingual-text.js';
-import { createRange, drawNumberDistractors } from './support/integers.js';
 import {
   LETTER_RULES,
   applyLetterRule,
@@ -168,7 +169,7 @@ function createPositionSum(rules: SumRule[]): Generate {
     ]);
     const examples = pairs.slice(0, 2);
     const [word, answer] = pairs[2];
-    const distractors = drawNumberDistractors(random, answer, [], factor);
+    const distractors = drawDistractors(random, answer, [], { step: factor });
     if (distractors.some((code) => fitsCommonSumRule([...examples, [word, code]]))) return;
     const valueList = isReversed ? 'A = 26, B = 25, …, Z = 1' : 'A = 1, B = 2, …, Z = 26';
     return {

@@ -2,8 +2,11 @@ import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { ChapterGenerator, OptionText, Problem } from '../problem-type.js';
+import { composeText, joinLines, joinTexts, stateAnswer } from '../support/bilingual-text.js';
+import { getModulo } from '../support/integer-math.js';
+import { drawDistractors } from '../support/numeric-choices.js';
+import { formatMetres } from '../support/unit-formats.js';
 import { drawLabels } from './support/alphabet.js';
-import { composeText, joinLines, joinTexts, stateAnswer } from './support/bilingual-text.js';
 import {
   CARDINAL_HEADINGS,
   HALF_TURN,
@@ -13,12 +16,10 @@ import {
   explainDisplacement,
   formatDirectionOption,
   formatLeg,
-  formatMetres,
   getDirection,
   getDisplacement,
   type Leg,
 } from './support/compass.js';
-import { drawNumberDistractors, getModulo } from './support/integers.js';
 import { createLevelTypes, type Generate } from './support/level-types.js';
 import { drawPersons, type NamedPerson } from './support/named-persons.js';
 import {
@@ -206,7 +207,7 @@ function createChoices(
   const { east, north, distance, heading } = getDisplacement(legs);
   if (ask === 'direction') return createDirectionChoices(heading);
   const mistakes = [Math.abs(east) + Math.abs(north), Math.max(Math.abs(east), Math.abs(north))];
-  const wrongDistances = drawNumberDistractors(random, distance, mistakes);
+  const wrongDistances = drawDistractors(random, distance, mistakes, { step: 1 });
   if (ask === 'distance') {
     return { answer: formatMetres(distance), distractors: wrongDistances.map(formatMetres) };
   }

@@ -1,8 +1,9 @@
 import { isEqual, range, sum } from 'es-toolkit';
-import { verifyValue } from '../maths/support/equation-verifiers.test-support.js';
-import { parseNumber } from '../maths/support/option-parsing.test-support.js';
+import { verifyValue } from '../support/equation-verifiers.test-support.js';
+import { parseNumber } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './figures.js';
+import { listPermutations } from './support/permutations.test-support.js';
 
 /** Indexed by position, with y growing upwards. */
 const POSITION_VECTORS = [
@@ -65,12 +66,6 @@ function verifyOddFigure({ candidates }, optionText) {
   return candidates.filter(isRotation).length === 1;
 }
 
-function listPermutations(items: number[]): number[][] {
-  if (items.length === 0) return [[]];
-  return items.flatMap((item) =>
-    listPermutations(items.filter((other) => other !== item)).map((rest) => [item, ...rest]),
-  );
-}
 const DICE = listPermutations(range(1, 7));
 
 function getDeterminant([a, b, c]: number[][]) {

@@ -1,7 +1,7 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { ChapterGenerator, Problem } from '../problem-type.js';
-import { composeText, joinLines, joinList, stateAnswer } from './support/bilingual-text.js';
+import { composeText, joinLines, joinList, stateAnswer } from '../support/bilingual-text.js';
 import {
   STATEMENTS_HEADING,
   createConclusionProblem,

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
+import { createRange } from '../support/integer-math.js';
 import generator from './ranking.js';
-import { createRange } from './support/integers.js';
+import { listPermutations } from './support/permutations.test-support.js';
 import { verifyKeysByPrefix } from './support/verify-by-prefix.test-support.js';
 
 /** A row whose students are identified by their position from the left. */
@@ -8,13 +9,6 @@ const createRow = (total) => createRange(1, Number(total));
 const countBetween = (row, first, second) =>
   row.filter((student) => (student - first) * (student - second) < 0).length;
 const findTotal = (isValidRow) => createRange(1, 120).find((total) => isValidRow(createRow(total)));
-
-function listPermutations(items) {
-  if (items.length === 0) return [[]];
-  return items.flatMap((item, index) =>
-    listPermutations(items.toSpliced(index, 1)).map((rest) => [item, ...rest]),
-  );
-}
 
 const getOrders = memoize(listPermutations, {
   getCacheKey: (labels) => labels.toSorted().join(),

@@ -1,9 +1,9 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { ChapterGenerator, Problem } from '../problem-type.js';
-import { formatOrdinal, joinLines, joinTexts } from './support/bilingual-text.js';
+import { formatOrdinal, joinLines, joinTexts } from '../support/bilingual-text.js';
+import { drawDistractors } from '../support/numeric-choices.js';
 import { createComparisonChain, createScorePuzzle } from './support/comparison-problems.js';
-import { drawNumberDistractors } from './support/integers.js';
 import { createLevelTypes } from './support/level-types.js';
 import { drawPersons } from './support/named-persons.js';
 import {
@@ -42,7 +42,7 @@ function createProblem(random: Random, problem: CountProblem): Problem {
     parameters,
     stem: joinTexts(sentences, ' '),
     answer: formatOption(answer),
-    distractors: drawNumberDistractors(random, answer, mistakes).map(formatOption),
+    distractors: drawDistractors(random, answer, mistakes, { step: 1 }).map(formatOption),
     solution: joinLines(...steps),
   };
 }

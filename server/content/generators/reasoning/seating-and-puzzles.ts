@@ -2,6 +2,16 @@ import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import { LEVELS, type Level } from '../../../src/questions/question-content.js';
 import type { ChapterGenerator, OptionText, ProblemGroup, ProblemType } from '../problem-type.js';
+import {
+  appendFullStop,
+  capitalizeText,
+  composeText,
+  formatCardinal,
+  joinLines,
+  joinList,
+  stateAnswer,
+} from '../support/bilingual-text.js';
+import { createRange, getModulo } from '../support/integer-math.js';
 import { drawLabels } from './support/alphabet.js';
 import {
   drawPuzzle,
@@ -13,16 +23,6 @@ import {
   type Puzzle,
   type PuzzleSettings,
 } from './support/arrangement-puzzle.js';
-import {
-  appendFullStop,
-  capitalizeText,
-  composeText,
-  formatCardinal,
-  joinLines,
-  joinList,
-  stateAnswer,
-} from './support/bilingual-text.js';
-import { createRange, getModulo } from './support/integers.js';
 import {
   BUILDING,
   INWARD_CIRCLE,

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
+import { createRange } from '../support/integer-math.js';
 import generator from './series.js';
-import { createRange } from './support/integers.js';
 import { fitsCommonSeriesRule } from './support/number-series-rules.js';
 import { verifyKeysByPrefix } from './support/verify-by-prefix.test-support.js';
 

@@ -1,16 +1,12 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { Level } from '../../../src/questions/question-content.js';
+import { formatSigned } from '../number-format.js';
 import type { ChapterGenerator, Problem, ProblemType } from '../problem-type.js';
+import { joinLines, stateAnswer } from '../support/bilingual-text.js';
+import { createRange, drawSigned, getDifferences } from '../support/integer-math.js';
+import { drawDistractors } from '../support/numeric-choices.js';
 import { drawMiscountedVariants, toLetters } from './support/alphabet.js';
-import { joinLines, stateAnswer } from './support/bilingual-text.js';
-import {
-  createRange,
-  drawNumberDistractors,
-  drawSigned,
-  formatSigned,
-  getDifferences,
-} from './support/integers.js';
 import { createLevelTypes, type Generate } from './support/level-types.js';
 import {
   SERIES_RULES,
@@ -37,7 +33,7 @@ function createMissingNumber(createSeries: SeriesFactory): Generate {
     const answer = terms[index];
     const repeatedDifference = 2 * terms[index - 1] - terms[index - 2];
     const mistakes = Math.abs(repeatedDifference - answer) < answer / 3 ? [repeatedDifference] : [];
-    const distractors = drawNumberDistractors(random, answer, mistakes, random.pick([1, 2, 4]));
+    const distractors = drawDistractors(random, answer, mistakes, { step: random.pick([1, 2, 4]) });
     if (distractors.some((value) => fitsCommonSeriesRule(terms.with(index, value)))) return;
     const shownTerms = terms.map(String).with(index, '?');
     return {
@@ -116,7 +112,9 @@ function generateSingleLetterSeries(random: Random): Problem | undefined {
     parameters: { shownTerms },
     stem: joinLines(MISSING_TERM_PROMPT, shownTerms.join(', ')),
     answer,
-    distractors: drawNumberDistractors(random, lastPosition, []).map((value) => toLetters([value])),
+    distractors: drawDistractors(random, lastPosition, [], { step: 1 }).map((value) =>
+      toLetters([value]),
+    ),
     solution: joinLines(
       {
         en: `The positions in the alphabet are ${column.join(', ')}.`,

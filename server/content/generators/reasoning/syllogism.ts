@@ -1,13 +1,13 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { ChapterGenerator, Problem } from '../problem-type.js';
-import { appendFullStop, composeText, joinLines } from './support/bilingual-text.js';
+import { appendFullStop, composeText, joinLines } from '../support/bilingual-text.js';
+import { createRange } from '../support/integer-math.js';
 import {
   STATEMENTS_HEADING,
   createConclusionProblem,
   drawConclusions,
 } from './support/conclusions.js';
-import { createRange } from './support/integers.js';
 import { createLevelTypes, type Generate } from './support/level-types.js';
 import {
   CONCLUSION_FORMS,

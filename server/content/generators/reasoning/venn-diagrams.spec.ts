@@ -1,7 +1,6 @@
 import { range, sum } from 'es-toolkit';
-import { verifyValue } from '../maths/support/equation-verifiers.test-support.js';
-import { verifyCondition } from '../maths/support/numeric-solving.test-support.js';
-import { parseNumber } from '../maths/support/option-parsing.test-support.js';
+import { verifyCondition, verifyValue } from '../support/equation-verifiers.test-support.js';
+import { parseNumber } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './venn-diagrams.js';
 

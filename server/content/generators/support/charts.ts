@@ -32,7 +32,7 @@ const LABEL_OFFSETS: Point[] = [
 ];
 const SMALL_TEXT = { 'font-size': 12 };
 
-export interface ChartData {
+interface ChartData {
   categories: string[];
   /** One or two series, each with one value per category. */
   series: number[][];

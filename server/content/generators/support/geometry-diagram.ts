@@ -21,7 +21,7 @@ const ARC_RADIUS = 15;
 
 export const ORIGIN: Point = [0, 0];
 
-export interface Diagram {
+interface Diagram {
   /** Screen orientation (y grows downwards), at any scale. Names are single letters. */
   points: Record<string, Point>;
   /** Point names joined in order: 'ABCA' is a triangle. Name every point on a segment. */

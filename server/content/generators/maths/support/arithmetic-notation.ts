@@ -1,38 +1,6 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { formatNumber, formatQuantity } from '../../number-format.js';
-import { getHcf, getPrimeFactors } from './integer-math.js';
-
-type UnitFormat = (value: number) => BilingualText;
-
-function createUnitFormat(plural: BilingualText, singular = plural): UnitFormat {
-  return (value) => formatQuantity(value, formatNumber(value) === '1' ? singular : plural);
-}
-
-export const formatYears = createUnitFormat({ en: 'years', hi: 'वर्ष' }, { en: 'year', hi: 'वर्ष' });
-export const formatDays = createUnitFormat({ en: 'days', hi: 'दिन' }, { en: 'day', hi: 'दिन' });
-export const formatHours = createUnitFormat({ en: 'hours', hi: 'घंटे' }, { en: 'hour', hi: 'घंटा' });
-export const formatMinutes = createUnitFormat(
-  { en: 'minutes', hi: 'मिनट' },
-  { en: 'minute', hi: 'मिनट' },
-);
-export const formatSeconds = createUnitFormat(
-  { en: 'seconds', hi: 'सेकंड' },
-  { en: 'second', hi: 'सेकंड' },
-);
-export const formatLitres = createUnitFormat(
-  { en: 'litres', hi: 'लीटर' },
-  { en: 'litre', hi: 'लीटर' },
-);
-export const formatKilograms = createUnitFormat({ en: 'kg', hi: 'किग्रा' });
-export const formatKilometres = createUnitFormat({ en: 'km', hi: 'किमी' });
-export const formatMetres = createUnitFormat({ en: 'm', hi: 'मीटर' });
-export const formatSpeed = createUnitFormat({ en: 'km/h', hi: 'किमी/घंटा' });
-
-/** Formats a fraction of positive integers in lowest terms: 3/4, or 2 when it is whole. */
-export function formatFraction(numerator: number, denominator: number): string {
-  const hcf = getHcf(numerator, denominator);
-  return denominator === hcf ? `${numerator / hcf}` : `${numerator / hcf}/${denominator / hcf}`;
-}
+import { formatPercent } from '../../number-format.js';
+import { getPrimeFactors, reduceRatio } from '../../support/integer-math.js';
 
 export function formatSuperscript(exponent: number): string {
   return String(exponent).replace(/\d/g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)]);
@@ -50,8 +18,21 @@ export function formatFactorisation(value: number): string {
     .join(' × ');
 }
 
-/** Formats a list as "4, 6 and 9". */
-export function formatList(values: (number | string)[]): BilingualText {
-  const head = values.slice(0, -1).join(', ');
-  return { en: `${head} and ${values.at(-1)}`, hi: `${head} और ${values.at(-1)}` };
+/** Formats integer `terms` in lowest terms: 2 : 3 : 5 */
+export function formatRatio(terms: number[]): string {
+  return reduceRatio(terms).join(' : ');
+}
+
+export function formatChange(percent: number): BilingualText {
+  const text = formatPercent(Math.abs(percent));
+  return percent > 0
+    ? { en: `${text} increase`, hi: `${text} की वृद्धि` }
+    : { en: `${text} decrease`, hi: `${text} की कमी` };
+}
+
+export function formatProfit(percent: number): BilingualText {
+  const text = formatPercent(Math.abs(percent));
+  return percent > 0
+    ? { en: `${text} profit`, hi: `${text} लाभ` }
+    : { en: `${text} loss`, hi: `${text} हानि` };
 }

@@ -7,7 +7,7 @@ type TemplateValue = number | string | BilingualText;
 const TRANSLATION_PATTERN = /\[([^[\]|]*)\|([^[\]|]*)\]/g;
 
 /** Never rounds: a value with more than 2 decimals becomes a mixed number, such as 33 1/3. */
-export function formatExact(value: number): string {
+function formatExact(value: number): string {
   if (isExact(value, 2)) return formatNumber(value);
   return new Fraction(value).simplify(1e-9).toFraction(true).replace('-', '−');
 }

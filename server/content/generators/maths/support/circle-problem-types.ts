@@ -1,8 +1,10 @@
+import { formatDegrees } from '../../number-format.js';
 import type { ProblemType } from '../../problem-type.js';
-import { drawDiagram, findIntersection, ORIGIN } from '../../support/geometry-diagram.js';
+import { ORIGIN, drawDiagram, findIntersection } from '../../support/geometry-diagram.js';
 import { getPolarPoint, type Point } from '../../support/svg.js';
-import { createNumericProblem, formatDegrees } from '../../support/worked-problem.js';
-import { drawPythagoreanTriple, formatCentimetres } from './shape-measures.js';
+import { formatCentimetres } from '../../support/unit-formats.js';
+import { createNumericProblem } from '../../support/worked-problem.js';
+import { drawPythagoreanTriple } from './pythagorean-triples.js';
 
 export const CIRCLE_TOPIC_ID = 'circles';
 

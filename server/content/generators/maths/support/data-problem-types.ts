@@ -3,9 +3,9 @@ import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { Level, Stimulus } from '../../../../src/questions/question-content.js';
 import { toBilingualText } from '../../generate-chapter.js';
 import type { ProblemType } from '../../problem-type.js';
+import { joinLines } from '../../support/bilingual-text.js';
 import { drawBarChart, drawLineChart, drawPieChart } from '../../support/charts.js';
 import { createFigure } from '../../support/svg.js';
-import { joinSteps } from '../../support/worked-problem.js';
 import { drawDataQuestions } from './data-questions.js';
 import {
   CATEGORIES,
@@ -62,10 +62,7 @@ export function createDataProblemType({
       const problems = dataSet && drawDataQuestions(random, dataSet, level);
       if (!dataSet || !problems) return undefined;
       const stimulus: Stimulus = {
-        passage: joinSteps([
-          ...introduceData(dataSet),
-          ...(chart ? listLegend(dataSet, chart) : []),
-        ]),
+        passage: joinLines(...introduceData(dataSet), ...(chart ? listLegend(dataSet, chart) : [])),
         ...(chart && drawChart(dataSet, chart)),
         ...(tableMeasures.length > 0 && { table: createTable(dataSet, tableMeasures) }),
       };
@@ -112,7 +109,7 @@ function drawChart(dataSet: DataSet, chart: Chart): Stimulus {
       .map((text, index) => `${CATEGORIES[index]} ${text}`)
       .join(', '),
   ]);
-  return createFigure(drawing, joinSteps(description));
+  return createFigure(drawing, joinLines(...description));
 }
 
 function createTable(dataSet: DataSet, measures: Measure[]): BilingualText[][] {

@@ -4,15 +4,15 @@ import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { Level } from '../../../../src/questions/question-content.js';
 import { formatNumber, formatPercent } from '../../number-format.js';
 import type { Problem } from '../../problem-type.js';
+import { joinList } from '../../support/bilingual-text.js';
+import { reduceRatio } from '../../support/integer-math.js';
 import {
   createFractionProblem,
   createNumericProblem,
   labelStep,
 } from '../../support/worked-problem.js';
-import { formatRatio } from './arithmetic-choices.js';
-import { formatList } from './arithmetic-notation.js';
+import { formatRatio } from './arithmetic-notation.js';
 import { CATEGORIES, explainPart, formatColumn, type DataSet, type Part } from './data-set.js';
-import { reduceRatio } from './integer-math.js';
 
 const MAX_ATTEMPT_COUNT = 60;
 const MAX_RATIO_TERM = 40;
@@ -262,7 +262,7 @@ function createQuantity(dataSet: DataSet, part: Part, unsortedIndexes: number[])
   const indexes = unsortedIndexes.toSorted((left, right) => left - right);
   const names = indexes.map((index) => CATEGORIES[index]);
   const isSingle = indexes.length === 1;
-  const list = isSingle ? { en: names[0], hi: names[0] } : formatList(names);
+  const list = isSingle ? { en: names[0], hi: names[0] } : joinList(names);
   const noun = context[part];
   const subject = {
     en: `${noun.en} in ${(isSingle ? context.category : context.categories).en} ${list.en}`,

@@ -1,8 +1,8 @@
 import { range, sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { formatRatio } from './arithmetic-choices.js';
-import { reduceRatio } from './integer-math.js';
+import { reduceRatio } from '../../support/integer-math.js';
+import { formatRatio } from './arithmetic-notation.js';
 
 export const CATEGORIES = ['A', 'B', 'C', 'D', 'E'];
 

@@ -1,6 +1,11 @@
 import { memoize, range, sumBy } from 'es-toolkit';
+import {
+  isClose,
+  matchesRatio,
+  parseNumber,
+  parseNumbers,
+} from '../../support/option-parsing.test-support.js';
 import { verifyKeys } from '../../verify-keys.test-support.js';
-import { isClose, matchesRatio, parseNumber, parseNumbers } from './option-parsing.test-support.js';
 
 /** Whether a candidate row agrees with the numbers printed in one cell. */
 const CELL_CHECKS = {

@@ -1,7 +1,7 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import { formatNumber } from '../../number-format.js';
 
-export type Term = [coefficient: number, symbol: string];
+type Term = [coefficient: number, symbol: string];
 
 const POWER_SYMBOLS = ['', '', '²', '³'];
 

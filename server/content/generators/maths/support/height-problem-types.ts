@@ -1,7 +1,8 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { ProblemType } from '../../problem-type.js';
-import { createNumericProblem, joinSteps, labelStep } from '../../support/worked-problem.js';
-import { formatMetres } from './arithmetic-notation.js';
+import { joinLines } from '../../support/bilingual-text.js';
+import { formatMetres } from '../../support/unit-formats.js';
+import { createNumericProblem, labelStep } from '../../support/worked-problem.js';
 
 export const HEIGHT_TOPIC_ID = 'heights-and-distances';
 
@@ -78,10 +79,10 @@ const problemTypes: ProblemType[] = [
             formatMetres(2 * coefficient),
           ]),
         ],
-        solution: joinSteps([
+        solution: joinLines(
           `tan ${angle}° = h/${distance}`,
           `h = ${distance} × ${angle === 30 ? '1/√3' : '√3'} = ${coefficient}√3`,
-        ]),
+        ),
       };
     },
   },
@@ -107,14 +108,14 @@ const problemTypes: ProblemType[] = [
             formatSurdMetres(coefficient, 2),
           ]),
         ],
-        solution: joinSteps([
+        solution: joinLines(
           {
             en: 'For height h, the points are h√3 and h/√3 from the foot.',
             hi: 'ऊँचाई h होने पर बिंदु पाद से h√3 और h/√3 दूरी पर हैं।',
           },
           `h√3 ${isOpposite ? '+' : '−'} h/√3 = ${distance}`,
           `${isOpposite ? 4 : 2}h/√3 = ${distance} ⇒ h = ${coefficient}√3`,
-        ]),
+        ),
       };
     },
   },

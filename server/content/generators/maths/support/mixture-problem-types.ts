@@ -1,8 +1,10 @@
 import type { ProblemType } from '../../problem-type.js';
-import { buildChoices, buildRatioChoices } from './arithmetic-choices.js';
-import { formatLitres, formatSuperscript } from './arithmetic-notation.js';
+import { drawCoprimes, drawMultiple, getLcm, reduceRatio } from '../../support/integer-math.js';
+import { buildChoices } from '../../support/numeric-choices.js';
+import { formatLitres } from '../../support/unit-formats.js';
+import { formatSuperscript } from './arithmetic-notation.js';
 import { formatEn, formatHi, formatSteps } from './bilingual-template.js';
-import { drawCoprimes, drawMultiple, getLcm, reduceRatio } from './integer-math.js';
+import { buildRatioChoices } from './ratio-choices.js';
 
 export const MIXTURE_PROBLEM_TYPES: ProblemType[] = [
   {

@@ -1,5 +1,3 @@
-import { parseNumber } from './option-parsing.test-support.js';
-
 /** Bisection; `evaluate` must change sign between `lower` and `upper`. */
 export function findRoot(evaluate: (x: number) => number, lower: number, upper: number): number {
   const lowerSign = Math.sign(evaluate(lower));
@@ -23,9 +21,3 @@ export function integrate(evaluate: (x: number) => number, lower: number, upper:
 
 export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 export const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
-
-/** Creates a verifier that accepts the option whose number satisfies `predicate`. */
-export function verifyCondition(predicate: (parameters: any, value: number) => boolean) {
-  return (parameters: unknown, optionText: string): boolean =>
-    predicate(parameters, parseNumber(optionText));
-}

@@ -1,7 +1,7 @@
 import { isExact } from '../../number-format.js';
 import type { ProblemType } from '../../problem-type.js';
-import { buildChoices } from './arithmetic-choices.js';
-import { formatHours, formatLitres, formatMinutes } from './arithmetic-notation.js';
+import { buildChoices } from '../../support/numeric-choices.js';
+import { formatHours, formatLitres, formatMinutes } from '../../support/unit-formats.js';
 import { formatEn, formatHi, formatSteps } from './bilingual-template.js';
 import { drawWorkers } from './work-rates.js';
 

@@ -1,12 +1,12 @@
 import { range, sum } from 'es-toolkit';
+import { formatFraction } from '../../number-format.js';
 import type { ProblemType } from '../../problem-type.js';
+import { formatCentimetres, formatSquareCentimetres } from '../../support/unit-formats.js';
 import {
   createFractionProblem,
   createNumericProblem,
-  formatQuotient,
   labelStep,
 } from '../../support/worked-problem.js';
-import { formatCentimetres, formatSquareCentimetres } from './shape-measures.js';
 
 export const PRIMARY_TOPIC_ID = 'primary-numbers-and-shapes';
 
@@ -192,7 +192,7 @@ const problemTypes: ProblemType[] = [
           labelStep(
             'Unread after Tuesday',
             'मंगलवार के बाद शेष भाग',
-            `${p - 1}/${p} × ${q - 1}/${q} = ${formatQuotient([answer, p * q])}`,
+            `${p - 1}/${p} × ${q - 1}/${q} = ${formatFraction(answer, p * q)}`,
           ),
         ],
       });

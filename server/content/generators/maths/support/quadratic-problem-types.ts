@@ -1,15 +1,10 @@
 import Fraction from 'fraction.js';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { formatNumber } from '../../number-format.js';
+import { formatFraction, formatNumber } from '../../number-format.js';
 import type { Problem, ProblemType } from '../../problem-type.js';
-import {
-  createNumericProblem,
-  formatQuotient,
-  joinSteps,
-  labelStep,
-  type Quotient,
-} from '../../support/worked-problem.js';
+import { joinLines } from '../../support/bilingual-text.js';
+import { createNumericProblem, labelStep, type Quotient } from '../../support/worked-problem.js';
 import { formatOperand, formatPolynomial } from './expression-format.js';
 
 export const QUADRATIC_TOPIC_ID = 'quadratic-equations';
@@ -27,7 +22,7 @@ function expandRoots([[p, q], [r, s]]: Quotient[]): number[] {
 
 function explainFactors(roots: Quotient[], variable: string): string {
   const factors = roots.map(([p, q]) => `(${formatPolynomial([q, -p], variable)})`).join('');
-  return `${factors} = 0 ⇒ ${variable} = ${roots.map(formatQuotient).join(', ')}`;
+  return `${factors} = 0 ⇒ ${variable} = ${roots.map((root) => formatFraction(...root)).join(', ')}`;
 }
 
 function getRelation(xRoots: Quotient[], yRoots: Quotient[]): Relation {
@@ -74,11 +69,11 @@ function generateComparison(random: Random, drawRoot: () => Quotient): Problem |
       },
       answer: relation,
       distractors: random.shuffle(RELATIONS.filter((other) => other !== relation)),
-      solution: joinSteps([
+      solution: joinLines(
         `I. ${explainFactors(xRoots, 'x')}`,
         `II. ${explainFactors(yRoots, 'y')}`,
         explainRelation(relation),
-      ]),
+      ),
     };
   }
   return undefined;
@@ -106,13 +101,13 @@ const problemTypes: ProblemType[] = [
         },
         answer: formatPair(p, q),
         distractors: [formatPair(-p, -q), formatPair(-p, q), formatPair(p, -q)],
-        solution: joinSteps([
+        solution: joinLines(
           {
             en: `The two numbers with sum ${sum} and product ${product} are ${formatPair(-p, -q)}.`,
             hi: `योग ${sum} और गुणनफल ${product} वाली दो संख्याएँ ${formatPair(-p, -q)} हैं।`,
           },
           explainFactors(roots, 'x'),
-        ]),
+        ),
       };
     },
   },
@@ -171,7 +166,7 @@ const problemTypes: ProblemType[] = [
         },
         answer: formatEquation(-newSum, newProduct),
         distractors: [newSum, -wrongSum, wrongSum].map((b) => formatEquation(b, newProduct)),
-        solution: joinSteps([
+        solution: joinLines(
           `α + β = ${sum}, αβ = ${formatNumber(product)}`,
           `α³ + β³ = ${sum}³ − 3 × ${formatOperand(product)} × ${sum} = ${newSum}`,
           labelStep(
@@ -180,7 +175,7 @@ const problemTypes: ProblemType[] = [
             `(αβ)³ = ${formatNumber(newProduct)}`,
           ),
           formatEquation(-newSum, newProduct),
-        ]),
+        ),
       };
     },
   },

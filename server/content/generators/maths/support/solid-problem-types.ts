@@ -1,12 +1,12 @@
 import { formatNumber } from '../../number-format.js';
 import type { ProblemType } from '../../problem-type.js';
-import { createNumericProblem, labelStep } from '../../support/worked-problem.js';
-import { formatMinutes } from './arithmetic-notation.js';
 import {
-  drawPythagoreanTriple,
   formatCubicCentimetres,
+  formatMinutes,
   formatSquareCentimetres,
-} from './shape-measures.js';
+} from '../../support/unit-formats.js';
+import { createNumericProblem, labelStep } from '../../support/worked-problem.js';
+import { drawPythagoreanTriple } from './pythagorean-triples.js';
 
 export const SOLID_TOPIC_ID = 'volume-and-surface-area';
 export const PI = 22 / 7;

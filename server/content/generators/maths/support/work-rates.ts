@@ -1,5 +1,5 @@
 import type { Random } from 'random-js';
-import { getLcm } from './integer-math.js';
+import { getLcm } from '../../support/integer-math.js';
 
 export const DURATIONS = [
   6, 8, 9, 10, 12, 14, 15, 16, 18, 20, 21, 24, 28, 30, 35, 36, 40, 42, 45, 48, 60,

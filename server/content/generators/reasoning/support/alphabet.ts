@@ -1,5 +1,5 @@
 import type { Random } from 'random-js';
-import { getModulo } from './integers.js';
+import { getModulo } from '../../support/integer-math.js';
 
 export const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'.split('');
 

@@ -1,5 +1,5 @@
 import type { Random } from 'random-js';
-import { createRange, getModulo } from './integers.js';
+import { createRange, getModulo } from '../../support/integer-math.js';
 
 /**
  * With `s` the position of the subject and `o` that of the other entity:
@@ -18,7 +18,7 @@ export interface Clue {
   value: number;
 }
 
-export interface PuzzleShape {
+interface PuzzleShape {
   size: number;
   isCircular: boolean;
   hasAttributes: boolean;

@@ -2,8 +2,9 @@ import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { OptionText, Problem } from '../../problem-type.js';
-import { composeText, joinLines, stateAnswer } from './bilingual-text.js';
-import { createRange, drawNumberDistractors, getModulo } from './integers.js';
+import { composeText, joinLines, stateAnswer } from '../../support/bilingual-text.js';
+import { createRange, getModulo } from '../../support/integer-math.js';
+import { drawDistractors } from '../../support/numeric-choices.js';
 import type { Generate } from './level-types.js';
 import { WEEKDAYS } from './weekdays.js';
 
@@ -193,7 +194,7 @@ export function generateRepeatedCalendar(random: Random): Problem | undefined {
       hi: `${year} के बाद सबसे पहले किस वर्ष का कैलेंडर ठीक ${year} के कैलेंडर जैसा होगा?`,
     },
     answer: String(answer),
-    distractors: drawNumberDistractors(random, answer, [year + 6, year + 11, year + 12]).map(
+    distractors: drawDistractors(random, answer, [year + 6, year + 11, year + 12], { step: 1 }).map(
       String,
     ),
     solution: {

@@ -1,9 +1,11 @@
 import { Fraction } from 'fraction.js';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
+import { formatDegrees } from '../../number-format.js';
 import type { Problem } from '../../problem-type.js';
-import { composeText, joinLines } from './bilingual-text.js';
-import { drawNumberDistractors, getModulo } from './integers.js';
+import { composeText, joinLines } from '../../support/bilingual-text.js';
+import { getModulo } from '../../support/integer-math.js';
+import { drawDistractors } from '../../support/numeric-choices.js';
 import type { Generate } from './level-types.js';
 
 const MINUTES_PER_DIAL = 720;
@@ -13,10 +15,6 @@ const MINUTES: BilingualText = { en: 'minutes', hi: 'मिनट' };
 function formatTime(minuteCount: number): string {
   const dialMinutes = getModulo(minuteCount, MINUTES_PER_DIAL);
   return `${Math.floor(dialMinutes / 60) || 12}:${String(dialMinutes % 60).padStart(2, '0')}`;
-}
-
-function formatDegrees(angle: number): string {
-  return `${angle}°`;
 }
 
 export function generateMirrorTime(random: Random): Problem | undefined {
@@ -60,7 +58,7 @@ export function generateHandRotation(random: Random): Problem {
       hi: `एक ही सुबह ${from} से ${to} तक घड़ी की ${hand.hi} की सुई कितने अंश घूमती है?`,
     },
     answer: formatDegrees(answer),
-    distractors: drawNumberDistractors(random, answer, [], 15).map(formatDegrees),
+    distractors: drawDistractors(random, answer, [], { step: 15 }).map(formatDegrees),
     solution: {
       en: `The ${hand.en} hand turns ${rate}° a minute.\nTime = ${duration} minutes\nAngle = ${duration} × ${rate}° = ${answer}°`,
       hi: `${hand.hi} की सुई हर मिनट ${rate}° घूमती है।\nसमय = ${duration} मिनट\nकोण = ${duration} × ${rate}° = ${answer}°`,
@@ -83,9 +81,9 @@ export function generateHandAngle(random: Random): Problem | undefined {
       hi: `${time} बजे घड़ी की घंटे और मिनट की सुइयों के बीच का छोटा कोण कितना होगा?`,
     },
     answer: formatDegrees(answer),
-    distractors: drawNumberDistractors(random, answer, [random.pick([...mistakes, answer])], 5).map(
-      formatDegrees,
-    ),
+    distractors: drawDistractors(random, answer, [random.pick([...mistakes, answer])], {
+      step: 5,
+    }).map(formatDegrees),
     solution: joinLines(
       composeText`${{ en: 'Hour hand', hi: 'घंटे की सुई' }}: ${hour} × 30° + ${minute} × 0.5° = ${hourAngle}°`,
       composeText`${{ en: 'Minute hand', hi: 'मिनट की सुई' }}: ${minute} × 6° = ${minuteAngle}°`,
@@ -132,7 +130,7 @@ export function createTimeOfAngle(angles: number[]): Generate {
         hi: `${hour} और ${hour + 1} बजे के बीच किस समय घड़ी की घंटे और मिनट की सुइयाँ ${goal.hi}?`,
       },
       answer: formatOption(gain),
-      distractors: drawNumberDistractors(random, gain, [], step)
+      distractors: drawDistractors(random, gain, [], { step })
         .filter(isFractional)
         .map(formatOption),
       solution: joinLines(
@@ -186,8 +184,8 @@ export function generateFaultyClock(random: Random, isTrueTimeAsked: boolean): P
         hi: `बीता हुआ सही समय = ${hourCount} घंटे\nघड़ी ${hourCount} × ${rate} = ${Math.abs(error)} मिनट ${hiVerb} हो जाएगी।\nअतः ${trueText} पर यह ${shownText} दिखाएगी।`,
       };
   const distractors = isTrueTimeAsked
-    ? drawNumberDistractors(random, answer, [], 10)
-    : drawNumberDistractors(random, answer, [trueTime - error], rate);
+    ? drawDistractors(random, answer, [], { step: 10 })
+    : drawDistractors(random, answer, [trueTime - error], { step: rate });
   return {
     parameters: {
       startHour,

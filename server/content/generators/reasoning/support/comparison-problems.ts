@@ -1,6 +1,4 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { drawLabels } from './alphabet.js';
-import { drawPuzzle, type Clue } from './arrangement-puzzle.js';
 import {
   appendFullStop,
   formatCardinal,
@@ -9,7 +7,9 @@ import {
   joinList,
   joinTexts,
   stateAnswer,
-} from './bilingual-text.js';
+} from '../../support/bilingual-text.js';
+import { drawLabels } from './alphabet.js';
+import { drawPuzzle, type Clue } from './arrangement-puzzle.js';
 import type { Generate } from './level-types.js';
 import { explainPuzzle } from './puzzle-text.js';
 

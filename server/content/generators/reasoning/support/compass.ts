@@ -1,8 +1,9 @@
 import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { capitalizeText, joinLines } from './bilingual-text.js';
-import { getModulo } from './integers.js';
+import { capitalizeText, joinLines } from '../../support/bilingual-text.js';
+import { getModulo } from '../../support/integer-math.js';
+import { formatMetres } from '../../support/unit-formats.js';
 
 /** Clockwise from north. A heading is an index into this list, taken modulo 8. */
 const DIRECTIONS: BilingualText[] = [
@@ -27,7 +28,7 @@ export interface Leg {
   length: number;
 }
 
-export interface Displacement {
+interface Displacement {
   east: number;
   north: number;
   distance: number;
@@ -72,10 +73,6 @@ export function drawLegs(random: Random, legCount: number): Leg[] {
     heading = getModulo(heading + random.pick([RIGHT_TURN, -RIGHT_TURN]), 8);
     return { heading, length: random.integer(2, 16) };
   });
-}
-
-export function formatMetres(length: number): BilingualText {
-  return { en: `${length} m`, hi: `${length} मीटर` };
 }
 
 export function formatLeg({ heading, length }: Leg): BilingualText {

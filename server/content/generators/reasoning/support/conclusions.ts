@@ -1,8 +1,8 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { OptionText, Problem } from '../../problem-type.js';
-import { composeText, joinLines, joinList, stateAnswer } from './bilingual-text.js';
-import { createRange } from './integers.js';
+import { composeText, joinLines, joinList, stateAnswer } from '../../support/bilingual-text.js';
+import { createRange } from '../../support/integer-math.js';
 
 export interface Conclusion {
   text: OptionText;

@@ -3,6 +3,7 @@ import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { Stimulus } from '../../../../src/questions/question-content.js';
 import type { Problem } from '../../problem-type.js';
+import { joinLines } from '../../support/bilingual-text.js';
 import { getColumnCentre } from '../../support/numbered-figures.js';
 import {
   createFigure,
@@ -13,7 +14,7 @@ import {
   traceRectangle,
   type Point,
 } from '../../support/svg.js';
-import { createNumericProblem, joinSteps, labelStep } from '../../support/worked-problem.js';
+import { createNumericProblem, labelStep } from '../../support/worked-problem.js';
 
 const DIE_EDGE = 48;
 const NET_CELL_SIZE = 48;
@@ -81,10 +82,10 @@ function createDieProblem(
     },
     answer: String(opposite),
     distractors: random.shuffle(range(1, 7).filter((other) => other !== face)).map(String),
-    solution: joinSteps([
-      ...steps,
-      { en: `So ${opposite} is opposite ${face}.`, hi: `अतः ${face} के विपरीत ${opposite} है।` },
-    ]),
+    solution: joinLines(...steps, {
+      en: `So ${opposite} is opposite ${face}.`,
+      hi: `अतः ${face} के विपरीत ${opposite} है।`,
+    }),
   };
 }
 
@@ -175,7 +176,7 @@ export function generateCubeNet(random: Random): Problem {
     },
     answer: opposite,
     distractors: random.shuffle(letters.filter((letter) => letter !== face)),
-    solution: joinSteps([
+    solution: joinLines(
       {
         en: `Alternate squares of the row become opposite faces: ${a} and ${c}, ${b} and ${d}.`,
         hi: `पंक्ति के एकांतर वर्ग विपरीत फलक बनते हैं: ${a} और ${c}, ${b} और ${d}।`,
@@ -185,7 +186,7 @@ export function generateCubeNet(random: Random): Problem {
         hi: `शेष दो, ${top} और ${bottom}, परस्पर विपरीत होंगे।`,
       },
       { en: `So ${opposite} is opposite ${face}.`, hi: `अतः ${face} के विपरीत ${opposite} होगा।` },
-    ]),
+    ),
   };
 }
 

@@ -12,7 +12,7 @@ export interface Chain {
   signs: Sign[];
 }
 
-export function reverseChain({ labels, signs }: Chain): Chain {
+function reverseChain({ labels, signs }: Chain): Chain {
   return {
     labels: labels.toReversed(),
     signs: signs.map((sign) => SIGNS[SIGNS.length - 1 - SIGNS.indexOf(sign)]).reverse(),

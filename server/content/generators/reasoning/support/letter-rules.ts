@@ -1,5 +1,8 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
+import { formatSigned } from '../../number-format.js';
+import { composeText, joinLines } from '../../support/bilingual-text.js';
+import { createRange, drawSigned } from '../../support/integer-math.js';
 import {
   drawMiscountedVariants,
   getPositions,
@@ -7,8 +10,6 @@ import {
   shiftLetters,
   toOppositeLetters,
 } from './alphabet.js';
-import { composeText, joinLines } from './bilingual-text.js';
-import { createRange, drawSigned, formatSigned } from './integers.js';
 
 interface Transform {
   apply(word: string): string;
@@ -16,7 +17,7 @@ interface Transform {
 }
 
 /** Applies the transforms in order, then shifts each letter. */
-export interface LetterRule {
+interface LetterRule {
   transforms: Transform[];
   shifts: number[];
 }

@@ -17,10 +17,6 @@ const TRIAD_BASES = [
   (a, b) => (a + b) * (a + b),
 ];
 
-export function parseNumbers(text) {
-  return text.match(/\d+/g).map(Number);
-}
-
 /** Subtracts each base function and solves for the remaining linear coefficients. */
 export function haveSameNumberRule(tuples) {
   if (tuples[0].length === 2) {

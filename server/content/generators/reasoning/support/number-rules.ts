@@ -1,9 +1,10 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { createRange, drawSigned, formatAddend, isConstant } from './integers.js';
+import { formatAddend } from '../../number-format.js';
+import { createRange, drawSigned, isConstant } from '../../support/integer-math.js';
 
 /** Maps the leading numbers of a pair or triad to its last number. */
-export interface NumberRule {
+interface NumberRule {
   /** Operand names: n for a pair; a and b for a triad. */
   variables: string[];
   maxOperand: number;

@@ -1,15 +1,15 @@
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
+import { formatAddend } from '../../number-format.js';
 import {
   createRange,
   drawSigned,
-  formatAddend,
   getDifferences,
   isConstant,
   isPrime,
-} from './integers.js';
+} from '../../support/integer-math.js';
 
-export interface NumberSeries {
+interface NumberSeries {
   terms: number[];
   rule: BilingualText;
   calculations: string[];

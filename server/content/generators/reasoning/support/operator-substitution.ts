@@ -2,8 +2,8 @@ import { Fraction } from 'fraction.js';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { Problem } from '../../problem-type.js';
-import { composeText, joinLines, joinList, stateAnswer } from './bilingual-text.js';
-import { drawNumberDistractors } from './integers.js';
+import { composeText, joinLines, joinList, stateAnswer } from '../../support/bilingual-text.js';
+import { drawDistractors } from '../../support/numeric-choices.js';
 import type { Generate } from './level-types.js';
 
 const OPERATORS = ['+', '−', '×', '÷'];
@@ -91,7 +91,7 @@ export function createSubstitutedValue(operatorCount: 3 | 4, symbols = OPERATORS
         expression,
       ),
       answer: String(answer),
-      distractors: drawNumberDistractors(random, answer, mistakes, 2).map(String),
+      distractors: drawDistractors(random, answer, mistakes, { step: 2 }).map(String),
       solution: joinLines(
         {
           en: 'Replace each symbol with its meaning.',

@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit';
+import { createRange, getDigits, isConstant, isPrime } from '../../support/integer-math.js';
 import { getPositions, getShift } from './alphabet.js';
-import { createRange, isConstant, isPrime } from './integers.js';
 import { fitsCommonNumberRule } from './number-rules.js';
 
 /** Whether all the given items share one property. */
@@ -12,10 +12,6 @@ function createEqualityTest<Item>(getFeature: (item: Item) => unknown): SharedPr
 
 function isPower(value: number, exponent: number): boolean {
   return Math.round(value ** (1 / exponent)) ** exponent === value;
-}
-
-export function getDigits(value: number): number[] {
-  return String(value).split('').map(Number);
 }
 
 export function getGaps(cluster: string): number[] {

@@ -21,7 +21,7 @@ export const MARK_SHAPES = {
   cross: { en: 'cross', hi: 'क्रॉस', outline: 'm-5,-5l10,10m0,-10l-10,10' },
 };
 
-export const POSITION_NAMES: BilingualText[] = [
+const POSITION_NAMES: BilingualText[] = [
   { en: 'top', hi: 'ऊपर' },
   { en: 'top right', hi: 'ऊपर-दाएँ' },
   { en: 'right', hi: 'दाएँ' },

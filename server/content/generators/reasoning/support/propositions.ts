@@ -1,5 +1,5 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { createRange } from './integers.js';
+import { createRange } from '../../support/integer-math.js';
 
 export type Form = 'all' | 'no' | 'some' | 'someNot' | 'onlyFew';
 

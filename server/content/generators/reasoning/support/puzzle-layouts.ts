@@ -1,6 +1,6 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
+import { formatCardinal, formatOrdinal } from '../../support/bilingual-text.js';
 import { WEEKDAYS } from './weekdays.js';
-import { formatCardinal, formatOrdinal } from './bilingual-text.js';
 
 /**
  * The wording of one kind of arrangement. Positions increase towards the persons' right, upwards,

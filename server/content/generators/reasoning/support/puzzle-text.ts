@@ -1,5 +1,4 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import type { Clue, Placement, Puzzle } from './arrangement-puzzle.js';
 import {
   appendFullStop,
   capitalizeText,
@@ -8,7 +7,8 @@ import {
   joinLines,
   joinList,
   joinTexts,
-} from './bilingual-text.js';
+} from '../../support/bilingual-text.js';
+import type { Clue, Placement, Puzzle } from './arrangement-puzzle.js';
 import type { Layout } from './puzzle-layouts.js';
 
 /** The names of the entities: the persons, then their colours, if any. */
@@ -96,7 +96,7 @@ export function introducePuzzle(layout: Layout, { labels, colours }: Cast): Bili
   }}`;
 }
 
-export function formatPlacement({ labels, colours }: Cast, placement: Placement): BilingualText {
+function formatPlacement({ labels, colours }: Cast, placement: Placement): BilingualText {
   const cells = labels.map((_, position) => {
     const label = labels[placement.slice(0, labels.length).indexOf(position)] ?? '_';
     const colour = colours[placement.slice(labels.length).indexOf(position)];

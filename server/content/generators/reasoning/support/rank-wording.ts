@@ -1,5 +1,5 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { formatOrdinal, joinTexts } from './bilingual-text.js';
+import { formatOrdinal, joinTexts } from '../../support/bilingual-text.js';
 
 export const LEFT: BilingualText = { en: 'the left end', hi: 'बाएँ छोर' };
 export const RIGHT: BilingualText = { en: 'the right end', hi: 'दाएँ छोर' };

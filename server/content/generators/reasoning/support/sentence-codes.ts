@@ -1,4 +1,4 @@
-import { joinLines, joinList, stateAnswer } from './bilingual-text.js';
+import { joinLines, joinList, stateAnswer } from '../../support/bilingual-text.js';
 import type { Generate } from './level-types.js';
 
 const CODES = 'ka mi zo pu re ta lo ni su fa vi de ju bo'.split(' ');

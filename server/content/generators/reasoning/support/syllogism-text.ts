@@ -1,5 +1,5 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { appendFullStop, composeText, joinTexts } from './bilingual-text.js';
+import { appendFullStop, composeText, joinTexts } from '../../support/bilingual-text.js';
 import type { Conclusion } from './conclusions.js';
 import {
   CONCLUSION_FORMS,

@@ -3,28 +3,28 @@ import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import { OPTION_COUNT } from '../../../../src/questions/question-content.js';
 import type { Problem } from '../../problem-type.js';
+import { joinLines } from '../../support/bilingual-text.js';
 import {
-  drawFigureNumbers,
   FIGURE_OPTIONS,
+  drawFigureNumbers,
   getColumnCentre,
 } from '../../support/numbered-figures.js';
 import {
-  createFigure,
   DASHED,
-  drawPath,
   FIGURE_WIDTH,
+  createFigure,
+  drawPath,
   tracePoints,
   type Point,
 } from '../../support/svg.js';
-import { joinSteps } from '../../support/worked-problem.js';
 import {
+  MARK_SHAPES,
+  POSITION_COUNT,
+  TILE_SIZE,
   describeTile,
   drawTiles,
   hasOverlappingMarks,
-  MARK_SHAPES,
-  POSITION_COUNT,
   swapMarks,
-  TILE_SIZE,
   transformTile,
   wrapPosition,
   type Mark,
@@ -52,7 +52,7 @@ interface Motion {
   growth: number;
 }
 
-export interface SeriesOptions {
+interface SeriesOptions {
   markCount: number;
   /** How many elements, starting with the first mark, move further in each frame. */
   acceleratingCount: number;
@@ -145,17 +145,17 @@ function createTileProblem(
     ],
     labels: drawFigureNumbers(numberY),
   };
-  const description = joinSteps([
+  const description = joinLines(
     ...givenTiles.map((tile) => labelTile({ en: 'Given figure', hi: 'प्रश्न आकृति' }, tile)),
     ...candidates.map((tile, index) => labelTile(FIGURE_OPTIONS[index], tile)),
-  ]);
+  );
   return {
     parameters: { givenTiles, candidates },
     stimulus: createFigure(drawing, description),
     stem,
     options: FIGURE_OPTIONS,
     correctIndex,
-    solution: joinSteps([...steps, labelTile({ en: 'Required figure', hi: 'अभीष्ट आकृति' }, answer)]),
+    solution: joinLines(...steps, labelTile({ en: 'Required figure', hi: 'अभीष्ट आकृति' }, answer)),
   };
 }
 

@@ -2,7 +2,8 @@ import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { Problem } from '../../problem-type.js';
-import { composeText, joinLines, stateAnswer } from './bilingual-text.js';
+import { composeText, joinLines, stateAnswer } from '../../support/bilingual-text.js';
+import { createRange, drawSigned } from '../../support/integer-math.js';
 import {
   CARDINAL_HEADINGS,
   EAST,
@@ -13,7 +14,6 @@ import {
   formatDirectionOption,
   getDirection,
 } from './compass.js';
-import { createRange, drawSigned } from './integers.js';
 import type { Generate } from './level-types.js';
 import { drawPersons } from './named-persons.js';
 

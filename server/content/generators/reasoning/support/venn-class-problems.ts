@@ -4,13 +4,13 @@ import type { BilingualText } from '../../../../src/common/localized-text.js';
 import { createSeededRandom } from '../../../../src/common/seeded-random.js';
 import { OPTION_COUNT } from '../../../../src/questions/question-content.js';
 import type { Problem } from '../../problem-type.js';
+import { joinLines } from '../../support/bilingual-text.js';
 import {
-  drawFigureNumbers,
   FIGURE_OPTIONS,
+  drawFigureNumbers,
   getColumnCentre,
 } from '../../support/numbered-figures.js';
 import { createFigure, drawCircle } from '../../support/svg.js';
-import { joinSteps } from '../../support/worked-problem.js';
 import { VENN_LAYOUTS, type ClassTriple, type Relation, type VennLayout } from './venn-classes.js';
 
 const PAIRS = [
@@ -69,8 +69,8 @@ export function createClassProblem(
   const shapes = candidates.flatMap(({ circles }, index) =>
     circles.map(([x, y, radius]) => drawCircle([getColumnCentre(index) + x, 40 + y], radius)),
   );
-  const description = joinSteps(
-    candidates.flatMap((candidate, index) => [
+  const description = joinLines(
+    ...candidates.flatMap((candidate, index) => [
       FIGURE_OPTIONS[index],
       ...explainRelations(candidate, CIRCLE_NAMES),
     ]),
@@ -84,7 +84,7 @@ export function createClassProblem(
     },
     options: FIGURE_OPTIONS,
     correctIndex,
-    solution: joinSteps(explainRelations(layout, names)),
+    solution: joinLines(...explainRelations(layout, names)),
   };
 }
 

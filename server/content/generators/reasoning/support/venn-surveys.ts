@@ -2,8 +2,8 @@ import { range, sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { Stimulus } from '../../../../src/questions/question-content.js';
+import { joinLines } from '../../support/bilingual-text.js';
 import { createFigure, drawCircle, drawText, type Point } from '../../support/svg.js';
-import { joinSteps } from '../../support/worked-problem.js';
 
 /** A region is a bit mask of the circles that contain it: 1 is P, 2 is Q and 4 is R. */
 export const REGIONS = range(1, 8);
@@ -96,6 +96,6 @@ export function drawSurveyFigure({ verb, items }: Survey, labels: (number | stri
       en: `Circles P, Q and R show the people who ${verb.en} ${p.en}, ${q.en} and ${r.en} respectively. Each number counts the people in its region.`,
       hi: `वृत्त P, Q और R उन लोगों को दर्शाते हैं जो क्रमशः ${p.hi}, ${q.hi} और ${r.hi} ${verb.hi}। प्रत्येक संख्या उस भाग के लोगों की संख्या है।`,
     },
-    ...createFigure(drawing, joinSteps(description)),
+    ...createFigure(drawing, joinLines(...description)),
   };
 }

@@ -1,7 +1,7 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import { parseWord } from './word-relations.js';
 
-export interface WordCategory {
+interface WordCategory {
   /** A plural noun phrase. */
   name: BilingualText;
   members: BilingualText[];

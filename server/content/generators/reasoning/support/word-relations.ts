@@ -1,7 +1,7 @@
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import type { Level } from '../../../../src/questions/question-content.js';
 
-export interface WordRelation {
+interface WordRelation {
   description: BilingualText;
   /** One-to-one: no first word also relates to the second word of another pair. */
   pairs: BilingualText[][];

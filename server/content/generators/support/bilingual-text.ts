@@ -1,6 +1,6 @@
-import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { toBilingualText } from '../../generate-chapter.js';
-import type { OptionText } from '../../problem-type.js';
+import type { BilingualText } from '../../../src/common/localized-text.js';
+import { toBilingualText } from '../generate-chapter.js';
+import type { OptionText } from '../problem-type.js';
 
 const CARDINALS = {
   en: ['none', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight'],
@@ -26,7 +26,8 @@ export function joinLines(...lines: OptionText[]): BilingualText {
 }
 
 /** "A, B and C" */
-export function joinList(items: OptionText[]): BilingualText {
+export function joinList(values: (OptionText | number)[]): BilingualText {
+  const items = values.map((value) => (typeof value === 'number' ? String(value) : value));
   const last = toBilingualText(items[items.length - 1]);
   if (items.length === 1) return last;
   const leading = joinTexts(items.slice(0, -1), ', ');

@@ -1,8 +1,9 @@
+import { identity } from 'es-toolkit';
 import type { Random } from 'random-js';
-import type { BilingualText } from '../../../../src/common/localized-text.js';
-import { formatNumber, formatPercent, isExact } from '../../number-format.js';
-import type { OptionText } from '../../problem-type.js';
-import { reduceRatio } from './integer-math.js';
+import type { BilingualText } from '../../../src/common/localized-text.js';
+import { formatNumber, isExact } from '../number-format.js';
+import type { OptionText } from '../problem-type.js';
+import { createRange } from './integer-math.js';
 
 /** `distractors` is empty for an unusable key, which makes the framework reject the draw. */
 export interface Choices {
@@ -15,12 +16,14 @@ interface ChoiceSettings {
   decimalCount?: number;
   /** The interval between the key and its neighbouring values. Defaults to about key / 10. */
   step?: number;
-  /** Exclusive bounds on every option. */
+  /** Exclusive bounds on every option. `min` defaults to 0; a negative one allows signed options. */
   min?: number;
   max?: number;
 }
 
 const DISTRACTOR_COUNT = 3;
+const MAX_DISTRACTOR_FACTOR = 3;
+export const NEIGHBOUR_OFFSETS = [1, -1, 2, -2, 3, -3];
 const STEPS = [0.1, 0.25, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10000];
 
 /** Keeps neighbouring values as round as the key. */
@@ -29,6 +32,11 @@ function getDefaultStep(key: number): number {
   if (!isExact(key)) return isExact(key, 1) ? Math.max(step, 0.5) : step;
   if (key >= 15 && isExact(key / 5)) return Math.max(step, 5);
   return Math.max(step, key >= 8 && isExact(key / 2) ? 2 : 1);
+}
+
+/** True when `value` is near enough to the positive `key` to be a plausible option. */
+export function isComparable(value: number, key: number): boolean {
+  return value >= key / MAX_DISTRACTOR_FACTOR && value <= key * MAX_DISTRACTOR_FACTOR;
 }
 
 /** Lists the `mistakes` that have the precision and magnitude of `key`, then its neighbours. */
@@ -43,20 +51,40 @@ function listCandidates(
 
   const roundValue = (value: number): number => Math.round(value * 100) / 100;
   const plausibleMistakes = mistakes.filter(
-    (value) => isExact(value, keyDecimalCount) && value >= key / 3 && value <= key * 3,
+    (value) => isExact(value, keyDecimalCount) && (min < 0 || isComparable(value, key)),
   );
-  const neighbours = [1, -1, 2, -2, 3, -3].map((offset) => key + offset * step);
+  const neighbours = NEIGHBOUR_OFFSETS.map((offset) => key + offset * step);
   return [...new Set([...plausibleMistakes, ...neighbours].map(roundValue))].filter(
     (value) => value !== roundValue(key) && isInRange(value),
   );
 }
 
-/** Draws the rank of `key` among the options uniformly, as far as `candidates` allow. */
-function selectDistractors(random: Random, key: number, candidates: number[]): number[] {
+/**
+ * Selects from `candidates`, earliest first, so that the rank of `key` among the options is uniform
+ * as far as `candidates` allow. Their values must be distinct and differ from `key`.
+ */
+export function selectDistractors<Candidate>(
+  random: Random,
+  key: number,
+  candidates: Candidate[],
+  getValue: (candidate: Candidate) => number,
+): Candidate[] {
   const lowerCount = random.integer(0, DISTRACTOR_COUNT);
-  const lower = candidates.filter((value) => value < key).slice(0, lowerCount);
-  const upper = candidates.filter((value) => value > key).slice(0, DISTRACTOR_COUNT - lowerCount);
+  const lower = candidates.filter((item) => getValue(item) < key).slice(0, lowerCount);
+  const upper = candidates
+    .filter((item) => getValue(item) > key)
+    .slice(0, DISTRACTOR_COUNT - lowerCount);
   return [...new Set([...lower, ...upper, ...candidates])].slice(0, DISTRACTOR_COUNT);
+}
+
+/** Prefers `mistakes` to neighbouring values. Returns no distractor for an unusable `key`. */
+export function drawDistractors(
+  random: Random,
+  key: number,
+  mistakes: number[],
+  settings: ChoiceSettings = {},
+): number[] {
+  return selectDistractors(random, key, listCandidates(key, mistakes, settings), identity);
 }
 
 export function buildChoices(
@@ -66,7 +94,7 @@ export function buildChoices(
   format: (value: number) => OptionText = formatNumber,
   settings: ChoiceSettings = {},
 ): Choices {
-  const distractors = selectDistractors(random, key, listCandidates(key, mistakes, settings));
+  const distractors = drawDistractors(random, key, mistakes, settings);
   return { answer: format(key), distractors: distractors.map(format) };
 }
 
@@ -83,34 +111,5 @@ export function buildSignedChoices(
 
 /** Choices among the integers from `min` to `max`, for digits and remainders. */
 export function buildRangeChoices(random: Random, key: number, min: number, max: number): Choices {
-  const values = Array.from({ length: max - min + 1 }, (_, index) => min + index);
-  return { answer: String(key), distractors: random.shuffle(values).map(String) };
-}
-
-/** Omits `mistakes` whose terms are so large that the key would stand out. */
-export function buildRatioChoices(key: number[], mistakes: number[][]): Choices {
-  const maxTerm = Math.max(15, 2 * Math.max(...reduceRatio(key)));
-  const plausibleMistakes = mistakes.filter((terms) =>
-    reduceRatio(terms).every((term) => term > 0 && term <= maxTerm),
-  );
-  return { answer: formatRatio(key), distractors: plausibleMistakes.map(formatRatio) };
-}
-
-/** Formats integer `terms` in lowest terms: 2 : 3 : 5 */
-export function formatRatio(terms: number[]): string {
-  return reduceRatio(terms).join(' : ');
-}
-
-export function formatChange(percent: number): BilingualText {
-  const text = formatPercent(Math.abs(percent));
-  return percent > 0
-    ? { en: `${text} increase`, hi: `${text} की वृद्धि` }
-    : { en: `${text} decrease`, hi: `${text} की कमी` };
-}
-
-export function formatProfit(percent: number): BilingualText {
-  const text = formatPercent(Math.abs(percent));
-  return percent > 0
-    ? { en: `${text} profit`, hi: `${text} लाभ` }
-    : { en: `${text} loss`, hi: `${text} हानि` };
+  return { answer: String(key), distractors: random.shuffle(createRange(min, max)).map(String) };
 }

@@ -1,5 +1,4 @@
 import type { Random } from 'random-js';
-import { createUnitFormat } from '../../support/worked-problem.js';
 
 const PRIMITIVE_TRIPLES = [
   [3, 4, 5],
@@ -17,8 +16,3 @@ export function drawPythagoreanTriple(random: Random, maxHypotenuse: number): nu
   const scale = random.integer(1, Math.floor(maxHypotenuse / c));
   return [...random.shuffle([a, b]), c].map((side) => side * scale);
 }
-
-export const formatCentimetres = createUnitFormat('cm', 'सेमी');
-export const formatSquareCentimetres = createUnitFormat('cm²', 'सेमी²');
-export const formatCubicCentimetres = createUnitFormat('cm³', 'सेमी³');
-export const formatSquareMetres = createUnitFormat('m²', 'मीटर²');

@@ -4,9 +4,18 @@ type Values = Record<string, any>;
 type Verifier = (parameters: Values, optionText: string) => boolean;
 type Equation = (parameters: Values, optionValue: number) => [number, number];
 
+/** Accepts an option whose numeric value satisfies `predicate`. */
+export function verifyCondition(
+  predicate: (parameters: Values, optionValue: number) => boolean,
+): Verifier {
+  return (parameters, optionText) => predicate(parameters, parseNumber(optionText));
+}
+
 /** Accepts an option whose numeric value makes both sides of `getSides` equal. */
 export function verifyEquation(getSides: Equation): Verifier {
-  return (parameters, optionText) => isClose(...getSides(parameters, parseNumber(optionText)));
+  return verifyCondition((parameters, optionValue) =>
+    isClose(...getSides(parameters, optionValue)),
+  );
 }
 
 /** As `verifyEquation`, with a loss or a decrease parsed as a negative value. */
@@ -23,10 +32,6 @@ export function verifyValue(computeExpected: (parameters: Values) => number): Ve
 /** Applies each signed percentage change to `value` in order. */
 export function applyChanges(value: number, ...percents: number[]): number {
   return percents.reduce((current, percent) => current + (current * percent) / 100, value);
-}
-
-export function listIntegers(min: number, max: number): number[] {
-  return Array.from({ length: max - min + 1 }, (_, index) => min + index);
 }
 
 /** Linear search for the least integer from `min` upwards that satisfies `predicate`. */

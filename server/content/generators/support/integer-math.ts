@@ -1,4 +1,32 @@
+import { range } from 'es-toolkit';
 import type { Random } from 'random-js';
+
+/** The integers from `first` to `last`, both inclusive. */
+export function createRange(first: number, last: number): number[] {
+  return range(first, last + 1);
+}
+
+/** The remainder in [0, modulus), also for a negative `value`. */
+export function getModulo(value: number, modulus: number): number {
+  return ((value % modulus) + modulus) % modulus;
+}
+
+export function getDifferences(values: number[]): number[] {
+  return values.slice(1).map((value, index) => value - values[index]);
+}
+
+export function isConstant(values: unknown[]): boolean {
+  return values.every((value) => value === values[0]);
+}
+
+export function isPrime(value: number): boolean {
+  const divisors = createRange(2, Math.floor(Math.sqrt(Math.max(value, 1))));
+  return value > 1 && divisors.every((divisor) => value % divisor !== 0);
+}
+
+export function drawSigned(random: Random, minMagnitude: number, maxMagnitude: number): number {
+  return random.integer(minMagnitude, maxMagnitude) * random.pick([1, -1]);
+}
 
 export function getHcf(...values: number[]): number {
   return values.reduce((left, right) => (right === 0 ? left : getHcf(right, left % right)));
@@ -6,10 +34,6 @@ export function getHcf(...values: number[]): number {
 
 export function getLcm(...values: number[]): number {
   return values.reduce((left, right) => (left * right) / getHcf(left, right));
-}
-
-export function getSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 export function getDigits(value: number): number[] {
@@ -39,8 +63,7 @@ export function drawMultiple(random: Random, step: number, min: number, max: num
 
 /** Draws `count` distinct integers between `min` and `max`, in ascending order. */
 export function drawAscending(random: Random, count: number, min: number, max: number): number[] {
-  const values = Array.from({ length: max - min + 1 }, (_, index) => min + index);
-  return random.sample(values, count).sort((left, right) => left - right);
+  return random.sample(createRange(min, max), count).sort((left, right) => left - right);
 }
 
 /** Draws `count` distinct ascending integers between `min` and `max` whose HCF is 1. */
