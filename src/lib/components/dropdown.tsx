@@ -29,6 +29,7 @@ export function Dropdown<Value extends string>({
   return (
     <DropdownMenu.Root style={styles.shrink}>
       <DropdownMenu.Trigger
+        role="button"
         aria-label={`${label}: ${selectedLabel}`}
         android_ripple={ripple}
         style={styles.trigger}
@@ -47,6 +48,7 @@ export function Dropdown<Value extends string>({
       <DropdownMenu.Portal>
         <DropdownMenu.Overlay accessible={false} style={StyleSheet.absoluteFill}>
           <DropdownMenu.Content
+            accessible={false}
             align="start"
             alignOffset={spacing.sm}
             style={{

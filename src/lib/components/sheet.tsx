@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { marginRight: -spacing.md, marginBottom: -spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -7,11 +7,12 @@ import { Banner } from '@/src/lib/components/banner';
 import { Button } from '@/src/lib/components/button';
 import { FormTextField } from '@/src/lib/components/form-text-field';
 import { Column } from '@/src/lib/components/layout';
+import { Text } from '@/src/lib/components/text';
 import { useRemainingMs } from '@/src/lib/hooks/use-server-time';
 import { getErrorCode, getErrorMessage, isConnectivityError } from '@/src/lib/i18n/error-message';
 import { formatTimer } from '@/src/lib/i18n/format';
 import { useAppDispatch } from '@/src/lib/store/hooks';
-import { spacing, textVariants } from '@/src/lib/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing, textVariants } from '@/src/lib/theme/tokens';
 import { startSession } from './session-thunks';
 import type { CodeRequest } from './use-code-request';
 
@@ -88,13 +89,14 @@ function ResendButton({
 }): ReactElement {
   const { t } = useTranslation();
   const remainingMs = useRemainingMs(codeRequest.resendTimeMs);
-  return (
+  return remainingMs > 0 ? (
+    <Text variant="small" color="textMuted" align="center" style={styles.countdown}>
+      {t('auth.resendIn', { time: formatTimer(remainingMs) })}
+    </Text>
+  ) : (
     <Button
       variant="text"
-      label={
-        remainingMs > 0 ? t('auth.resendIn', { time: formatTimer(remainingMs) }) : t('auth.resend')
-      }
-      disabled={remainingMs > 0}
+      label={t('auth.resend')}
       loading={codeRequest.isLoading}
       onPress={onPress}
     />
@@ -102,6 +104,7 @@ function ResendButton({
 }
 
 const styles = StyleSheet.create({
+  countdown: { minHeight: MIN_TOUCH_SIZE, paddingTop: spacing.md },
   fields: { flexGrow: 1 },
   code: { fontSize: textVariants.title.fontSize, letterSpacing: spacing.sm, textAlign: 'center' },
 });

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import type { TestFormat, TestVariant } from '@/src/lib/api/api';
+import type { Section, TestFormat, TestVariant } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
-import { DataTable } from '@/src/lib/components/data-table';
+import { DataTable, type DataColumn } from '@/src/lib/components/data-table';
 import { Icon, type IconName } from '@/src/lib/components/icon';
 import { LanguageToggle } from '@/src/lib/components/language-toggle';
 import { Column, Divider, Row } from '@/src/lib/components/layout';
@@ -98,21 +98,27 @@ function OutlineCard({ variant }: { variant: TestVariant }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { sections, timingGroups } = variant;
-  const rows = sections.map((section, index) => {
-    const startsGroup = section.timingGroupIndex !== sections[index - 1]?.timingGroupIndex;
-    return {
-      section,
-      groupDurationMin: startsGroup
-        ? timingGroups[section.timingGroupIndex]?.durationMin
-        : undefined,
-    };
-  });
-  type TableRow = (typeof rows)[number];
-  const durationColumn = {
+  const columns: DataColumn<Section>[] = [
+    { title: t('common.section'), getValue: (section) => section.title[language] },
+    { title: t('mocks.questionsShort'), getValue: (section) => section.questionCount, width: 28 },
+    {
+      title: t('common.correct'),
+      getValue: (section) => `+${section.marksCorrectText}`,
+      color: 'success',
+    },
+    {
+      title: t('common.wrong'),
+      getValue: (section) => (section.marksWrong > 0 ? `−${section.marksWrongText}` : '0'),
+      color: 'danger',
+    },
+  ];
+  const durationColumn: DataColumn<Section> = {
     title: t('mocks.minutesShort'),
-    getValue: (row: TableRow) => row.groupDurationMin ?? t('mocks.sharedTime'),
-    width: 44,
+    getValue: (section) => timingGroups[section.timingGroupIndex]?.durationMin ?? '',
+    width: 36,
   };
+  const hasTimerPerSection = timingGroups.length === sections.length;
+  const sharedTimerGroups = timingGroups.length > 1 && !hasTimerPerSection ? timingGroups : [];
 
   return (
     <Card>
@@ -124,29 +130,22 @@ function OutlineCard({ variant }: { variant: TestVariant }): ReactElement {
         )}
       </Row>
       <Divider />
-      <DataTable<TableRow>
-        items={rows}
-        columns={[
-          { title: t('common.section'), getValue: ({ section }) => section.title[language] },
-          {
-            title: t('mocks.questionsShort'),
-            getValue: ({ section }) => section.questionCount,
-            width: 36,
-          },
-          {
-            title: t('common.correct'),
-            getValue: ({ section }) => `+${section.marksCorrectText}`,
-            color: 'success',
-          },
-          {
-            title: t('common.wrong'),
-            getValue: ({ section }) =>
-              section.marksWrong > 0 ? `−${section.marksWrongText}` : '0',
-            color: 'danger',
-          },
-          ...(timingGroups.length > 1 ? [durationColumn] : []),
-        ]}
+      <DataTable
+        items={sections}
+        columns={hasTimerPerSection ? [...columns, durationColumn] : columns}
       />
+      {sharedTimerGroups.map(({ durationMin }, groupIndex) => {
+        const titles = sections
+          .filter((section) => section.timingGroupIndex === groupIndex)
+          .map((section) => section.shortTitle[language]);
+        return (
+          <Note
+            key={groupIndex}
+            icon="timer-outline"
+            text={`${titles.join(' + ')}: ${t('format.minutes', { count: durationMin })}`}
+          />
+        );
+      })}
     </Card>
   );
 }

@@ -63,12 +63,15 @@ function Passage({ text }: { text: string }): ReactElement {
 function Table({ rows }: { rows: string[][] }): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const columnWidths = (rows[0] ?? []).map((_cell, columnIndex) => {
-    const characterCount = Math.max(...rows.map((row) => row[columnIndex]?.length ?? 0));
-    return (
-      Math.min(characterCount, MAX_COLUMN_CHARACTER_COUNT) * CHARACTER_WIDTH * fontScale +
-      2 * spacing.md
+  const [headerRow = [], ...bodyRows] = rows;
+  // A header wraps between words, so only its longest word counts toward the column's width.
+  const columnWidths = headerRow.map((header, columnIndex) => {
+    const texts = [...header.split(/\s/), ...bodyRows.map((row) => row[columnIndex] ?? '')];
+    const characterCount = Math.min(
+      MAX_COLUMN_CHARACTER_COUNT,
+      Math.max(...texts.map((text) => text.length)),
     );
+    return characterCount * CHARACTER_WIDTH * fontScale + 2 * spacing.md;
   });
   return (
     <Card style={styles.tableCard}>

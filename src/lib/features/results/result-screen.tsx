@@ -67,7 +67,7 @@ function ScoredResultView({
         <Row align="stretch">
           <Button
             fill
-            label={t('results.solutions')}
+            label={t('results.viewSolutions')}
             onPress={() => router.push(`/result/${result.id}/solutions`)}
           />
         </Row>

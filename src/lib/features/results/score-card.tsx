@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { ScoredResult } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
@@ -7,6 +8,7 @@ import { ProgressRing } from '@/src/lib/components/progress';
 import { Statistic, ValueWithSuffix } from '@/src/lib/components/statistic';
 import { Text } from '@/src/lib/components/text';
 import { formatDuration, formatNumber, formatPercent } from '@/src/lib/i18n/format';
+import { spacing } from '@/src/lib/theme/tokens';
 
 /** A longer score does not fit inside the ring at display size. */
 const MAX_DISPLAY_SCORE_LENGTH = 5;
@@ -36,7 +38,7 @@ export function ScoreCard({ result }: { result: ScoredResult }): ReactElement {
               variant="caption"
               color="textMuted"
               maxFontSizeMultiplier={1.25}
-              style={{ marginTop: -8 }}
+              style={styles.maxScore}
             >
               {t('results.outOf', { total: maxScore })}
             </Text>
@@ -89,3 +91,5 @@ export function LabelledFigure({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ maxScore: { marginTop: -spacing.sm } });

@@ -1,9 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Dropdown } from '@/src/lib/components/dropdown';
 import { Screen } from '@/src/lib/components/screen';
+import { Heading } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useAppDispatch } from '@/src/lib/store/hooks';
+import { spacing } from '@/src/lib/theme/tokens';
 import { preferencesChanged } from '../profile/preferences-slice';
 import { useTargetExams } from '../profile/use-target-exams';
 
@@ -16,12 +19,12 @@ export function TabScreen({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-function ExamDropdown(): ReactElement | null {
+function ExamDropdown(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { targetExams, selectedExam } = useTargetExams();
   if (!selectedExam) {
-    return null;
+    return <Heading style={styles.appName}>{t('common.appName')}</Heading>;
   }
   return (
     <Dropdown
@@ -32,3 +35,5 @@ function ExamDropdown(): ReactElement | null {
     />
   );
 }
+
+const styles = StyleSheet.create({ appName: { paddingLeft: spacing.md } });

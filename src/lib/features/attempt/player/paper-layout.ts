@@ -7,7 +7,7 @@ export interface SectionLayout {
   questions: PaperQuestion[];
 }
 
-/** The question on screen, and its place in the paper. */
+/** The question on screen, and its position in the paper. */
 export interface Position {
   questionIndex: number;
   question: PaperQuestion;
