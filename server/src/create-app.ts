@@ -4,7 +4,10 @@ import type { NestApplicationOptions } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule, type AppOptions } from './app.module.js';
+import type { Database } from './database/database.js';
+import { DATABASE } from './database/database.module.js';
 import { ApiErrorFilter } from './http/api-error.filter.js';
+import { createOverloadHook } from './http/overload.js';
 import { createValidationPipe } from './http/validation.pipe.js';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
@@ -29,6 +32,9 @@ export async function createApp(
   );
   await app.register(fastifyHelmet);
   await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  adapter
+    .getInstance()
+    .addHook('onRequest', createOverloadHook(app.get<Database>(DATABASE).$client));
   adapter.getInstance().addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, options.clock.now().toISOString());
     reply.header('cache-control', 'no-store');

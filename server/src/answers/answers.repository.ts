@@ -26,23 +26,27 @@ const SAVE_ANSWERS_SQL = `
     as input(save_index, attempt_id, user_id, received_ms, question_id,
       chosen_index, marked_for_review, client_seq, answered_ms, time_spent_ms)
   ),
-  attempt as materialized (
-    select id, user_id, snapshot_id, timing_group_ends, answers_close_at, state,
-      state = 'in_progress' or (state = 'auto_submitted' and not is_sealed) as accepts_answers
-    from attempts where id = any($2::uuid[])
+  -- A closed attempt is not locked, so a late save never waits for the ranking of its exam.
+  open_attempt as materialized (
+    select id, timing_group_ends, answers_close_at, state from attempts
+    where id = any($2::uuid[])
+      and (state = 'in_progress' or (state = 'auto_submitted' and not is_sealed))
+      and coalesce(answers_close_at, 'infinity')
+        >= (select to_timestamp(min(received_ms) / 1000) from input)
     order by id for no key update
   ),
   checked as (
     select input.*, question.question_index, time.answered_at, time.received_at,
-      attempt.state = 'auto_submitted' as is_after_scoring,
+      open_attempt.state = 'auto_submitted' as is_after_scoring,
       bool_or(question.question_index is null) over (partition by save_index) as has_unknown_question,
-      attempt.accepts_answers
-        and time.received_at <= coalesce(attempt.answers_close_at, 'infinity')
+      open_attempt.id is not null
+        and time.received_at <= coalesce(open_attempt.answers_close_at, 'infinity')
         and time.answered_at
-          <= coalesce(attempt.timing_group_ends[question.timing_group_index + 1], 'infinity')
+          <= coalesce(open_attempt.timing_group_ends[question.timing_group_index + 1], 'infinity')
         as is_accepted
     from input
-    join attempt on attempt.id = input.attempt_id and attempt.user_id = input.user_id
+    join attempts attempt on attempt.id = input.attempt_id and attempt.user_id = input.user_id
+    left join open_attempt on open_attempt.id = input.attempt_id
     left join snapshot_questions question
       on question.snapshot_id = attempt.snapshot_id and question.question_id = input.question_id
     -- The earlier of the two times decides, so a wrong phone clock cannot lose an answer.

@@ -1,6 +1,7 @@
 import type { Executor } from '../database/database.js';
-import type { Attempt } from '../database/schema/attempts.js';
+import type { Attempt, attempts } from '../database/schema/attempts.js';
 import type { Account } from '../profile/users.repository.js';
+import { createSchedule } from './attempt-timing.js';
 import type { StartAttemptRequest } from './attempts.schemas.js';
 
 export interface PlanContext {
@@ -16,3 +17,13 @@ export type AttemptPlan = Pick<Attempt, 'snapshotId' | 'timingGroupEnds'> &
 
 /** What differs between attempt kinds: it checks access, uses quota and chooses the questions. */
 export type AttemptPlanner = (context: PlanContext) => Promise<AttemptPlan>;
+
+export function createAttemptRow(
+  plan: AttemptPlan,
+  userId: string,
+  { kind, refId, clientId }: StartAttemptRequest,
+  now: Date,
+): typeof attempts.$inferInsert {
+  const schedule = createSchedule(plan.timingGroupEnds, plan.answersCloseAt);
+  return { ...plan, ...schedule, userId, kind, refId, clientId, startedAt: now };
+}

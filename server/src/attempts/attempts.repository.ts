@@ -1,4 +1,16 @@
-import { and, desc, eq, getTableColumns, gt, inArray, isNotNull, isNull, or } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+} from 'drizzle-orm';
 import type { Executor } from '../database/database.js';
 import {
   answers,
@@ -33,17 +45,17 @@ export async function getOwnAttempt(
   return requireFound(attempt, 'attempt', attemptId);
 }
 
-export async function getOwnAttemptWithSnapshot(
+/** Builds the query once. The caller must check who owns each attempt. */
+export function prepareAttemptLookup(
   executor: Executor,
-  userId: string,
-  attemptId: string,
-): Promise<AttemptWithSnapshot> {
-  const [attempt] = await executor
+): (attemptIds: readonly string[]) => Promise<AttemptWithSnapshot[]> {
+  const query = executor
     .select(attemptWithSnapshotColumns)
     .from(attempts)
     .innerJoin(testSnapshots, isAttemptSnapshot)
-    .where(and(eq(attempts.id, attemptId), eq(attempts.userId, userId)));
-  return requireFound(attempt, 'attempt', attemptId);
+    .where(sql`${attempts.id} = any(${sql.placeholder('attemptIds')})`)
+    .prepare('find-attempts');
+  return (attemptIds) => query.execute({ attemptIds });
 }
 
 /**
@@ -107,6 +119,18 @@ export function listOpenAttempts(
       ),
     )
     .orderBy(desc(attempts.startedAt));
+}
+
+/** Returns no row for an attempt that has saved nothing. */
+export function countAnsweredQuestions(
+  executor: Executor,
+  attemptIds: readonly string[],
+): Promise<{ attemptId: string; answeredCount: number }[]> {
+  return executor
+    .select({ attemptId: answers.attemptId, answeredCount: count(answers.chosenIndex) })
+    .from(answers)
+    .where(inArray(answers.attemptId, attemptIds))
+    .groupBy(answers.attemptId);
 }
 
 export function listSavedAnswers(executor: Executor, attempt: Attempt): Promise<SavedAnswer[]> {

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { renewSession, type Session } from '../auth/sessions.repository.js';
+import { renewSessions, type Session } from '../auth/sessions.repository.js';
+import { Batcher } from '../common/batcher.js';
 import { Clock } from '../common/clock.js';
 import { clampTime } from '../common/time.js';
 import type { Database } from '../database/database.js';
@@ -8,55 +9,76 @@ import { InjectDatabase } from '../database/database.module.js';
 import { attempts } from '../database/schema/attempts.js';
 import { createOutlineView } from '../exams/outline-view.js';
 import { ApiError } from '../http/api-error.js';
+import { admitParticipants, type LiveEntry } from '../live/admit-participants.js';
 import { recordLevelUnlock } from '../practice/level-progress.repository.js';
 import { scoreAttempts, scoreDueAttemptsOfUser } from '../scoring/scoring.repository.js';
 import { PaperCache, type EncodedPaper } from '../snapshots/paper-cache.js';
+import { AttemptLoader } from './attempt-loader.js';
 import { createSchedule, endTimingGroupEarly, getAttemptState } from './attempt-timing.js';
 import {
   getOwnAttempt,
-  getOwnAttemptWithSnapshot,
   listOpenAttempts,
   listSavedAnswers,
   updateAttempt,
+  type AttemptWithSnapshot,
 } from './attempts.repository.js';
 import type {
   AttemptView,
   FinishTimingGroupRequest,
   OpenAttemptList,
+  SavedAnswer,
   StartAttemptRequest,
   SubmitAttemptRequest,
 } from './attempts.schemas.js';
 import { startAttempt } from './start-attempt.js';
 
+/** A batch of entries takes six round trips, so it collects for longer than other batches. */
+const ENTRY_WINDOW_MS = 40;
+
 @Injectable()
 export class AttemptsService {
+  private readonly entryBatcher = new Batcher<LiveEntry, string | undefined>(
+    (entries) =>
+      this.database.transaction((transaction) =>
+        admitParticipants(transaction, entries, this.clock.now()),
+      ),
+    ENTRY_WINDOW_MS,
+  );
+
   constructor(
     @InjectDatabase() private readonly database: Database,
     private readonly clock: Clock,
+    private readonly attemptLoader: AttemptLoader,
     private readonly paperCache: PaperCache,
   ) {}
 
   async startAttempt(session: Session, request: StartAttemptRequest): Promise<AttemptView> {
+    const admittedId =
+      request.kind === 'live' && (await this.entryBatcher.run({ session, request }));
+    if (admittedId) {
+      return this.createView(
+        await this.attemptLoader.getOwnAttempt(session.userId, admittedId),
+        [],
+      );
+    }
+
     const now = this.clock.now();
     await scoreDueAttemptsOfUser(this.database, session.userId, now);
     const attempt = await this.database.transaction(async (transaction) => {
       const started = await startAttempt(transaction, session.userId, request, now);
-      await renewSession(transaction, session, now);
+      await renewSessions(transaction, [session], now);
       return started;
     });
     return this.getAttempt(session.userId, attempt.id);
   }
 
   async getAttempt(userId: string, attemptId: string): Promise<AttemptView> {
-    const attempt = await getOwnAttemptWithSnapshot(this.database, userId, attemptId);
-    const answers = await listSavedAnswers(this.database, attempt);
-    const serverTime = this.clock.now();
-    const state = getAttemptState(attempt, serverTime);
-    return { ...attempt, title: attempt.snapshot.title, state, answers, serverTime };
+    const attempt = await this.attemptLoader.getOwnAttempt(userId, attemptId);
+    return this.createView(attempt, await listSavedAnswers(this.database, attempt));
   }
 
   async getPaper(userId: string, attemptId: string): Promise<EncodedPaper> {
-    const { snapshotId } = await getOwnAttempt(this.database, userId, attemptId);
+    const { snapshotId } = await this.attemptLoader.getOwnAttempt(userId, attemptId);
     return this.paperCache.getPaper(snapshotId);
   }
 
@@ -119,5 +141,11 @@ export class AttemptsService {
       if (attempt.kind === 'practice') await recordLevelUnlock(transaction, attempt);
     });
     return this.getAttempt(userId, attemptId);
+  }
+
+  private createView(attempt: AttemptWithSnapshot, answers: SavedAnswer[]): AttemptView {
+    const serverTime = this.clock.now();
+    const state = getAttemptState(attempt, serverTime);
+    return { ...attempt, title: attempt.snapshot.title, state, answers, serverTime };
   }
 }

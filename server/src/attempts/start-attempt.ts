@@ -7,8 +7,7 @@ import { planMockAttempt } from '../mocks/plan-mock-attempt.js';
 import { planPracticeAttempt } from '../practice/plan-practice-attempt.js';
 import { getAccount } from '../profile/users.repository.js';
 import { planRetryAttempt } from '../results/plan-retry-attempt.js';
-import type { AttemptPlanner } from './attempt-planner.js';
-import { createSchedule } from './attempt-timing.js';
+import { createAttemptRow, type AttemptPlanner } from './attempt-planner.js';
 import { findReusableAttempt, insertAttempt } from './attempts.repository.js';
 import type { AttemptKind, StartAttemptRequest } from './attempts.schemas.js';
 
@@ -37,13 +36,5 @@ export async function startAttempt(
   if (existing) return existing;
 
   const plan = await PLANNERS[kind]({ transaction, account, request, now });
-  return insertAttempt(transaction, {
-    ...plan,
-    ...createSchedule(plan.timingGroupEnds, plan.answersCloseAt),
-    userId,
-    kind,
-    refId,
-    clientId,
-    startedAt: now,
-  });
+  return insertAttempt(transaction, createAttemptRow(plan, userId, request, now));
 }

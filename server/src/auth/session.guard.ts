@@ -1,27 +1,29 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { Batcher } from '../common/batcher.js';
+import { createLookupBatcher, type Batcher } from '../common/batcher.js';
 import { Clock } from '../common/clock.js';
 import { computeSha256 } from '../common/hash.js';
 import type { Database } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
 import { ApiError } from '../http/api-error.js';
 import { Access, type SessionRequest } from './access.decorators.js';
-import { findSessions, type Session } from './sessions.repository.js';
+import { prepareSessionLookup, type Session } from './sessions.repository.js';
 
 @Injectable()
 export class SessionGuard implements CanActivate {
-  private readonly sessionBatcher = new Batcher<string, Session | undefined>(async (hashes) => {
-    const sessions = await findSessions(this.database, hashes, this.clock.now());
-    const sessionsByHash = new Map(sessions.map((session) => [session.tokenHash, session]));
-    return hashes.map((hash) => sessionsByHash.get(hash));
-  });
+  private readonly sessionBatcher: Batcher<string, Session | undefined>;
 
   constructor(
-    @InjectDatabase() private readonly database: Database,
-    private readonly clock: Clock,
+    @InjectDatabase() database: Database,
+    clock: Clock,
     private readonly reflector: Reflector,
-  ) {}
+  ) {
+    const findSessions = prepareSessionLookup(database);
+    this.sessionBatcher = createLookupBatcher(
+      (tokenHashes) => findSessions(tokenHashes, clock.now()),
+      (session) => session.tokenHash,
+    );
+  }
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const access = this.reflector.getAllAndOverride(Access, [

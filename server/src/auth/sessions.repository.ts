@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import { computeSha256 } from '../common/hash.js';
 import { addMs, DAY_MS } from '../common/time.js';
@@ -25,25 +25,34 @@ export async function createSession(
   return token;
 }
 
-export function findSessions(
+/** Builds the query once, since every request runs it. */
+export function prepareSessionLookup(
   executor: Executor,
-  tokenHashes: readonly string[],
-  now: Date,
-): Promise<Session[]> {
-  return executor
+): (tokenHashes: readonly string[], now: Date) => Promise<Session[]> {
+  const query = executor
     .select({ tokenHash: sessions.tokenHash, userId: sessions.userId, isEditor: users.isEditor })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
-      and(sql`${sessions.tokenHash} = any(${sql.param(tokenHashes)})`, gt(sessions.expiresAt, now)),
-    );
+      and(
+        sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`,
+        sql`${sessions.expiresAt} > ${sql.placeholder('now')}`,
+      ),
+    )
+    .prepare('find-sessions');
+  return (tokenHashes, now) => query.execute({ tokenHashes, now });
 }
 
-export async function renewSession(executor: Executor, session: Session, now: Date): Promise<void> {
+export async function renewSessions(
+  executor: Executor,
+  activeSessions: Session[],
+  now: Date,
+): Promise<void> {
+  const tokenHashes = activeSessions.map((session) => session.tokenHash);
   await executor
     .update(sessions)
     .set({ expiresAt: addMs(now, SESSION_LIFETIME_MS) })
-    .where(eq(sessions.tokenHash, session.tokenHash));
+    .where(inArray(sessions.tokenHash, tokenHashes));
 }
 
 export async function deleteSession(executor: Executor, session: Session): Promise<void> {

@@ -1,30 +1,50 @@
 import DataLoader from 'dataloader';
-import { ApiError } from '../http/api-error.js';
+import { Semaphore } from 'es-toolkit';
+import { setImmediate, setTimeout } from 'node:timers/promises';
+import { createOverloadError } from '../http/overload.js';
 
-const BATCH_WINDOW_MS = 2;
+const DEFAULT_WINDOW_MS = 5;
 const MAX_BATCH_SIZE = 250;
-const MAX_PENDING_COUNT = 5000;
+const MAX_RUNNING_BATCH_COUNT = 3;
+const MAX_PENDING_COUNT = 1000;
 
-/** Joins concurrent calls into one database statement, and refuses calls beyond a bounded queue. */
+/**
+ * Joins concurrent calls into one batch of database work, and refuses calls beyond a bounded queue.
+ * A lone call runs at once. Batches grow with the load, so the cost per call falls as it rises.
+ */
 export class Batcher<Input, Output> {
   private readonly loader: DataLoader<Input, Output>;
+  private readonly runningBatches = new Semaphore(MAX_RUNNING_BATCH_COUNT);
   private pendingCount = 0;
+  private previousBatchSize = 0;
 
-  /** `runBatch` returns one output, or one Error, per input and in the same order. */
-  constructor(runBatch: (inputs: readonly Input[]) => Promise<(Output | Error)[]>) {
-    this.loader = new DataLoader(runBatch, {
-      cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: (dispatch): void => void setTimeout(dispatch, BATCH_WINDOW_MS),
-    });
+  /**
+   * `runBatch` returns one output per input, in the same order. Once calls overlap, each batch
+   * collects them for `windowMs`.
+   */
+  constructor(
+    runBatch: (inputs: readonly Input[]) => Promise<Output[]>,
+    private readonly windowMs = DEFAULT_WINDOW_MS,
+  ) {
+    this.loader = new DataLoader(
+      async (inputs) => {
+        this.previousBatchSize = inputs.length;
+        try {
+          return await runBatch(inputs);
+        } finally {
+          this.runningBatches.release();
+        }
+      },
+      {
+        cache: false,
+        maxBatchSize: MAX_BATCH_SIZE,
+        batchScheduleFn: (dispatch): void => void this.waitUntilRunnable().then(dispatch),
+      },
+    );
   }
 
   async run(input: Input): Promise<Output> {
-    if (this.pendingCount >= MAX_PENDING_COUNT) {
-      throw new ApiError('service_unavailable', `${MAX_PENDING_COUNT} requests are pending`, {
-        retryAfterSeconds: 2,
-      });
-    }
+    if (this.pendingCount >= MAX_PENDING_COUNT) throw createOverloadError(this.pendingCount);
     this.pendingCount++;
     try {
       return await this.loader.load(input);
@@ -32,4 +52,20 @@ export class Batcher<Input, Output> {
       this.pendingCount--;
     }
   }
+
+  private async waitUntilRunnable(): Promise<void> {
+    await (this.previousBatchSize > 1 ? setTimeout(this.windowMs) : setImmediate());
+    await this.runningBatches.acquire();
+  }
+}
+
+/** Returns a batcher that finds the row of each key, or undefined when `listRows` returns none. */
+export function createLookupBatcher<Row>(
+  listRows: (keys: readonly string[]) => Promise<Row[]>,
+  getKey: (row: Row) => string,
+): Batcher<string, Row | undefined> {
+  return new Batcher(async (keys) => {
+    const rowsByKey = new Map((await listRows(keys)).map((row) => [getKey(row), row]));
+    return keys.map((key) => rowsByKey.get(key));
+  });
 }

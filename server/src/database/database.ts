@@ -7,6 +7,9 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
+/** Compiling a plan takes longer than any query here, and the data is on SSD or in memory. */
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The database or an open transaction. Every repository function takes one first. */
@@ -16,6 +19,7 @@ export function openDatabase(databaseUrl: string, poolSize?: number): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    options: PLANNER_OPTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without these listeners, a connection that PostgreSQL closes would terminate the process.

@@ -1,10 +1,11 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database/database.js';
-import { attempts, type Attempt } from '../database/schema/attempts.js';
+import { attempts } from '../database/schema/attempts.js';
 import { liveExams, liveRankings } from '../database/schema/live.js';
 import type { RankingSummary, ScoreFrequency } from './ranking-summary.js';
 
 export interface PublishedRanking {
+  attemptId: string;
   summary: RankingSummary | null;
   /** Null for an editor, who is not a participant. */
   rank: number | null;
@@ -37,18 +38,19 @@ export function listScoreFrequencies(
     .groupBy(liveRankings.scoreUnits);
 }
 
-export async function findPublishedRanking(
+export function listPublishedRankings(
   executor: Executor,
-  attempt: Attempt,
-): Promise<PublishedRanking | undefined> {
-  const [ranking] = await executor
+  attemptIds: readonly string[],
+): Promise<PublishedRanking[]> {
+  return executor
     .select({
+      attemptId: attempts.id,
       summary: liveExams.rankingSummary,
       rank: liveRankings.rank,
       percentile: liveRankings.percentile,
     })
-    .from(liveExams)
-    .leftJoin(liveRankings, eq(liveRankings.attemptId, attempt.id))
-    .where(eq(liveExams.id, attempt.refId));
-  return ranking;
+    .from(attempts)
+    .innerJoin(liveExams, eq(sql`${liveExams.id}::text`, attempts.refId))
+    .leftJoin(liveRankings, eq(liveRankings.attemptId, attempts.id))
+    .where(inArray(attempts.id, attemptIds));
 }

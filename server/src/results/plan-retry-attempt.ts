@@ -2,16 +2,13 @@ import type { AttemptPlan, PlanContext } from '../attempts/attempt-planner.js';
 import { ApiError } from '../http/api-error.js';
 import { listAvailableKeys } from '../questions/questions.repository.js';
 import { getSnapshot, storeUntimedSnapshot } from '../snapshots/snapshots.repository.js';
-import { listGradedQuestions } from './results.repository.js';
+import { listWrongQuestionIds } from './results.repository.js';
 import { sealAttempt } from './seal-attempt.js';
 
 export async function planRetryAttempt(context: PlanContext): Promise<AttemptPlan> {
   const { transaction, account, request, now } = context;
   const source = await sealAttempt(transaction, account.id, request.refId, now);
-  const gradedQuestions = await listGradedQuestions(transaction, source.id);
-  const wrongIds = gradedQuestions
-    .filter((question) => question.outcome === 'wrong')
-    .map((question) => question.questionId);
+  const wrongIds = await listWrongQuestionIds(transaction, source.id);
   const questions = await listAvailableKeys(transaction, wrongIds);
   if (questions.length === 0) {
     throw new ApiError('no_questions', `Attempt ${source.id} has no wrong answer to retry`);

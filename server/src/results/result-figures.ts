@@ -1,11 +1,14 @@
-import { groupBy, orderBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { AttemptWithSnapshot } from '../attempts/attempts.repository.js';
 import { computePercent } from '../common/percent.js';
-import { SECOND_MS } from '../common/time.js';
 import type { TestSnapshot } from '../database/schema/attempts.js';
 import { convertToScore } from '../exams/marks.js';
 import { createOutlineView } from '../exams/outline-view.js';
-import type { GradedQuestion } from './results.repository.js';
+import {
+  QUICK_ANSWER_SECONDS,
+  type ResultBreakdown,
+  type ScoreTotals,
+} from './result-breakdown.repository.js';
 import type {
   FinishedAttempt,
   ResultInsight,
@@ -13,18 +16,6 @@ import type {
   ScoreFigures,
   SectionResult,
 } from './results.schemas.js';
-
-const QUICK_ANSWER_SECONDS = 15;
-const COSTLIEST_TOPIC_COUNT = 3;
-
-interface ScoreTotals {
-  questionCount: number;
-  correctCount: number;
-  wrongCount: number;
-  scoreUnits: number;
-  negativeUnits: number;
-  maxScoreUnits: number;
-}
 
 function createScoreFigures(totals: ScoreTotals, marksScale: number): ScoreFigures {
   const answeredCount = totals.correctCount + totals.wrongCount;
@@ -60,42 +51,25 @@ export function createResultSummary(attempt: AttemptWithSnapshot): ResultSummary
 
 export function createSectionResults(
   { outline, marksScale }: TestSnapshot,
-  gradedQuestions: GradedQuestion[],
+  { sections }: ResultBreakdown,
 ): SectionResult[] {
   return outline.sections.map(({ id, title, shortTitle }, sectionIndex) => {
-    const rows = gradedQuestions.filter((row) => row.sectionIndex === sectionIndex);
-    const wrongRows = rows.filter((row) => row.outcome === 'wrong');
-    const totals = {
-      questionCount: rows.length,
-      correctCount: rows.filter((row) => row.outcome === 'correct').length,
-      wrongCount: wrongRows.length,
-      scoreUnits: sumBy(rows, (row) => row.scoreUnits),
-      negativeUnits: -sumBy(wrongRows, (row) => row.scoreUnits),
-      maxScoreUnits: sumBy(rows, (row) => row.correctUnits),
-    };
-    const timeSpentMs = sumBy(rows, (row) => row.timeSpentMs);
+    const totals = sections[sectionIndex];
+    const { timeSpentMs } = totals;
     return { id, title, shortTitle, timeSpentMs, ...createScoreFigures(totals, marksScale) };
   });
 }
 
 export function createInsight(
-  gradedQuestions: GradedQuestion[],
+  { sections, costliestTopics }: ResultBreakdown,
   marksScale: number,
 ): ResultInsight {
-  const wrongRows = gradedQuestions.filter((row) => row.outcome === 'wrong');
-  const topicLosses = Object.values(groupBy(wrongRows, (row) => row.topicId)).map((rows) => ({
-    topicId: rows[0].topicId,
-    chapterId: rows[0].chapterId,
-    title: rows[0].topicTitle,
-    marksLost: convertToScore(
-      sumBy(rows, (row) => row.correctUnits - row.scoreUnits),
-      marksScale,
-    ),
-  }));
   return {
     quickAnswerSeconds: QUICK_ANSWER_SECONDS,
-    quickWrongCount: wrongRows.filter((row) => row.timeSpentMs < QUICK_ANSWER_SECONDS * SECOND_MS)
-      .length,
-    costliestTopics: orderBy(topicLosses, ['marksLost'], ['desc']).slice(0, COSTLIEST_TOPIC_COUNT),
+    quickWrongCount: sumBy(sections, (section) => section.quickWrongCount),
+    costliestTopics: costliestTopics.map(({ lostUnits, ...topic }) => ({
+      ...topic,
+      marksLost: convertToScore(lostUnits, marksScale),
+    })),
   };
 }

@@ -5,7 +5,6 @@ import {
   isAttemptSnapshot,
   type AttemptWithSnapshot,
 } from '../attempts/attempts.repository.js';
-import type { BilingualText } from '../common/localized-text.js';
 import { createKeyset, type PageQuery } from '../common/pagination.js';
 import type { Executor } from '../database/database.js';
 import {
@@ -26,12 +25,6 @@ const MIN_COMPARED_ATTEMPT_COUNT = 10;
 
 type Grade = typeof gradedQuestions.$inferSelect;
 
-export interface GradedQuestion extends Grade {
-  topicId: string;
-  chapterId: string;
-  topicTitle: BilingualText;
-}
-
 export interface SolutionRow extends Grade, SolvedQuestionRow {
   /** The version that the attempt showed, when it is no longer the current one. */
   earlierContent: QuestionContent | null;
@@ -51,22 +44,16 @@ const gradeColumns = {
   scoreUnits: gradedQuestions.scoreUnits,
 };
 
-export function listGradedQuestions(
+export async function listWrongQuestionIds(
   executor: Executor,
   attemptId: string,
-): Promise<GradedQuestion[]> {
-  return executor
-    .select({
-      ...gradeColumns,
-      topicId: topics.id,
-      chapterId: topics.chapterId,
-      topicTitle: topics.title,
-    })
+): Promise<string[]> {
+  const rows = await executor
+    .select({ questionId: gradedQuestions.questionId })
     .from(gradedQuestions)
-    .innerJoin(questions, eq(questions.id, gradedQuestions.questionId))
-    .innerJoin(topics, eq(topics.id, questions.topicId))
-    .where(eq(gradedQuestions.attemptId, attemptId))
+    .where(and(eq(gradedQuestions.attemptId, attemptId), eq(gradedQuestions.outcome, 'wrong')))
     .orderBy(gradedQuestions.questionIndex);
+  return rows.map((row) => row.questionId);
 }
 
 export function listSolutionRows(executor: Executor, attempt: Attempt): Promise<SolutionRow[]> {

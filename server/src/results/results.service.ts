@@ -1,21 +1,24 @@
 import { Injectable } from '@nestjs/common';
+import { AttemptLoader } from '../attempts/attempt-loader.js';
 import { getAttemptState } from '../attempts/attempt-timing.js';
 import {
-  getOwnAttemptWithSnapshot,
-  listSavedAnswers,
+  countAnsweredQuestions,
   type AttemptWithSnapshot,
 } from '../attempts/attempts.repository.js';
+import { Batcher, createLookupBatcher } from '../common/batcher.js';
 import { Clock } from '../common/clock.js';
 import { createPage, type PageQuery } from '../common/pagination.js';
 import type { Database } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
 import { convertToScore } from '../exams/marks.js';
+import { requireFound } from '../http/api-error.js';
 import { getRankingTime } from '../live/live-schedule.js';
-import { findPublishedRanking } from '../live/rankings.repository.js';
+import { listPublishedRankings } from '../live/rankings.repository.js';
 import { mapOptionIndex } from '../questions/option-mapping.js';
 import { createSolvedQuestion } from '../questions/solved-question.js';
-import { scoreDueAttemptsOfUser } from '../scoring/scoring.repository.js';
+import { scoreDueAttemptsById, scoreDueAttemptsOfUser } from '../scoring/scoring.repository.js';
 import { getSnapshot } from '../snapshots/snapshots.repository.js';
+import { listResultBreakdowns } from './result-breakdown.repository.js';
 import {
   createFinishedAttempt,
   createInsight,
@@ -24,7 +27,6 @@ import {
 } from './result-figures.js';
 import {
   findMockComparison,
-  listGradedQuestions,
   listScoredAttempts,
   listSolutionRows,
   type SolutionRow,
@@ -40,9 +42,28 @@ import { requireFinished, sealAttempt } from './seal-attempt.js';
 
 @Injectable()
 export class ResultsService {
+  // Every participant of a live exam requests a result at the same time, so each step is batched.
+  private readonly scoringBatcher = new Batcher<string, void>(async (attemptIds) => {
+    await scoreDueAttemptsById(this.database, attemptIds, this.clock.now());
+    return attemptIds.map(() => undefined);
+  });
+  private readonly answeredCountBatcher = createLookupBatcher(
+    (attemptIds) => countAnsweredQuestions(this.database, attemptIds),
+    (row) => row.attemptId,
+  );
+  private readonly breakdownBatcher = createLookupBatcher(
+    (attemptIds) => listResultBreakdowns(this.database, attemptIds),
+    (row) => row.attemptId,
+  );
+  private readonly rankingBatcher = createLookupBatcher(
+    (attemptIds) => listPublishedRankings(this.database, attemptIds),
+    (row) => row.attemptId,
+  );
+
   constructor(
     @InjectDatabase() private readonly database: Database,
     private readonly clock: Clock,
+    private readonly attemptLoader: AttemptLoader,
   ) {}
 
   async listResults(userId: string, query: PageQuery): Promise<ResultPage> {
@@ -55,18 +76,21 @@ export class ResultsService {
 
   async getResult(userId: string, attemptId: string): Promise<Result> {
     const now = this.clock.now();
-    await scoreDueAttemptsOfUser(this.database, userId, now);
-    const attempt = await getOwnAttemptWithSnapshot(this.database, userId, attemptId);
+    let attempt = await this.attemptLoader.getOwnAttempt(userId, attemptId);
+    if (attempt.dueAt && attempt.dueAt <= now) {
+      await this.scoringBatcher.run(attempt.id);
+      attempt = await this.attemptLoader.getOwnAttempt(userId, attemptId);
+    }
     requireFinished(attempt, now);
     const { scoreUnits, deadline, dueAt } = attempt;
     if (scoreUnits !== null || !deadline || !dueAt) return this.createScoredResult(attempt);
 
-    const answers = await listSavedAnswers(this.database, attempt);
+    const answers = await this.answeredCountBatcher.run(attempt.id);
     return {
       ...createFinishedAttempt(attempt),
       status: 'pending',
       state: getAttemptState(attempt, now),
-      answeredCount: answers.filter((answer) => answer.chosenIndex !== null).length,
+      answeredCount: answers?.answeredCount ?? 0,
       scoreAvailableAt: dueAt,
       rankingAt: getRankingTime(deadline),
     };
@@ -86,20 +110,20 @@ export class ResultsService {
 
   private async createScoredResult(attempt: AttemptWithSnapshot): Promise<ScoredResult> {
     const { id, kind, refId, deadline, snapshot } = attempt;
-    const [gradedQuestions, mockComparison, ranking] = await Promise.all([
-      listGradedQuestions(this.database, id),
+    const [breakdown, mockComparison, ranking] = await Promise.all([
+      this.breakdownBatcher.run(id).then((row) => requireFound(row, 'attempt', id)),
       kind === 'mock' ? findMockComparison(this.database, refId) : null,
-      attempt.state === 'ranked' ? findPublishedRanking(this.database, attempt) : undefined,
+      attempt.state === 'ranked' ? this.rankingBatcher.run(id) : undefined,
     ]);
     const summary = ranking?.summary;
     return {
       ...createResultSummary(attempt),
       status: 'scored',
-      sections: createSectionResults(snapshot, gradedQuestions),
+      sections: createSectionResults(snapshot, breakdown),
       comparison: summary?.participantCount
         ? { ...summary, attemptCount: summary.participantCount }
         : mockComparison,
-      insight: createInsight(gradedQuestions, snapshot.marksScale),
+      insight: createInsight(breakdown, snapshot.marksScale),
       unlockedLevel: attempt.unlockedLevel,
       rankingAt: kind === 'live' && deadline ? getRankingTime(deadline) : null,
       rank: ranking?.rank ?? null,

@@ -1,4 +1,4 @@
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database/database.js';
 import { attempts } from '../database/schema/attempts.js';
 
@@ -47,6 +47,15 @@ export async function scoreDueAttemptsOfUser(
   const isDue = and(eq(attempts.userId, userId), lte(attempts.dueAt, now)) as SQL;
   if ((await executor.$count(attempts, isDue)) === 0) return;
   await executor.transaction((transaction) => lockAndScoreAttempts(transaction, isDue));
+}
+
+export function scoreDueAttemptsById(
+  executor: Executor,
+  attemptIds: readonly string[],
+  now: Date,
+): Promise<void> {
+  const isDue = and(inArray(attempts.id, attemptIds), lte(attempts.dueAt, now)) as SQL;
+  return executor.transaction((transaction) => lockAndScoreAttempts(transaction, isDue));
 }
 
 /** Scores one batch of due attempts that no other replica holds, and returns its size. */
