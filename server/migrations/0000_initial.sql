@@ -4,6 +4,7 @@ CREATE TYPE "public"."attempt_state" AS ENUM('in_progress', 'submitted', 'auto_s
 CREATE TYPE "public"."level" AS ENUM('easy', 'medium', 'hard', 'advanced');--> statement-breakpoint
 CREATE TYPE "public"."mock_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TYPE "public"."question_status" AS ENUM('draft', 'published', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."import_state" AS ENUM('uploaded', 'running', 'completed', 'rejected', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."live_exam_stage" AS ENUM('scheduled', 'closed', 'ranked', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('wrong_answer', 'wrong_question', 'translation_error', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_status" AS ENUM('open', 'accepted', 'rejected');--> statement-breakpoint
@@ -192,6 +193,24 @@ CREATE TABLE "topics" (
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "question_import_chunks" (
+	"import_id" uuid NOT NULL,
+	"chunk_index" integer NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "question_import_chunks_import_id_chunk_index_pk" PRIMARY KEY("import_id","chunk_index")
+);
+--> statement-breakpoint
+CREATE TABLE "question_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"state" "import_state" DEFAULT 'uploaded' NOT NULL,
+	"processed_row_count" integer DEFAULT 0 NOT NULL,
+	"row_count" integer,
+	"report" jsonb,
+	"heartbeat_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "live_exams" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"mock_test_id" text NOT NULL,
@@ -295,6 +314,8 @@ ALTER TABLE "questions" ADD CONSTRAINT "questions_reserved_mock_id_mock_tests_id
 ALTER TABLE "questions" ADD CONSTRAINT "questions_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_chapter_id_chapters_id_fk" FOREIGN KEY ("chapter_id") REFERENCES "public"."chapters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_import_chunks" ADD CONSTRAINT "question_import_chunks_import_id_question_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."question_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_imports" ADD CONSTRAINT "question_imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_exams" ADD CONSTRAINT "live_exams_mock_test_id_mock_tests_id_fk" FOREIGN KEY ("mock_test_id") REFERENCES "public"."mock_tests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_exams" ADD CONSTRAINT "live_exams_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_rankings" ADD CONSTRAINT "live_rankings_live_exam_id_live_exams_id_fk" FOREIGN KEY ("live_exam_id") REFERENCES "public"."live_exams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -325,6 +346,7 @@ CREATE INDEX "questions_status_index" ON "questions" USING btree ("status");--> 
 CREATE INDEX "questions_updated_by_index" ON "questions" USING btree ("updated_by");--> statement-breakpoint
 CREATE INDEX "questions_updated_at_id_index" ON "questions" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "questions_search_terms_index" ON "questions" USING gin ("search_terms");--> statement-breakpoint
+CREATE INDEX "question_imports_user_id_index" ON "question_imports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "live_exams_stage_ends_at_index" ON "live_exams" USING btree ("stage","ends_at");--> statement-breakpoint
 CREATE INDEX "live_rankings_live_exam_id_index" ON "live_rankings" USING btree ("live_exam_id");--> statement-breakpoint
 CREATE INDEX "live_registrations_user_id_index" ON "live_registrations" USING btree ("user_id");--> statement-breakpoint

@@ -17,6 +17,8 @@ import { LiveModule } from './live/live.module.js';
 import { MocksModule } from './mocks/mocks.module.js';
 import { PracticeModule } from './practice/practice.module.js';
 import { ProfileModule } from './profile/profile.module.js';
+import { QuestionExportModule } from './question-export/question-export.module.js';
+import { QuestionImportModule } from './question-import/question-import.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { ResultsModule } from './results/results.module.js';
 import { ActivationCodeValidator } from './subscription/activation-code-validator.js';
@@ -49,6 +51,8 @@ export interface AppOptions {
     MocksModule,
     PracticeModule,
     ProfileModule,
+    QuestionExportModule,
+    QuestionImportModule,
     ReportsModule,
     ResultsModule,
     SubscriptionModule,

@@ -1,5 +1,6 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyHelmet from '@fastify/helmet';
+import fastifyMultipart from '@fastify/multipart';
 import type { NestApplicationOptions } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -31,6 +32,7 @@ export async function createApp(
     nestOptions,
   );
   await app.register(fastifyHelmet);
+  await app.register(fastifyMultipart);
   await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
   adapter
     .getInstance()

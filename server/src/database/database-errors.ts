@@ -23,6 +23,6 @@ export function describeError(error: unknown): string {
 }
 
 /** The message of a DrizzleQueryError lists the query parameters, which can hold an email. */
-function unwrapQueryError(error: unknown): unknown {
+export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }

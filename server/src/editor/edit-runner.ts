@@ -28,12 +28,17 @@ export class EditRunner {
    */
   run<Result>(editorId: string, edit: (context: EditContext) => Promise<Result>): Promise<Result> {
     return this.database.transaction(async (transaction) => {
-      await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('editor'))`);
+      await lockEdits(transaction);
       const now = this.clock.now();
       await freezeOpenedExams(transaction, now);
       return edit({ transaction, editorId, now, audit: { updatedBy: editorId, updatedAt: now } });
     });
   }
+}
+
+/** Waits for the running edit, on any replica, and blocks others until the transaction ends. */
+export async function lockEdits(transaction: Executor): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('editor'))`);
 }
 
 export function requireRevision(storedRevision: number, revision: number): void {
@@ -43,7 +48,7 @@ export function requireRevision(storedRevision: number, revision: number): void 
 }
 
 /** An edit made after `startsAt` must not reach the paper, even if the scheduled job is late. */
-async function freezeOpenedExams(transaction: Executor, now: Date): Promise<void> {
+export async function freezeOpenedExams(transaction: Executor, now: Date): Promise<void> {
   const { id, stage, startsAt, snapshots } = liveExams;
   const openedExams = await transaction
     .select({ id })

@@ -5,6 +5,7 @@ import { Clock } from '../common/clock.js';
 import { describeError } from '../database/database-errors.js';
 import type { Database } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
+import { deleteExpiredImports } from '../question-import/uploads.repository.js';
 import { runDueWork } from './run-due-work.js';
 
 @Injectable()
@@ -27,6 +28,11 @@ export class JobsService implements OnModuleDestroy {
   @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })
   deleteExpiredRows(): Promise<void> {
     return this.runJob(() => this.authService.deleteExpiredRows());
+  }
+
+  @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })
+  deleteExpiredImports(): Promise<void> {
+    return this.runJob(() => deleteExpiredImports(this.database, this.clock.now()));
   }
 
   /** The first shutdown hook, so running jobs finish before the connection pool closes. */
