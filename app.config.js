@@ -29,6 +29,8 @@ module.exports = {
       monochromeImage: getImagePath('adaptive-icon.png'),
       backgroundColor: BRAND_COLOR,
     },
+    // Without it, Android 12 and later deliver a scheduled reminder at an inexact time.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -19,6 +19,8 @@ test.each([
   ['/', 'Free mocks'],
   ['/mocks', '24 questions · 60 min'],
   ['/mock/ssc-cgl-mock-1', 'Before you start'],
+  ['/live', 'No live exam is scheduled'],
+  ['/live/unknown', 'This is no longer available.'],
   ['/attempt/unknown', 'This is no longer available.'],
 ])('signed in, %s shows "%s"', async (url, text) => {
   await launchApp(url);

@@ -6,6 +6,16 @@ export interface FakeAttempt extends Omit<Attempt, 'answers' | 'serverTime'> {
   answers: Map<string, AnswerInput & { savedAt: string }>;
 }
 
+export interface FakeLiveExam {
+  id: string;
+  startTimeMs: number;
+  spreadWindowMs: number;
+  isCancelled: boolean;
+  /** How long after its scheduled time the ranking is published. */
+  rankingDelayMs: number;
+  registeredUserIds: Set<string>;
+}
+
 /** The fake server's rows. A feature's route file adds the fields that it needs. */
 export interface FakeState {
   /** By user id. */
@@ -13,6 +23,7 @@ export interface FakeState {
   userIdsByToken: Map<string, string>;
   codesByEmail: Map<string, string>;
   attempts: Map<string, FakeAttempt>;
+  liveExams: Map<string, FakeLiveExam>;
 }
 
 export interface RouteContext<Body> {

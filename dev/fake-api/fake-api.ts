@@ -1,10 +1,17 @@
 import { FakeApiError, type FakeState, type Routes } from './fake-api-types';
 import { attemptRoutes } from './routes/attempt-routes';
 import { authRoutes } from './routes/auth-routes';
+import { liveRoutes } from './routes/live-routes';
 import { mockRoutes } from './routes/mock-routes';
 import { resultRoutes } from './routes/result-routes';
 
-const routes: Routes = { ...authRoutes, ...mockRoutes, ...attemptRoutes, ...resultRoutes };
+const routes: Routes = {
+  ...authRoutes,
+  ...mockRoutes,
+  ...attemptRoutes,
+  ...resultRoutes,
+  ...liveRoutes,
+};
 
 /**
  * - `unreachable`: the request fails at once.
@@ -46,6 +53,7 @@ export class FakeApi {
     userIdsByToken: new Map(),
     codesByEmail: new Map(),
     attempts: new Map(),
+    liveExams: new Map(),
   };
   /** The requests that reached the server, in order. */
   readonly requests: LoggedRequest[] = [];

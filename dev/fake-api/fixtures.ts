@@ -4,6 +4,7 @@ import type {
   Paper,
   PaperQuestion,
   Section,
+  TestFormat,
 } from '@/src/lib/api/generated-endpoints';
 
 export const MOCK_ID = 'ssc-cgl-mock-1';
@@ -66,6 +67,13 @@ export const TIMED_PAPER: Paper = {
   timingGroups: SECTION_TITLES.map(() => ({ durationMin: 15 })),
   sections: SECTION_TITLES.map(createSection),
   questions: Array.from({ length: 24 }, (_value, index) => createQuestion(index)),
+};
+
+export const TEST_FORMAT: TestFormat = {
+  patternYear: EXAM.patternYear,
+  notes: [],
+  choices: [],
+  variants: [{ ...TIMED_PAPER, sectionChoices: {} }],
 };
 
 /** The first section of `TIMED_PAPER`, without a timer. */

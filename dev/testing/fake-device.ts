@@ -1,8 +1,10 @@
 import type { Services } from '@/src/lib/services/services';
 import type { FakeApi } from '../fake-api/fake-api';
+import { FakeReminderService } from '../fake-reminder-service';
 
 /** A phone whose clocks, connection and foreground state a test controls. */
 export class FakeDevice {
+  readonly reminders = new FakeReminderService();
   /** The error of the wall clock. */
   wallClockOffsetMs = 0;
   private sleepDurationMs = 0;
@@ -19,6 +21,7 @@ export class FakeDevice {
         this.isOnline
           ? this.api.fetch(request)
           : Promise.reject(new TypeError('Network request failed')),
+      reminders: this.reminders,
       clock: {
         getWallTimeMs: () => Date.now() + this.wallClockOffsetMs,
         getMonotonicTimeMs: () => Date.now() - this.sleepDurationMs,

@@ -1,9 +1,8 @@
 import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
-import en from '@/locales/en.json';
-import hi from '@/locales/hi.json';
 import type { Language } from '@/src/lib/i18n/language';
+import { en, hi } from '@/src/lib/i18n/messages';
 import { SCREENSHOT_DIRECTORY } from '../../scripts/output-directories';
 import { createUser, type TestUser, type UserValues } from './backend';
 

@@ -20,6 +20,7 @@ import {
   type Routes,
 } from '../fake-api-types';
 import { TIMED_PAPER, UNTIMED_PAPER } from '../fixtures';
+import { admitToLiveExam } from '../live-exams';
 
 const TIMING_GROUP_MS = 15 * 60_000;
 
@@ -87,6 +88,7 @@ function startAttempt({
     if (isQuotaSpent(profile)) throw new FakeApiError(402, 'quota_exhausted');
     profile.freeMocksUsed += 1;
   }
+  const startTimeMs = kind === 'live' ? admitToLiveExam(state, profile, refId, nowMs) : nowMs;
   const { title, timingGroups } = getPaper(kind);
   const attempt: FakeAttempt = {
     id: randomUUID(),
@@ -100,7 +102,9 @@ function startAttempt({
     state: 'in_progress',
     startedAt: new Date(nowMs).toISOString(),
     answers: new Map(),
-    ...createSchedule(timingGroups.map((_group, index) => nowMs + (index + 1) * TIMING_GROUP_MS)),
+    ...createSchedule(
+      timingGroups.map((_group, index) => startTimeMs + (index + 1) * TIMING_GROUP_MS),
+    ),
   };
   state.attempts.set(attempt.id, attempt);
   return createView(attempt, nowMs);

@@ -1,10 +1,10 @@
 import type { ExamList, MockDetail, MockList, Profile } from '@/src/lib/api/generated-endpoints';
 import type { FakeState, Routes } from '../fake-api-types';
-import { EXAM, MOCK_ID, TIMED_PAPER } from '../fixtures';
+import { EXAM, MOCK_ID, TEST_FORMAT, TIMED_PAPER } from '../fixtures';
 import { isQuotaSpent, listOpenAttempts } from './attempt-routes';
 
 function createMock(state: FakeState, profile: Profile, nowMs: number): MockDetail {
-  const { title, questionCount, maxScore, durationMin, timingGroups, sections } = TIMED_PAPER;
+  const { title, questionCount, maxScore, durationMin } = TIMED_PAPER;
   const totals = { questionCount, maxScore, durationMin };
   const openAttempt = listOpenAttempts(state, profile, nowMs).find(
     ({ refId }) => refId === MOCK_ID,
@@ -19,12 +19,7 @@ function createMock(state: FakeState, profile: Profile, nowMs: number): MockDeta
     usesFreeQuota: !openAttempt && !profile.entitlement.active,
     openAttemptId: openAttempt?.id ?? null,
     lastResult: null,
-    format: {
-      patternYear: EXAM.patternYear,
-      notes: [],
-      choices: [],
-      variants: [{ ...totals, timingGroups, sections, sectionChoices: {} }],
-    },
+    format: TEST_FORMAT,
   };
 }
 

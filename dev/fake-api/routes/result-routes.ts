@@ -3,10 +3,12 @@ import type {
   Result,
   ResultPage,
   ResultSummary,
+  ScoredResult,
   SolutionList,
 } from '@/src/lib/api/generated-endpoints';
 import { FakeApiError, type FakeAttempt, type RouteContext, type Routes } from '../fake-api-types';
 import { SCORE_FIGURES } from '../fixtures';
+import { applyLiveStage } from '../live-exams';
 import { getAttemptState, getOwnAttempt, getPaper } from './attempt-routes';
 
 /** The outcomes of the first questions of every attempt; the others are skipped. */
@@ -52,7 +54,7 @@ export const resultRoutes: Routes = {
 
   'GET /results/:id': (context): Result => {
     const attempt = getFinishedAttempt(context);
-    return {
+    const result: ScoredResult = {
       ...createSummary(attempt, context.nowMs),
       status: 'scored',
       sections: getPaper(attempt.kind).sections.map((section) => ({
@@ -69,6 +71,7 @@ export const resultRoutes: Routes = {
       participantCount: null,
       distribution: [],
     };
+    return attempt.kind === 'live' ? applyLiveStage(result, attempt, context) : result;
   },
 
   'GET /results/:id/solutions': (context): SolutionList => {

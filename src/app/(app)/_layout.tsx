@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { Stack } from 'expo-router';
+import { useLiveReminders } from '@/src/lib/features/live/use-live-reminders';
 import { useStackOptions } from '@/src/lib/features/shell/stack-options';
 
 /** Puts the tabs under a screen that a link or a notification opens. */
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactElement {
+  useLiveReminders();
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="(tabs)" />

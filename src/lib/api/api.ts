@@ -28,6 +28,10 @@ export const api = generatedApi.enhanceEndpoints({
     listOpenAttempts: { providesTags: ['Attempts'] },
     getPaper: { providesTags: ['Content'], extraOptions: { persistence: 'immutable' } },
 
+    listLiveExams: { providesTags: ['Account', 'Attempts', 'Content'], extraOptions: PERSISTED },
+    getLiveExam: { providesTags: ['Account', 'Attempts', 'Content'], extraOptions: PERSISTED },
+    registerForLiveExam: { invalidatesTags: ['Account'] },
+
     listResults: { providesTags: ['Attempts'], extraOptions: PERSISTED },
     getResult: { providesTags: ['Attempts'] },
     listSolutions: { providesTags: ['Content'] },

@@ -1,8 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance, type i18n } from 'i18next';
-import en from '@/locales/en.json';
-import hi from '@/locales/hi.json';
 import type { Language } from './language';
+import { en, hi } from './messages';
 
 export function getDeviceLanguage(): Language {
   return getLocales()[0].languageCode === 'hi' ? 'hi' : 'en';

@@ -1,5 +1,4 @@
-import en from '@/locales/en.json';
-import hi from '@/locales/hi.json';
+import { en, hi } from './messages';
 
 function flattenMessages(messages, prefix = '') {
   return Object.entries(messages).flatMap(([key, value]) =>

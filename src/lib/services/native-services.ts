@@ -2,7 +2,8 @@ import { systemClock } from './clock';
 import { createNativeDeviceStatus } from './device-status';
 import type { Services } from './services';
 
-export function createNativeServices(apiBaseUrl: string): Services {
+/** Returns the services that are the same in the production entry and the dev entry. */
+export function createNativeServices(apiBaseUrl: string): Omit<Services, 'reminders'> {
   return {
     apiBaseUrl,
     fetch: (request) => fetch(request),

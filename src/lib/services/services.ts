@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { Clock } from './clock';
 import type { DeviceStatus } from './device-status';
+import type { ReminderService } from './reminder-service';
 
 /** The app's external dependencies. Each entry point supplies its own implementations. */
 export interface Services {
@@ -8,6 +9,7 @@ export interface Services {
   fetch: (request: Request) => Promise<Response>;
   clock: Clock;
   deviceStatus: DeviceStatus;
+  reminders: ReminderService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -5,6 +5,7 @@ import { cacheRevalidationMiddleware } from '../api/cache-revalidation';
 import { connectivityChanged, foregroundChanged } from '../api/device-slice';
 import type { StoreDependencies } from '../api/store-dependencies';
 import { startSyncLoop } from '../features/attempt/sync-loop';
+import { startReminderListeners } from '../features/live/reminders';
 import { startProfileListeners } from '../features/profile/profile-listeners';
 import { ServerClock, type ServerClockState } from '../services/server-clock';
 import type { Services } from '../services/services';
@@ -53,6 +54,7 @@ export async function startRuntime(services: Services): Promise<AppRuntime> {
   const stopDeviceListeners = subscribeToDevice(store.dispatch, dependencies);
   startProfileListeners(listeners.startListening);
   store.dispatch(startSyncLoop(listeners.startListening));
+  store.dispatch(startReminderListeners(listeners.startListening));
 
   return {
     ...dependencies,

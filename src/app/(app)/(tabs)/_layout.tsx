@@ -12,6 +12,7 @@ export default function TabLayout(): ReactElement {
         name="mocks"
         options={createTabOptions(t('mocks.tab'), 'file-document-edit-outline')}
       />
+      <Tabs.Screen name="live" options={createTabOptions(t('live.tab'), 'access-point')} />
     </Tabs>
   );
 }

@@ -12,7 +12,7 @@ export function selectIsSyncBlocked(state: RootState): boolean {
 }
 
 /** Names the most serious reason why answers are not being saved, if there is one. */
-export function SyncProblemBanner(): ReactElement | null {
+export function SyncProblemBanner({ isLive }: { isLive: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasStorageFailure = useAppSelector(selectHasStorageFailure);
@@ -27,7 +27,12 @@ export function SyncProblemBanner(): ReactElement | null {
     return <Banner inset tone="warning" message={t('attempt.signedOut')} action={action} />;
   }
   return isSyncBlocked ? (
-    <Banner inset tone="warning" icon="wifi-off" message={t('attempt.offline')} />
+    <Banner
+      inset
+      tone="warning"
+      icon="wifi-off"
+      message={t(isLive ? 'live.offlineInExam' : 'attempt.offline')}
+    />
   ) : null;
 }
 

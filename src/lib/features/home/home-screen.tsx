@@ -3,6 +3,7 @@ import { api, TAG_TYPES, useGetProfileQuery } from '@/src/lib/api/api';
 import { QueryState } from '@/src/lib/components/query-state';
 import { ScreenContent } from '@/src/lib/components/screen';
 import { useAppDispatch } from '@/src/lib/store/hooks';
+import { NextLiveExamCard } from '../live/next-live-exam-card';
 import { TabScreen } from '../shell/tab-screen';
 import { QuotaCards } from './quota-cards';
 import { RecentResults } from './recent-results';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
         {(profile) => (
           <ScreenContent onRefresh={refreshCards}>
             <ResumeCards />
+            <NextLiveExamCard />
             <QuotaCards profile={profile} />
             <RecentResults />
           </ScreenContent>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Section, TestFormat, TestVariant } from '@/src/lib/api/api';
@@ -30,12 +30,16 @@ interface TestFormatViewProps {
   onChangeSetup: (setup: TestSetup) => void;
 }
 
-/** A test's totals, sections, marks and rules, with the choices that precede its start. */
+/**
+ * A test's totals, sections, marks and rules, with the choices that precede its start.
+ * `children` are further `Note`s, shown before the common rules.
+ */
 export function TestFormatView({
   format,
   setup,
   onChangeSetup,
-}: TestFormatViewProps): ReactElement {
+  children,
+}: PropsWithChildren<TestFormatViewProps>): ReactElement {
   const { t } = useTranslation();
   const uiLanguage = useLanguage();
   const variant = format.variants.find(({ sectionChoices }) =>
@@ -76,6 +80,7 @@ export function TestFormatView({
       ))}
       <Card>
         <Heading variant="body">{t('mocks.rulesTitle')}</Heading>
+        {children}
         {variant && variant.timingGroups.length > 1 && (
           <Note icon="lock-clock" text={t('mocks.rules.timingGroups')} />
         )}
@@ -150,7 +155,7 @@ function OutlineCard({ variant }: { variant: TestVariant }): ReactElement {
   );
 }
 
-function Note({ icon, text }: { icon: IconName; text: string }): ReactElement {
+export function Note({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <Row align="flex-start">
       <Icon name={icon} size={20} color="textMuted" />

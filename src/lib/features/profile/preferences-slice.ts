@@ -8,9 +8,15 @@ export interface Preferences {
   colorScheme: ColorSchemePreference;
   /** The exam chosen in the top bar. */
   selectedExamId: string | null;
+  hasPromptedForReminders: boolean;
 }
 
-const initialState: Preferences = { language: 'en', colorScheme: 'system', selectedExamId: null };
+const initialState: Preferences = {
+  language: 'en',
+  colorScheme: 'system',
+  selectedExamId: null,
+  hasPromptedForReminders: false,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

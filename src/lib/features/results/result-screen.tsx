@@ -10,9 +10,12 @@ import { TopBar } from '@/src/lib/components/top-bar';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { DiscardedAnswersBanner } from '../attempt/attempt-banners';
 import { SubmissionGate } from '../attempt/submission-gate';
+import { PendingResultView } from '../live/pending-result-view';
+import { RankStatusCard } from '../live/rank-status-card';
+import { ScoreDistributionCard } from '../live/score-distribution-card';
+import { useLiveResultRefresh } from '../live/use-live-result-refresh';
 import { ComparisonCard } from './comparison-card';
 import { NegativeMarksCard } from './negative-marks-card';
-import { PendingResultView } from './pending-result-view';
 import { ScoreCard } from './score-card';
 import { SectionResultsCard } from './section-results-card';
 
@@ -29,6 +32,7 @@ function ResultLoader({ attemptId }: { attemptId: string }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const resultQuery = useGetResultQuery(attemptId);
+  useLiveResultRefresh(resultQuery.currentData, resultQuery.refetch);
   return (
     <Screen
       header={<TopBar title={resultQuery.currentData?.title[language] ?? t('results.title')} />}
@@ -59,6 +63,8 @@ function ScoredResultView({
     <>
       <ScreenContent onRefresh={onRefresh}>
         <ScoreCard result={result} />
+        <RankStatusCard result={result} />
+        <ScoreDistributionCard result={result} />
         <NegativeMarksCard result={result} />
         <SectionResultsCard sections={result.sections} />
         <ComparisonCard result={result} />

@@ -61,6 +61,19 @@ export function ScoreCard({ result }: { result: ScoredResult }): ReactElement {
 
 function AttemptFigures({ result }: { result: ScoredResult }): ReactElement {
   const { t } = useTranslation();
+  const { rank, percentile, participantCount } = result;
+  if (rank !== null && percentile !== null && participantCount !== null) {
+    return (
+      <>
+        <LabelledFigure
+          label={t('live.rank')}
+          value={formatNumber(rank)}
+          suffix={t('results.outOf', { total: formatNumber(participantCount) })}
+        />
+        <LabelledFigure label={t('live.percentile')} value={percentile.toFixed(2)} />
+      </>
+    );
+  }
   return (
     <>
       <LabelledFigure
@@ -83,7 +96,7 @@ export function LabelledFigure({
   suffix?: string;
 }): ReactElement {
   return (
-    <Column accessible>
+    <Column accessible role="group" aria-label={`${label}: ${value} ${suffix}`.trim()}>
       <Text variant="small" color="textMuted">
         {label}
       </Text>

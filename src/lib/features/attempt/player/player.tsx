@@ -131,7 +131,7 @@ export function Player({ header, progress, paper, openGroupIndex }: PlayerProps)
         <QuestionPane header={header} position={position} onChangeAnswer={changeAnswer} />
       </SwipeArea>
       <DiscardedAnswersBanner attemptId={attemptId} />
-      <SyncProblemBanner />
+      <SyncProblemBanner isLive={header.kind === 'live'} />
       <PlayerFooter
         attemptId={attemptId}
         questionId={questionId}

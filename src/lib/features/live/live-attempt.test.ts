@@ -1,0 +1,110 @@
+import { act, screen } from 'expo-router/testing-library';
+import {
+  advanceTo,
+  countRequests,
+  enterLate,
+  isPlayerOpen,
+  launchAt,
+  limitRandomRange,
+} from '@/dev/testing/live-steps';
+import { chooseOption, getServerChoices, submitTest } from '@/dev/testing/player-steps';
+import { press } from '@/dev/testing/test-app';
+
+const RESULT_ROUTE = 'GET /results/:id';
+
+async function enterAt(time, exam = {}) {
+  const { app } = await launchAt(time, '/live/1', { exam });
+  await enterLate();
+  return app;
+}
+
+async function submitEarly(exam = {}) {
+  const app = await enterAt('19:46:00', exam);
+  await chooseOption('A');
+  await submitTest();
+  await screen.findByText('1 of 24 answered');
+  return app;
+}
+
+afterEach(() => jest.spyOn(Math, 'random').mockRestore());
+
+describe('player', () => {
+  test('offers no early finish of a section', async () => {
+    await enterAt('19:01:00');
+    await press('All questions');
+    expect(screen.getByRole('button', { name: 'Submit test' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Finish section' })).toBeNull();
+  });
+
+  test('keeps the timer offline and says to reconnect before the end', async () => {
+    const app = await enterAt('19:46:00');
+    act(() => app.device.setOnline(false));
+    await advanceTo('19:55:00.500');
+    expect(screen.getByLabelText('5 min left')).toBeOnTheScreen();
+    expect(screen.getByText(/reconnect before the exam ends/)).toBeOnTheScreen();
+  });
+
+  test('closes at the end of the exam, whatever the time of entry', async () => {
+    await enterAt('19:46:00');
+    await advanceTo('19:59:59');
+    expect(isPlayerOpen()).toBe(true);
+    await advanceTo('20:00:01');
+    expect(screen.getByText('Submitted when time ran out')).toBeOnTheScreen();
+  });
+
+  test('spreads the final save and the result request', async () => {
+    limitRandomRange(0.5);
+    const app = await enterAt('19:46:00', { spreadWindowMs: 20_000 });
+    await advanceTo('19:59:59');
+    await chooseOption('B');
+    await advanceTo('20:00:09');
+    expect(getServerChoices(app)).toEqual({});
+    expect(countRequests(app, RESULT_ROUTE)).toBe(0);
+    await advanceTo('20:00:13');
+    expect(getServerChoices(app)).toEqual({ q19: 'B' });
+    expect(screen.getByText('1 of 24 answered')).toBeOnTheScreen();
+  });
+});
+
+describe('result', () => {
+  test('is pending until 120 seconds after the end, and then provisional', async () => {
+    await submitEarly();
+    await advanceTo('20:01:59');
+    expect(screen.getByText('At 8:02 pm')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Solutions' })).toBeNull();
+    await advanceTo('20:02:01');
+    expect(screen.getByLabelText('Score: 7 of 48')).toBeOnTheScreen();
+    expect(screen.getByText(/^Ranks are published at 8:30 pm/)).toBeOnTheScreen();
+  });
+
+  test('shows the rank from 30 minutes after the end', async () => {
+    await submitEarly();
+    await advanceTo('20:29:59');
+    expect(screen.getByText('Rank pending')).toBeOnTheScreen();
+    await advanceTo('20:30:01');
+    expect(screen.queryByText('Rank pending')).toBeNull();
+    expect(screen.getByLabelText('Rank: 412 of 2,380')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Percentile: 82.30')).toBeOnTheScreen();
+    expect(screen.getByText('Your range: 5 to 10 marks, 1,700 aspirants')).toBeOnTheScreen();
+  });
+
+  test('spreads the request for the score', async () => {
+    limitRandomRange(0.5);
+    const app = await submitEarly({ spreadWindowMs: 20_000 });
+    const initialCount = countRequests(app, RESULT_ROUTE);
+    await advanceTo('20:02:09');
+    expect(countRequests(app, RESULT_ROUTE)).toBe(initialCount);
+    await advanceTo('20:02:13');
+    expect(screen.getByLabelText('Score: 7 of 48')).toBeOnTheScreen();
+  });
+
+  test('is requested again until a delayed ranking is published, and then no more', async () => {
+    const app = await submitEarly({ rankingDelayMs: 3000 });
+    await advanceTo('20:29:59');
+    await advanceTo('20:30:09');
+    expect(screen.getByLabelText('Rank: 412 of 2,380')).toBeOnTheScreen();
+    const finalCount = countRequests(app, RESULT_ROUTE);
+    await advanceTo('20:30:19');
+    expect(countRequests(app, RESULT_ROUTE)).toBe(finalCount);
+  });
+});

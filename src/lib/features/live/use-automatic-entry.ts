@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import type { LiveExam } from '@/src/lib/api/api';
+import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
+import { MINUTE_MS } from '@/src/lib/i18n/format';
+import { useLivePhase } from './live-phase';
+import { useSpreadRequest } from './use-spread-request';
+
+/** A user who has not entered this long after the start is a late entrant and must confirm. */
+const AUTOMATIC_ENTRY_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/**
+ * Enters `exam` at its start for a registered user who was already waiting in the lobby.
+ * Returns true from the start until the entry succeeds or times out.
+ */
+export function useAutomaticEntry(
+  exam: LiveExam,
+  enterExam: () => Promise<{ error?: unknown }>,
+): boolean {
+  const phase = useLivePhase(exam);
+  const [wasWaiting, setWasWaiting] = useState(false);
+  if (phase === 'upcoming' && !wasWaiting) {
+    setWasWaiting(true);
+  }
+  const startTimeMs = Date.parse(exam.startsAt);
+  const hasTimedOut = useServerTimeSelector(
+    (timeMs) => timeMs > startTimeMs + AUTOMATIC_ENTRY_TIMEOUT_MS,
+  );
+  const isEntering = phase === 'open' && wasWaiting && exam.isRegistered && !hasTimedOut;
+
+  useSpreadRequest({
+    dueTimeMs: isEntering ? startTimeMs : Infinity,
+    spreadWindowMs: exam.spreadWindowMs,
+    sendRequest: enterExam,
+  });
+  return isEntering;
+}
