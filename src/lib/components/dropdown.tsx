@@ -93,7 +93,13 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingLeft: spacing.md,
   },
-  menu: { width: 256, borderRadius: radii.md, borderWidth: 1, overflow: 'hidden' },
+  menu: {
+    width: 256,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
+    borderRadius: radii.md,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
   item: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

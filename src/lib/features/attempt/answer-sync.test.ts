@@ -108,6 +108,17 @@ test('an answer given offline counts although its question was left after the se
   expect(getServerChoices(app)).toEqual({ q1: 'D' });
 });
 
+test('moving between questions sends no request until an answer is chosen', async () => {
+  const app = await launchMock();
+  await press('Next');
+  await advanceTime(MINUTE_MS);
+  expect(getWriteRoutes(app)).toEqual([]);
+
+  await chooseOption('A');
+  await advanceTime(3000);
+  expect([...getServerAttempt(app).answers.keys()]).toEqual(['q1', 'q2']);
+});
+
 test('the result is requested only after the queue of an expired attempt is sent', async () => {
   const app = await launchMock();
   act(() => app.device.setOnline(false));

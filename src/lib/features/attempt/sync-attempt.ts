@@ -1,4 +1,4 @@
-import { api, type AnswerInput } from '@/src/lib/api/api';
+import { api, type AnswerInput, type Attempt } from '@/src/lib/api/api';
 import { getResponseKeyPrefix } from '@/src/lib/api/base-query';
 import { selectUserId } from '@/src/lib/api/session-slice';
 import { getErrorCode } from '@/src/lib/i18n/error-message';
@@ -24,15 +24,11 @@ function createAnswerInput(answer: LocalAnswer): AnswerInput {
   return { questionId, chosenIndex, markedForReview, clientSeq, answeredAt, timeSpentMs };
 }
 
-/** Merges the server's copy of the attempt into the local one. */
-export function refreshAttempt(attemptId: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const request = api.endpoints.getAttempt.initiate(attemptId, {
-      subscribe: false,
-      forceRefetch: true,
-    });
-    dispatch(attemptRefreshed(await dispatch(request).unwrap()));
-  };
+export function fetchAttempt(attemptId: string): AppThunk<Promise<Attempt>> {
+  return (dispatch) =>
+    dispatch(
+      api.endpoints.getAttempt.initiate(attemptId, { subscribe: false, forceRefetch: true }),
+    ).unwrap();
 }
 
 function removeAttempt(attemptId: string): AppThunk {
@@ -76,7 +72,7 @@ function sendNextRequest(attempt: LocalAttempt): AppThunk<Promise<void>> {
       dispatch(removeAttempt(id));
     } else if (isAttemptFinished(attempt.progress, serverClock.getTimeMs())) {
       // Only the server ends an attempt at its deadline, so a wrong device clock cannot.
-      await dispatch(refreshAttempt(id));
+      dispatch(attemptRefreshed(await dispatch(fetchAttempt(id))));
     }
   };
 }

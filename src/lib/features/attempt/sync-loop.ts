@@ -14,11 +14,10 @@ import {
   selectLocalAttempts,
   syncFailureChanged,
   timingGroupFinished,
-  visitEnded,
 } from './attempts-slice';
 import {
   getDeadlineMs,
-  getPendingAnswers,
+  countPendingChoices,
   isAttemptFinished,
   type LocalAttempt,
 } from './local-attempt';
@@ -45,7 +44,6 @@ const isUrgentAction = isAnyOf(
 const isWakeAction = isAnyOf(
   isUrgentAction,
   answerChanged,
-  visitEnded,
   timingGroupFinished,
   attemptOpened,
   attemptRefreshed,
@@ -55,8 +53,10 @@ const isWakeAction = isAnyOf(
 function getDueTimeMs(attempt: LocalAttempt, nowMs: number): number {
   const { header, progress } = attempt;
   const deadlineMs = getDeadlineMs(progress);
+  // Updates of the time spent wait for the next request. Otherwise every participant of a live
+  // exam would send one at the moment that a timing group ends.
   const hasQueuedRequest =
-    getPendingAnswers(attempt).length > 0 ||
+    countPendingChoices(Object.values(attempt.answers)) > 0 ||
     progress.pendingFinishes.length > 0 ||
     progress.submittedAt !== null ||
     progress.isFinishedOnServer;

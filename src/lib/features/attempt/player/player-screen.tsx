@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { api, useGetPaperQuery } from '@/src/lib/api/api';
+import { useGetPaperQuery } from '@/src/lib/api/api';
 import { ErrorState } from '@/src/lib/components/query-state';
 import { Screen } from '@/src/lib/components/screen';
 import { SkeletonList } from '@/src/lib/components/skeleton';
@@ -10,6 +10,7 @@ import { useLanguage } from '@/src/lib/i18n/use-language';
 import { useAppDispatch, useAppSelector } from '@/src/lib/store/hooks';
 import { attemptOpened, selectAttemptHeader, selectAttemptProgress } from '../attempts-slice';
 import { getOpenGroupIndex } from '../local-attempt';
+import { fetchAttempt } from '../sync-attempt';
 import { Player } from './player';
 
 const SKELETON_HEIGHTS = [36, 96, 52, 52, 52, 52];
@@ -35,12 +36,10 @@ export function PlayerScreen(): ReactElement {
   // The server's copy has the answers from before a reinstall, or from another device.
   useEffect(() => {
     let isMounted = true;
-    dispatch(api.endpoints.getAttempt.initiate(attemptId, { subscribe: false, forceRefetch: true }))
-      .unwrap()
-      .then((attempt) => {
-        if (isMounted)
-          dispatch(attemptOpened({ attempt, options: { language, finalSyncDelayMs: 0 } }));
-      }, setLoadError);
+    dispatch(fetchAttempt(attemptId)).then((attempt) => {
+      if (isMounted)
+        dispatch(attemptOpened({ attempt, options: { language, finalSyncDelayMs: 0 } }));
+    }, setLoadError);
     return () => {
       isMounted = false;
     };
