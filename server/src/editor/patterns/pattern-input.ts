@@ -92,10 +92,14 @@ export const patternDefectSchema = z
   .meta({ id: 'PatternDefect' });
 export type PatternDefect = z.infer<typeof patternDefectSchema>;
 
+type TopicReference = Pick<CatalogTopic, 'chapterId' | 'topicId'>;
 type Check = [hasDefect: boolean, path: string, code: PatternDefect['code']];
 
 /** Returns the violated rules that span several fields, which `patternSchema` does not check. */
-export function findPatternDefects(pattern: ExamPattern, catalog: CatalogTopic[]): PatternDefect[] {
+export function findPatternDefects(
+  pattern: ExamPattern,
+  catalog: TopicReference[],
+): PatternDefect[] {
   const { sections, timingGroups, levelWeights } = pattern;
   const marksScale = computeMarksScale(
     sections.flatMap((section) => [section.marksCorrect, section.marksWrong]),
@@ -119,7 +123,10 @@ export function findPatternDefects(pattern: ExamPattern, catalog: CatalogTopic[]
   return checks.filter(([hasDefect]) => hasDefect).map(([, path, code]) => ({ path, code }));
 }
 
-function checkSections({ sections, timingGroups }: ExamPattern, catalog: CatalogTopic[]): Check[] {
+function checkSections(
+  { sections, timingGroups }: ExamPattern,
+  catalog: TopicReference[],
+): Check[] {
   return sections.flatMap((section, index): Check[] => {
     const path = `sections.${index}`;
     const { timingGroupIndex } = section;

@@ -1,5 +1,5 @@
-import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
-import { createKeyset, createPage } from '../../common/pagination.js';
+import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { createKeyset, createPage, type Keyset } from '../../common/pagination.js';
 import type { Executor } from '../../database/database.js';
 import {
   chapters,
@@ -20,6 +20,8 @@ import type {
   QuestionPage,
   QuestionQuery,
 } from './editor-questions.schemas.js';
+
+const LATEST_ROW_COUNT = 2000;
 
 type QuestionRow = Omit<EditorQuestion, 'groupSize' | 'mocks'> & { groupId: string | null };
 
@@ -56,14 +58,35 @@ export async function searchQuestions(
   scope?: SQL,
 ): Promise<QuestionPage> {
   const keyset = createKeyset(query, questions.updatedAt, questions.id);
-  const pageIds = executor
-    .select({ id: questions.id })
-    .from(questions)
-    .where(and(createQuestionCondition(query), scope, keyset.where))
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.limit);
-  const rows = await listQuestionSummaries(executor, sql`${questions.id} in ${pageIds}`);
+  const ids = await findPageIds(executor, and(createQuestionCondition(query), scope), keyset);
+  const rows = await listQuestionSummaries(executor, inArray(questions.id, ids));
   return createPage(rows, query, (row) => [row.updatedAt, row.id]);
+}
+
+/**
+ * A broad filter fills its page from the latest rows, and a narrow one is found through its indexes.
+ * Given one query, PostgreSQL scans every row in page order whenever it overestimates the matches.
+ */
+async function findPageIds(
+  executor: Executor,
+  condition: SQL | undefined,
+  keyset: Keyset,
+): Promise<string[]> {
+  const order = sql.join(keyset.orderBy, sql`, `);
+  const selectPage = async (candidates: SQL, pageCondition = sql`true`): Promise<string[]> => {
+    const { rows } = await executor.execute<{ id: string }>(sql`
+      select id from (${candidates}) questions
+      where ${pageCondition} order by ${order} limit ${keyset.limit}`);
+    return rows.map((row) => row.id);
+  };
+  const remaining = sql`select * from questions where ${keyset.where ?? sql`true`}`;
+  const latestIds = await selectPage(
+    sql`${remaining} order by ${order} limit ${LATEST_ROW_COUNT}`,
+    condition,
+  );
+  if (latestIds.length === keyset.limit || !condition) return latestIds;
+  // `offset 0` makes PostgreSQL plan the subquery without regard to the order and the limit.
+  return selectPage(sql`${remaining} and ${condition} offset 0`);
 }
 
 /** Returns the questions that match `condition`, last changed first. */
