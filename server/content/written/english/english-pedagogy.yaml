@@ -532,7 +532,7 @@ questions:
         1. Enough time
         2. Attention to form
         3. Knowledge of the rule
-      options: ["1, 2 and 3", 1 and 2, 1 and 3, 2 and 3]
+      options: ["1, 2 and 3", 1 and 2 only, 1 and 3 only, 2 and 3 only]
       solution: Consciously learnt rules can edit output only when all three are present. That is common in writing but rare in conversation.
   - id: english-pedagogy-073
     topicId: english-acquisition-and-methods
@@ -568,7 +568,7 @@ questions:
         1. The home language should be the medium in the early years wherever possible.
         2. At least two of the three languages studied should be native to India.
         3. English should be the compulsory medium from the first class.
-      options: [1 and 2, 2 and 3, 1 and 3, 1 only]
+      options: [1 and 2 only, 2 and 3 only, 1 and 3 only, 1 only]
       solution: The policy favours the home language as medium until at least Grade 5 and a flexible three-language formula. English can be learnt well as a subject.
   - id: english-pedagogy-076
     topicId: english-acquisition-and-methods
@@ -586,7 +586,7 @@ questions:
         1. I mango eat.
         2. She teached us.
         3. He is sitting the chair on.
-      options: [1 and 3, 1 and 2, 2 and 3, 2 only]
+      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, 2 only]
       solution: Hindi puts the verb last and uses postpositions, which explains the word order. ‘Teached’ comes from a rule of English itself.
   - id: english-pedagogy-078
     topicId: english-language-skills
@@ -651,7 +651,7 @@ questions:
         1. It needs no teaching because it is passive.
         2. Setting a question beforehand helps learners to focus.
         3. Learners must catch every word to get the gist.
-      options: [2 only, 1 and 2, 2 and 3, 3 only]
+      options: [2 only, 1 and 2 only, 2 and 3 only, 3 only]
       solution: Listeners actively predict and select, and these skills can be taught. Gist is often clear from key words and context.
   - id: english-pedagogy-084
     topicId: english-language-skills
@@ -681,7 +681,7 @@ questions:
         1. Writing a summary of a talk
         2. Choosing the right preposition in an isolated sentence
         3. Taking part in an oral interview
-      options: [1 and 3, 1 and 2, 2 and 3, 3 only]
+      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, 3 only]
       solution: Integrative tasks call on several skills and elements together. A discrete-point item tests one element at a time.
   - id: english-pedagogy-087
     topicId: english-materials-and-assessment
@@ -722,7 +722,7 @@ questions:
         1. A repeated, predictable refrain
         2. Pictures that support the text
         3. Several unfamiliar idioms on each page
-      options: [1 and 2, 2 and 3, 1 and 3, "1, 2 and 3"]
+      options: [1 and 2 only, 2 and 3 only, 1 and 3 only, "1, 2 and 3"]
       solution: Repetition and pictures let children understand and join in. Idioms cannot be worked out from their words and overload beginners.
   - id: english-pedagogy-091
     topicId: english-materials-and-assessment

@@ -785,7 +785,7 @@ questions:
         1. Its sequence is broadly predictable.
         2. Its rate is the same in all children.
         3. It moves from general to specific responses.
-      options: [1 and 3, 1 and 2, 2 and 3, "1, 2 and 3"]
+      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, "1, 2 and 3"]
       solution: Children pass milestones in a similar order but at their own pace. Whole-body responses come before precise ones.
     hi:
       stem: |-
@@ -793,7 +793,7 @@ questions:
         1. इसके क्रम का मोटे तौर पर पूर्वानुमान संभव है।
         2. इसकी दर सभी बच्चों में समान होती है।
         3. यह सामान्य से विशिष्ट अनुक्रियाओं की ओर बढ़ता है।
-      options: [1 और 3, 1 और 2, 2 और 3, "1, 2 और 3"]
+      options: [केवल 1 और 3, केवल 1 और 2, केवल 2 और 3, "1, 2 और 3"]
       solution: बच्चों में विकास का क्रम मिलता-जुलता है, पर गति अपनी-अपनी। पूरे शरीर की अनुक्रियाएँ सटीक अनुक्रियाओं से पहले आती हैं।
   - id: child-development-071
     topicId: growth-and-socialisation
@@ -865,7 +865,7 @@ questions:
         1. Waiting longer for boys to answer hard questions
         2. Praising girls for neatness and boys for ideas
         3. Rotating cleaning duty by roll number
-      options: [1 and 2, 2 and 3, 1 and 3, 2 only]
+      options: [1 and 2 only, 2 and 3 only, 1 and 3 only, 2 only]
       solution: Unequal waiting time and different kinds of praise signal different expectations. Rotation by roll number ignores gender.
     hi:
       stem: |-
@@ -873,7 +873,7 @@ questions:
         1. कठिन प्रश्नों पर लड़कों को सोचने का अधिक समय देना
         2. लड़कियों की सफ़ाई और लड़कों के विचारों की प्रशंसा करना
         3. सफ़ाई की बारी अनुक्रमांक से लगाना
-      options: [1 और 2, 2 और 3, 1 और 3, केवल 2]
+      options: [केवल 1 और 2, केवल 2 और 3, केवल 1 और 3, केवल 2]
       solution: असमान समय और अलग तरह की प्रशंसा भिन्न अपेक्षाओं का संकेत हैं। अनुक्रमांक से बारी लगाने में जेंडर की भूमिका नहीं है।
   - id: child-development-075
     topicId: growth-and-socialisation
@@ -920,7 +920,7 @@ questions:
         1. It ends when schooling ends.
         2. Children also influence those who socialise them.
         3. Its goals differ across cultures.
-      options: [2 and 3, 1 and 2, 1 and 3, "1, 2 and 3"]
+      options: [2 and 3 only, 1 and 2 only, 1 and 3 only, "1, 2 and 3"]
       solution: Socialisation is lifelong and two-way. Some cultures stress independence and others interdependence.
     hi:
       stem: |-
@@ -928,7 +928,7 @@ questions:
         1. यह स्कूली शिक्षा के साथ समाप्त हो जाता है।
         2. बच्चे भी अपना समाजीकरण करने वालों को प्रभावित करते हैं।
         3. इसके लक्ष्य संस्कृति के अनुसार बदलते हैं।
-      options: [2 और 3, 1 और 2, 1 और 3, "1, 2 और 3"]
+      options: [केवल 2 और 3, केवल 1 और 2, केवल 1 और 3, "1, 2 और 3"]
       solution: समाजीकरण आजीवन और दोतरफ़ा है। कुछ संस्कृतियाँ स्वतंत्रता पर बल देती हैं और कुछ परस्पर निर्भरता पर।
   - id: child-development-078
     topicId: development-theories
@@ -939,7 +939,7 @@ questions:
         1. Piaget held that cognitive development underlies language.
         2. Vygotsky held that thought and speech have separate roots and later merge.
         3. Whorf held that language has no effect on thought.
-      options: [1 and 2, 2 and 3, 1 and 3, 1 only]
+      options: [1 and 2 only, 2 and 3 only, 1 and 3 only, 1 only]
       solution: Piaget put thought first, while Vygotsky saw the two lines meet in early childhood. Whorf argued that language shapes thought.
     hi:
       stem: |-
@@ -947,7 +947,7 @@ questions:
         1. पियाजे के अनुसार भाषा का आधार संज्ञानात्मक विकास है।
         2. वायगोत्स्की के अनुसार चिंतन और वाणी के मूल अलग हैं और बाद में वे मिलते हैं।
         3. व्होर्फ़ के अनुसार भाषा का चिंतन पर प्रभाव नहीं पड़ता।
-      options: [1 और 2, 2 और 3, 1 और 3, केवल 1]
+      options: [केवल 1 और 2, केवल 2 और 3, केवल 1 और 3, केवल 1]
       solution: पियाजे चिंतन को पहले रखते हैं और वायगोत्स्की दोनों धाराओं का मिलन बचपन में मानते हैं। व्होर्फ़ के अनुसार भाषा चिंतन को गढ़ती है।
   - id: child-development-079
     topicId: development-theories
@@ -1038,7 +1038,7 @@ questions:
         1. Children actively construct knowledge.
         2. Learning runs ahead of development and leads it.
         3. Development follows four universal stages.
-      options: [1 only, 1 and 2, 1 and 3, 2 and 3]
+      options: [1 only, 1 and 2 only, 1 and 3 only, 2 and 3 only]
       solution: Both are constructivists. Learning leading development is Vygotsky's view, and the four stages are Piaget's.
     hi:
       stem: |-
@@ -1046,7 +1046,7 @@ questions:
         1. बच्चे सक्रिय रूप से ज्ञान रचते हैं।
         2. अधिगम विकास से आगे चलकर उसे दिशा देता है।
         3. विकास की चार सार्वभौमिक अवस्थाएँ हैं।
-      options: [केवल 1, 1 और 2, 1 और 3, 2 और 3]
+      options: [केवल 1, केवल 1 और 2, केवल 1 और 3, केवल 2 और 3]
       solution: दोनों रचनावादी हैं। अधिगम का विकास से आगे चलना वायगोत्स्की का मत है और चार अवस्थाएँ पियाजे का।
   - id: child-development-084
     topicId: development-theories
@@ -1057,7 +1057,7 @@ questions:
         1. It underestimates young children's abilities.
         2. It gives too little weight to culture.
         3. It treats children as passive receivers.
-      options: [1 and 2, 1 and 3, 2 and 3, "1, 2 and 3"]
+      options: [1 and 2 only, 1 and 3 only, 2 and 3 only, "1, 2 and 3"]
       solution: Children succeed earlier on familiar tasks, and culture affects performance. Piaget saw children as active ‘little scientists’.
     hi:
       stem: |-
@@ -1065,7 +1065,7 @@ questions:
         1. यह छोटे बच्चों की क्षमताओं को कम आँकता है।
         2. यह संस्कृति को कम महत्व देता है।
         3. यह बच्चों को निष्क्रिय ग्रहणकर्ता मानता है।
-      options: [1 और 2, 1 और 3, 2 और 3, "1, 2 और 3"]
+      options: [केवल 1 और 2, केवल 1 और 3, केवल 2 और 3, "1, 2 और 3"]
       solution: परिचित कार्यों में बच्चे जल्दी सफल होते हैं और संस्कृति का भी असर पड़ता है। पियाजे बच्चों को सक्रिय ‘नन्हे वैज्ञानिक’ मानते थे।
   - id: child-development-085
     topicId: development-theories
@@ -1177,7 +1177,7 @@ questions:
         1. The progress card should include self and peer assessment.
         2. PARAKH should set standards for student assessment.
         3. Assessment should shift from formative to mainly summative.
-      options: [1 and 2, 1 and 3, 2 and 3, 2 only]
+      options: [1 and 2 only, 1 and 3 only, 2 and 3 only, 2 only]
       solution: The policy proposes a holistic progress card and the assessment centre PARAKH. It seeks a shift towards formative, competency-based assessment.
     hi:
       stem: |-
@@ -1185,7 +1185,7 @@ questions:
         1. प्रगति-पत्र में स्व-आकलन और सहपाठी आकलन हो।
         2. ‘परख’ विद्यार्थी आकलन के मानक तय करे।
         3. आकलन रचनात्मक से हटकर मुख्यतः योगात्मक हो।
-      options: [1 और 2, 1 और 3, 2 और 3, केवल 2]
+      options: [केवल 1 और 2, केवल 1 और 3, केवल 2 और 3, केवल 2]
       solution: नीति समग्र प्रगति-पत्र और आकलन केंद्र ‘परख’ का प्रस्ताव करती है। वह रचनात्मक और दक्षता-आधारित आकलन की ओर बढ़ना चाहती है।
   - id: child-development-091
     topicId: intelligence-and-assessment
@@ -1221,7 +1221,7 @@ questions:
         1. The child answered 70% of the items correctly.
         2. About 70% of the comparison group scored lower.
         3. The child has mastered the syllabus.
-      options: [2 only, 1 only, 1 and 2, 2 and 3]
+      options: [2 only, 1 only, 1 and 2 only, 2 and 3 only]
       solution: A percentile rank gives relative standing in a group. It reveals neither the percentage of marks nor mastery of content.
     hi:
       stem: |-
@@ -1229,5 +1229,5 @@ questions:
         1. बच्चे ने 70% प्रश्न सही किए।
         2. तुलना-समूह के लगभग 70% बच्चों के अंक उससे कम रहे।
         3. बच्चा पाठ्यक्रम में दक्ष हो चुका है।
-      options: [केवल 2, केवल 1, 1 और 2, 2 और 3]
+      options: [केवल 2, केवल 1, केवल 1 और 2, केवल 2 और 3]
       solution: शतमक कोटि समूह में सापेक्ष स्थिति बताती है। इससे न अंकों का प्रतिशत पता चलता है, न विषय में दक्षता।

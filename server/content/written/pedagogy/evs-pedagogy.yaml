@@ -785,7 +785,7 @@ questions:
         1. A theme cuts across subject boundaries.
         2. A theme can recur in successive classes with wider scope.
         3. Each theme must be taught in isolation from the others.
-      options: [1 and 2, 2 and 3, 1 and 3, 1 only]
+      options: [1 and 2 only, 2 and 3 only, 1 and 3 only, 1 only]
       solution: Themes form a connected web and widen as children grow. Food, for example, links naturally with water, work and travel.
     hi:
       stem: |-
@@ -793,7 +793,7 @@ questions:
         1. थीम विषयों की सीमाओं को लाँघती है।
         2. थीम अगली कक्षाओं में अधिक विस्तार से लौट सकती है।
         3. हर थीम को दूसरी थीमों से अलग रखकर पढ़ाना ज़रूरी है।
-      options: [1 और 2, 2 और 3, 1 और 3, केवल 1]
+      options: [केवल 1 और 2, केवल 2 और 3, केवल 1 और 3, केवल 1]
       solution: थीम आपस में जुड़ा जाल बनाती हैं और आयु के साथ फैलती हैं। जैसे भोजन का संबंध पानी, काम और यात्रा से सहज बनता है।
   - id: evs-pedagogy-071
     topicId: evs-concept-and-scope
@@ -890,7 +890,7 @@ questions:
         1. Connecting knowledge with life outside school
         2. Moving learning away from rote methods
         3. Making examinations flexible and part of classroom life
-      options: ["1, 2 and 3", 1 and 2, 1 and 3, 2 and 3]
+      options: ["1, 2 and 3", 1 and 2 only, 1 and 3 only, 2 and 3 only]
       solution: All three are among its five principles. The others are going beyond textbooks and nurturing a caring, democratic identity.
     hi:
       stem: |-
@@ -898,7 +898,7 @@ questions:
         1. ज्ञान को विद्यालय के बाहर के जीवन से जोड़ना
         2. पढ़ाई को रटंत प्रणाली से मुक्त करना
         3. परीक्षा को लचीला बनाकर कक्षा के जीवन से जोड़ना
-      options: ["1, 2 और 3", 1 और 2, 1 और 3, 2 और 3]
+      options: ["1, 2 और 3", केवल 1 और 2, केवल 1 और 3, केवल 2 और 3]
       solution: तीनों उसके पाँच सिद्धांतों में हैं। शेष दो हैं—पाठ्यपुस्तक से आगे जाना और संवेदनशील, लोकतांत्रिक पहचान विकसित करना।
   - id: evs-pedagogy-076
     topicId: evs-concept-and-scope
@@ -924,7 +924,7 @@ questions:
         1. Recognising their knowledge of snakes
         2. Weighing animal protection against livelihood
         3. Concluding that the community is cruel
-      options: [1 and 2, 2 and 3, 1 and 3, 2 only]
+      options: [1 and 2 only, 2 and 3 only, 1 and 3 only, 2 only]
       solution: EVS presents real dilemmas from several sides and respects traditional knowledge. It avoids branding a community.
     hi:
       stem: |-
@@ -932,7 +932,7 @@ questions:
         1. साँपों के बारे में उनके ज्ञान को पहचानना
         2. जीव-रक्षा और आजीविका दोनों पर विचार करना
         3. निष्कर्ष निकालना कि यह समुदाय क्रूर है
-      options: [1 और 2, 2 और 3, 1 और 3, केवल 2]
+      options: [केवल 1 और 2, केवल 2 और 3, केवल 1 और 3, केवल 2]
       solution: यह विषय वास्तविक दुविधाओं के कई पक्ष रखता है और पारंपरिक ज्ञान का सम्मान करता है। वह किसी समुदाय पर ठप्पा नहीं लगाता।
   - id: evs-pedagogy-078
     topicId: evs-methods-and-activities
@@ -1048,7 +1048,7 @@ questions:
         1. Including homes from every hamlet
         2. Asking the same homes a second time
         3. Drawing a larger graph of the same data
-      options: [1 only, 2 only, 1 and 2, 1 and 3]
+      options: [1 only, 2 only, 1 and 2 only, 1 and 3 only]
       solution: The flaw is an unrepresentative sample. Repeating or redrawing the same data tells nothing about the homes left out.
     hi:
       stem: |-
@@ -1056,7 +1056,7 @@ questions:
         1. हर टोले के घर शामिल करना
         2. उन्हीं घरों से दोबारा पूछना
         3. उन्हीं आँकड़ों का बड़ा आलेख बनाना
-      options: [केवल 1, केवल 2, 1 और 2, 1 और 3]
+      options: [केवल 1, केवल 2, केवल 1 और 2, केवल 1 और 3]
       solution: दोष यह है कि नमूना पूरे गाँव का प्रतिनिधि नहीं है। वही आँकड़े दोहराने से छूटे घरों के बारे में कुछ पता नहीं चलता।
   - id: evs-pedagogy-084
     topicId: evs-methods-and-activities
@@ -1067,7 +1067,7 @@ questions:
         1. Announcing the right view at the start
         2. Pausing for a few seconds after a question
         3. Asking a child to respond to another's idea
-      options: [2 and 3, 1 and 2, 1 and 3, 3 only]
+      options: [2 and 3 only, 1 and 2 only, 1 and 3 only, 3 only]
       solution: Wait time brings longer, more thoughtful answers, and responding to peers builds reasoning. An early verdict closes the talk.
     hi:
       stem: |-
@@ -1075,7 +1075,7 @@ questions:
         1. शुरू में ही सही मत बता देना
         2. प्रश्न के बाद कुछ क्षण रुकना
         3. एक बच्चे से दूसरे के विचार पर राय माँगना
-      options: [2 और 3, 1 और 2, 1 और 3, केवल 3]
+      options: [केवल 2 और 3, केवल 1 और 2, केवल 1 और 3, केवल 3]
       solution: सोचने का समय मिलने से उत्तर अधिक विचारपूर्ण होते हैं और साथियों को जवाब देने से तर्क बढ़ता है। पहले ही फ़ैसला सुनाने से बात रुक जाती है।
   - id: evs-pedagogy-085
     topicId: evs-methods-and-activities
@@ -1086,7 +1086,7 @@ questions:
         1. Plants take ready-made food from the soil.
         2. Drops outside a cold glass have seeped through it.
         3. Air takes up space.
-      options: [1 and 2, 2 and 3, 1 only, "1, 2 and 3"]
+      options: [1 and 2 only, 2 and 3 only, 1 only, "1, 2 and 3"]
       solution: Green plants make their food, and the drops condense from the air. Air does occupy space, as an upturned glass in water shows.
     hi:
       stem: |-
@@ -1094,7 +1094,7 @@ questions:
         1. पौधे मिट्टी से बना-बनाया भोजन लेते हैं।
         2. ठंडे गिलास के बाहर की बूँदें भीतर से रिसकर आती हैं।
         3. हवा जगह घेरती है।
-      options: [1 और 2, 2 और 3, केवल 1, "1, 2 और 3"]
+      options: [केवल 1 और 2, केवल 2 और 3, केवल 1, "1, 2 और 3"]
       solution: हरे पौधे भोजन स्वयं बनाते हैं और बूँदें हवा की भाप के संघनन से बनती हैं। हवा सचमुच जगह घेरती है, जो पानी में उलटा गिलास डुबोने से दिखता है।
   - id: evs-pedagogy-086
     topicId: evs-resources-and-assessment
@@ -1130,7 +1130,7 @@ questions:
         1. Early attempts as well as improved work
         2. The child's reflections on the work
         3. Survey sheets, drawings and collections
-      options: ["1, 2 and 3", 1 and 2, 1 and 3, 2 and 3]
+      options: ["1, 2 and 3", 1 and 2 only, 1 and 3 only, 2 and 3 only]
       solution: A portfolio should show growth through varied evidence and the child's own voice. Keeping only the best pieces hides progress.
     hi:
       stem: |-
@@ -1138,7 +1138,7 @@ questions:
         1. आरंभिक प्रयास और सुधरा हुआ काम
         2. अपने काम पर बच्चे के विचार
         3. सर्वेक्षण-पत्रक, चित्र और संग्रह
-      options: ["1, 2 और 3", 1 और 2, 1 और 3, 2 और 3]
+      options: ["1, 2 और 3", केवल 1 और 2, केवल 1 और 3, केवल 2 और 3]
       solution: पोर्टफ़ोलियो में विविध साक्ष्य और बच्चे की अपनी बात से विकास दिखना चाहिए। केवल श्रेष्ठ काम रखने से प्रगति छिप जाती है।
   - id: evs-pedagogy-088
     topicId: evs-resources-and-assessment
@@ -1164,7 +1164,7 @@ questions:
         1. Salma is lazy outdoors.
         2. Salma watched the anthill for five minutes.
         3. Salma asked where the ants were taking the grain.
-      options: [2 and 3, 1 and 2, 1 and 3, 2 only]
+      options: [2 and 3 only, 1 and 2 only, 1 and 3 only, 2 only]
       solution: A good record states what the child did and said. ‘Lazy’ is a judgement, and it may misread quiet observation.
     hi:
       stem: |-
@@ -1172,7 +1172,7 @@ questions:
         1. सलमा बाहर के कामों में आलसी है।
         2. सलमा पाँच मिनट तक चींटियों का बिल देखती रही।
         3. सलमा ने पूछा कि चींटियाँ दाना कहाँ ले जा रही हैं।
-      options: [2 और 3, 1 और 2, 1 और 3, केवल 2]
+      options: [केवल 2 और 3, केवल 1 और 2, केवल 1 और 3, केवल 2]
       solution: अच्छा अभिलेख बताता है कि बच्चे ने क्या किया और कहा। ‘आलसी’ एक राय है, जो शांत अवलोकन को गलत समझ सकती है।
   - id: evs-pedagogy-090
     topicId: evs-resources-and-assessment
@@ -1227,7 +1227,7 @@ questions:
         1. Attractiveness of the file cover
         2. Use of evidence in conclusions
         3. Number of pages written
-      options: [2 only, 1 and 2, 2 and 3, 3 only]
+      options: [2 only, 1 and 2 only, 2 and 3 only, 3 only]
       solution: Criteria must reflect the intended learning. Decoration and length say little about inquiry and favour children with more help at home.
     hi:
       stem: |-
@@ -1235,5 +1235,5 @@ questions:
         1. फ़ाइल के आवरण की सुंदरता
         2. निष्कर्षों में प्रमाण का उपयोग
         3. लिखे गए पृष्ठों की संख्या
-      options: [केवल 2, 1 और 2, 2 और 3, केवल 3]
+      options: [केवल 2, केवल 1 और 2, केवल 2 और 3, केवल 3]
       solution: कसौटियाँ अपेक्षित अधिगम से जुड़ी होनी चाहिए। सजावट और लंबाई अन्वेषण नहीं दिखातीं और घर से अधिक मदद पाने वालों को लाभ देती हैं।

@@ -69,7 +69,7 @@ questions:
       options: [parents had no schooling, siblings are all younger, family has recently migrated, school has recently opened]
       solution: Such a child may get little help with schoolwork at home, so the school should not take that help for granted.
     hi:
-      stem: ‘पहली पीढ़ी का शिक्षार्थी’ वह बच्चा है
+      stem: ‘पहली पीढ़ी का शिक्षार्थी’ वह बच्चा है—
       options: [जिसके माता-पिता स्कूल नहीं गए, जिसके सब भाई-बहन छोटे हैं, जिसका परिवार हाल में आकर बसा है, जिसका विद्यालय नया खुला है]
       solution: ऐसे बच्चे को घर पर पढ़ाई में कम मदद मिल सकती है, इसलिए विद्यालय को उस मदद के भरोसे नहीं रहना चाहिए।
   - id: inclusive-education-006
@@ -630,7 +630,7 @@ questions:
       options: [has a disability, speaks two languages, excels in a sport, has skipped two classes]
       solution: The gift and the disability can mask each other, so the child may look average and receive support for neither.
     hi:
-      stem: ‘दोहरी विशिष्टता’ वाला शिक्षार्थी प्रतिभाशाली होने के साथ
+      stem: ‘दोहरी विशिष्टता’ वाला शिक्षार्थी प्रतिभाशाली होने के साथ—
       options: [दिव्यांग भी होता है, द्विभाषी भी होता है, खेल में भी निपुण होता है, दो कक्षाएँ लाँघ चुका होता है]
       solution: प्रतिभा और दिव्यांगता एक-दूसरे को ढक सकती हैं। तब बच्चा औसत लगता है और उसे किसी के लिए सहायता नहीं मिलती।
   - id: inclusive-education-057
@@ -732,7 +732,7 @@ questions:
         1. A screening test for admission
         2. Denying admission for lack of age proof
         3. Mental harassment of a child
-      options: ["1, 2 and 3", 1 and 2, 1 and 3, 2 and 3]
+      options: ["1, 2 and 3", 1 and 2 only, 1 and 3 only, 2 and 3 only]
       solution: Sections 13, 14 and 17 respectively forbid these. Each protects children who are most easily kept out or pushed out of school.
     hi:
       stem: |-
@@ -740,7 +740,7 @@ questions:
         1. प्रवेश के लिए बच्चों की छँटनी परीक्षा (स्क्रीनिंग)
         2. आयु का प्रमाण न होने पर प्रवेश से इनकार
         3. बच्चे का मानसिक उत्पीड़न
-      options: ["1, 2 और 3", 1 और 2, 1 और 3, 2 और 3]
+      options: ["1, 2 और 3", केवल 1 और 2, केवल 1 और 3, केवल 2 और 3]
       solution: क्रमशः धारा 13, 14 और 17 इन पर रोक लगाती हैं। ये उन बच्चों की रक्षा करती हैं जो सबसे आसानी से विद्यालय से बाहर रह जाते हैं।
   - id: inclusive-education-064
     topicId: inclusion-and-equity
@@ -766,7 +766,7 @@ questions:
         1. A Gender-Inclusion Fund
         2. Closure of all special schools
         3. Special Education Zones for disadvantaged regions
-      options: [1 and 3, 1 and 2, 2 and 3, 3 only]
+      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, 3 only]
       solution: The fund and the zones target disadvantaged groups. The policy keeps the choice of regular or special schooling for children with benchmark disabilities.
     hi:
       stem: |-
@@ -774,7 +774,7 @@ questions:
         1. जेंडर समावेशन निधि
         2. सभी विशेष विद्यालय बंद करना
         3. वंचित इलाकों के लिए विशेष शिक्षा क्षेत्र
-      options: [1 और 3, 1 और 2, 2 और 3, केवल 3]
+      options: [केवल 1 और 3, केवल 1 और 2, केवल 2 और 3, केवल 3]
       solution: निधि और क्षेत्र वंचित समूहों के लिए हैं। नीति संदर्भित दिव्यांगता वाले बच्चों को नियमित या विशेष विद्यालय चुनने का विकल्प देती है।
   - id: inclusive-education-066
     topicId: inclusion-and-equity
@@ -825,7 +825,7 @@ questions:
         1. They are caused by poor teaching.
         2. They can occur with above-average intelligence.
         3. They often continue into adulthood.
-      options: [2 and 3, 1 and 2, 1 and 3, 2 only]
+      options: [2 and 3 only, 1 and 2 only, 1 and 3 only, 2 only]
       solution: They are neurodevelopmental and usually lifelong, though good teaching reduces their impact. Difficulty due only to poor teaching is not such a disability.
     hi:
       stem: |-
@@ -833,7 +833,7 @@ questions:
         1. ये खराब शिक्षण से उत्पन्न होती हैं।
         2. ये औसत से अधिक बुद्धि वालों में भी हो सकती हैं।
         3. ये प्रायः वयस्क होने पर भी बनी रहती हैं।
-      options: [2 और 3, 1 और 2, 1 और 3, केवल 2]
+      options: [केवल 2 और 3, केवल 1 और 2, केवल 1 और 3, केवल 2]
       solution: ये तंत्रिका-विकास से जुड़ी और प्रायः आजीवन होती हैं, पर अच्छा शिक्षण इनका असर घटाता है। केवल खराब शिक्षण से हुई कठिनाई अक्षमता नहीं है।
   - id: inclusive-education-069
     topicId: learners-with-disabilities
@@ -884,7 +884,7 @@ questions:
         1. A picture timetable
         2. Advance notice of transitions
         3. Insistence on eye contact during instructions
-      options: [1 and 2, 2 and 3, 1 and 3, "1, 2 and 3"]
+      options: [1 and 2 only, 2 and 3 only, 1 and 3 only, "1, 2 and 3"]
       solution: Visual schedules and advance notice make the day predictable. Forced eye contact can add stress and make listening harder.
     hi:
       stem: |-
@@ -892,7 +892,7 @@ questions:
         1. चित्रों वाली समय-सारणी
         2. गतिविधि बदलने की पूर्व सूचना
         3. निर्देश देते समय आँख मिलाने का आग्रह
-      options: [1 और 2, 2 और 3, 1 और 3, "1, 2 और 3"]
+      options: [केवल 1 और 2, केवल 2 और 3, केवल 1 और 3, "1, 2 और 3"]
       solution: चित्र-सारणी और पूर्व सूचना से बच्चा दिनचर्या का अनुमान लगा पाता है। आँख मिलाने का दबाव तनाव बढ़ाकर सुनना कठिन कर सकता है।
   - id: inclusive-education-072
     topicId: learners-with-disabilities
@@ -924,7 +924,7 @@ questions:
         1. It has a grammar of its own.
         2. It is a word-for-word coding of Hindi.
         3. It uses facial expression to carry meaning.
-      options: [1 and 3, 1 and 2, 2 and 3, 3 only]
+      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, 3 only]
       solution: It is a full natural language in which hands, face and space carry grammar. It is not derived from any spoken language.
     hi:
       stem: |-
@@ -932,7 +932,7 @@ questions:
         1. इसका अपना व्याकरण है।
         2. यह हिंदी का शब्दशः संकेत-रूप है।
         3. इसमें चेहरे के भाव अर्थ व्यक्त करते हैं।
-      options: [1 और 3, 1 और 2, 2 और 3, केवल 3]
+      options: [केवल 1 और 3, केवल 1 और 2, केवल 2 और 3, केवल 3]
       solution: यह पूर्ण स्वाभाविक भाषा है, जिसमें हाथ, चेहरा और स्थान व्याकरण व्यक्त करते हैं। यह किसी बोली जाने वाली भाषा से नहीं निकली।
   - id: inclusive-education-074
     topicId: learners-with-disabilities
@@ -943,7 +943,7 @@ questions:
         1. Thalassaemia
         2. Dwarfism
         3. Speech and language disability
-      options: ["1, 2 and 3", 1 and 2, 1 and 3, 2 and 3]
+      options: ["1, 2 and 3", 1 and 2 only, 1 and 3 only, 2 and 3 only]
       solution: The Act widened the list from 7 to 21 conditions. Blood disorders, dwarfism and speech and language disability were among the additions.
     hi:
       stem: |-
@@ -951,7 +951,7 @@ questions:
         1. थैलेसीमिया
         2. बौनापन
         3. वाक् एवं भाषा दिव्यांगता
-      options: ["1, 2 और 3", 1 और 2, 1 और 3, 2 और 3]
+      options: ["1, 2 और 3", केवल 1 और 2, केवल 1 और 3, केवल 2 और 3]
       solution: अधिनियम ने सूची को 7 से बढ़ाकर 21 किया। रक्त विकार, बौनापन और वाक् एवं भाषा दिव्यांगता नई जोड़ी गई स्थितियों में हैं।
   - id: inclusive-education-075
     topicId: gifted-and-creative-learners
@@ -1009,7 +1009,7 @@ questions:
         1. They excel in every school subject.
         2. They reach their potential without support.
         3. They are found in all social groups.
-      options: [3 only, 1 and 3, 2 and 3, 1 only]
+      options: [3 only, 1 and 3 only, 2 and 3 only, 1 only]
       solution: Giftedness occurs in every community but is often specific to a field. Without challenge and guidance it may stay undeveloped.
     hi:
       stem: |-
@@ -1017,7 +1017,7 @@ questions:
         1. वे हर विषय में उत्कृष्ट होते हैं।
         2. वे बिना सहायता के अपनी पूरी क्षमता पा लेते हैं।
         3. वे सभी सामाजिक वर्गों में मिलते हैं।
-      options: [केवल 3, 1 और 3, 2 और 3, केवल 1]
+      options: [केवल 3, केवल 1 और 3, केवल 2 और 3, केवल 1]
       solution: प्रतिभा हर समुदाय में होती है, पर प्रायः किसी क्षेत्र विशेष में। चुनौती और मार्गदर्शन के बिना वह अविकसित रह सकती है।
   - id: inclusive-education-079
     topicId: gifted-and-creative-learners
@@ -1053,7 +1053,7 @@ questions:
         1. Being closely watched while working
         2. Having a choice of materials
         3. Expecting critical evaluation
-      options: [1 and 3, 1 and 2, 2 and 3, 3 only]
+      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, 3 only]
       solution: Amabile found that surveillance and expected judgement weaken interest in the task itself. Choice strengthens that interest.
     hi:
       stem: |-
@@ -1061,5 +1061,5 @@ questions:
         1. काम करते समय कड़ी निगरानी
         2. सामग्री चुनने की छूट
         3. आलोचनात्मक मूल्यांकन की आशंका
-      options: [1 और 3, 1 और 2, 2 और 3, केवल 3]
+      options: [केवल 1 और 3, केवल 1 और 2, केवल 2 और 3, केवल 3]
       solution: अमाबिले ने पाया कि निगरानी और आँके जाने की आशंका से काम में रुचि घटती है। चुनाव की छूट उस रुचि को बढ़ाती है।

@@ -768,7 +768,7 @@ questions:
         1. Positive interdependence
         2. Individual accountability
         3. Groups of equal ability
-      options: [1 and 2, 1 and 3, 2 and 3, "1, 2 and 3"]
+      options: [1 and 2 only, 1 and 3 only, 2 and 3 only, "1, 2 and 3"]
       solution: Members must need one another and each must answer for a share. Groups are commonly mixed in ability.
     hi:
       stem: |-
@@ -776,7 +776,7 @@ questions:
         1. सकारात्मक परस्पर निर्भरता
         2. व्यक्तिगत जवाबदेही
         3. समान योग्यता वाले समूह
-      options: [1 और 2, 1 और 3, 2 और 3, "1, 2 और 3"]
+      options: [केवल 1 और 2, केवल 1 और 3, केवल 2 और 3, "1, 2 और 3"]
       solution: सदस्यों को एक-दूसरे की ज़रूरत हो और हर कोई अपने हिस्से के लिए उत्तरदायी हो। समूह प्रायः मिश्रित योग्यता के होते हैं।
   - id: learning-066
     topicId: learning-theories
@@ -806,7 +806,7 @@ questions:
         1. The time allowed may differ among learners.
         2. Corrective teaching follows unit tests.
         3. Grades are fitted to a normal curve.
-      options: [1 and 2, 2 and 3, 1 and 3, 2 only]
+      options: [1 and 2 only, 2 and 3 only, 1 and 3 only, 2 only]
       solution: The standard is held fixed while time and help vary. Most learners are expected to reach it, so grading on a curve is rejected.
     hi:
       stem: |-
@@ -814,7 +814,7 @@ questions:
         1. अलग-अलग बच्चों को अलग समय मिल सकता है।
         2. इकाई-परीक्षण के बाद सुधारात्मक शिक्षण होता है।
         3. ग्रेड प्रसामान्य वक्र के अनुसार बाँटे जाते हैं।
-      options: [1 और 2, 2 और 3, 1 और 3, केवल 2]
+      options: [केवल 1 और 2, केवल 2 और 3, केवल 1 और 3, केवल 2]
       solution: इसमें मानक स्थिर रहता है और समय व सहायता बदलते हैं। अधिकांश बच्चों से मानक पाने की अपेक्षा है, इसलिए वक्र से ग्रेड नहीं बँटते।
   - id: learning-068
     topicId: thinking-and-memory
@@ -850,7 +850,7 @@ questions:
         1. They often grow from everyday experience.
         2. They can survive formal teaching.
         3. They can coexist with correct textbook answers.
-      options: ["1, 2 and 3", 1 and 2, 1 and 3, 2 and 3]
+      options: ["1, 2 and 3", 1 and 2 only, 1 and 3 only, 2 and 3 only]
       solution: They work well in daily life and so resist change. A child may write the school answer in a test and still believe the old idea.
     hi:
       stem: |-
@@ -858,7 +858,7 @@ questions:
         1. ये प्रायः दैनिक अनुभव से बनती हैं।
         2. ये औपचारिक शिक्षण के बाद भी बनी रह सकती हैं।
         3. ये पुस्तक के सही उत्तरों के साथ-साथ रह सकती हैं।
-      options: ["1, 2 और 3", 1 और 2, 1 और 3, 2 और 3]
+      options: ["1, 2 और 3", केवल 1 और 2, केवल 1 और 3, केवल 2 और 3]
       solution: दैनिक जीवन में काम आने के कारण ये आसानी से नहीं बदलतीं। बच्चा परीक्षा में सही उत्तर लिखकर भी पुरानी बात मानता रह सकता है।
   - id: learning-070
     topicId: thinking-and-memory
@@ -909,7 +909,7 @@ questions:
         1. Recalling material without looking at it
         2. Matching every lesson to a fixed ‘learning style’
         3. Explaining to oneself why a step works
-      options: [1 and 3, 1 and 2, 2 and 3, "1, 2 and 3"]
+      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, "1, 2 and 3"]
       solution: Retrieval and self-explanation strengthen memory and understanding. Controlled studies have not shown gains from matching teaching to learning styles.
     hi:
       stem: |-
@@ -917,7 +917,7 @@ questions:
         1. बिना देखे सामग्री को याद करके बताना
         2. हर पाठ को तय ‘अधिगम शैली’ के अनुसार ढालना
         3. स्वयं को समझाना कि कोई चरण क्यों सही है
-      options: [1 और 3, 1 और 2, 2 और 3, "1, 2 और 3"]
+      options: [केवल 1 और 3, केवल 1 और 2, केवल 2 और 3, "1, 2 और 3"]
       solution: पुनःस्मरण और स्व-व्याख्या से स्मृति और समझ दृढ़ होती है। नियंत्रित अध्ययनों में अधिगम शैली से मिलान का लाभ सिद्ध नहीं हुआ है।
   - id: learning-073
     topicId: thinking-and-memory
@@ -1040,7 +1040,7 @@ questions:
         1. Specific rather than vague
         2. Distant rather than near
         3. Accepted by the child rather than merely imposed
-      options: [1 and 3, 1 and 2, 2 and 3, 1 only]
+      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, 1 only]
       solution: Clear goals to which the child is committed direct effort. Near goals work better than distant ones because progress is visible.
     hi:
       stem: |-
@@ -1048,7 +1048,7 @@ questions:
         1. अस्पष्ट के बजाय विशिष्ट
         2. निकट के बजाय दूरस्थ
         3. थोपे हुए के बजाय बच्चे द्वारा स्वीकृत
-      options: [1 और 3, 1 और 2, 2 और 3, केवल 1]
+      options: [केवल 1 और 3, केवल 1 और 2, केवल 2 और 3, केवल 1]
       solution: स्पष्ट और स्वयं स्वीकारे लक्ष्य प्रयास को दिशा देते हैं। निकट लक्ष्य दूरस्थ से बेहतर हैं, क्योंकि उनमें प्रगति दिखती है।
   - id: learning-080
     topicId: motivation-and-emotion

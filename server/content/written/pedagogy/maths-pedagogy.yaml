@@ -785,7 +785,7 @@ questions:
         1. A sense of fear and failure among many children
         2. Assessment that rewards mechanical computation
         3. Inadequate preparation of teachers
-      options: ["1, 2 and 3", 1 and 2, 1 and 3, 2 and 3]
+      options: ["1, 2 and 3", 1 and 2 only, 1 and 3 only, 2 and 3 only]
       solution: It names all three, along with a curriculum that disappoints both the talented minority and the non-participating majority.
     hi:
       stem: |-
@@ -793,7 +793,7 @@ questions:
         1. अनेक बच्चों में भय और असफलता का भाव
         2. यांत्रिक गणना को बढ़ावा देने वाला आकलन
         3. शिक्षकों की अपर्याप्त तैयारी
-      options: ["1, 2 और 3", 1 और 2, 1 और 3, 2 और 3]
+      options: ["1, 2 और 3", केवल 1 और 2, केवल 1 और 3, केवल 2 और 3]
       solution: उसमें ये तीनों हैं। साथ ही वह ऐसी पाठ्यचर्या की बात करती है जो प्रतिभाशाली और पिछड़ रहे, दोनों तरह के बच्चों को निराश करती है।
   - id: maths-pedagogy-071
     topicId: nature-of-mathematics
@@ -844,7 +844,7 @@ questions:
         1. Intuition has a part in discovering results.
         2. A problem with one answer has only one valid method.
         3. Many cultures have contributed to it.
-      options: [1 and 3, 2 and 3, 1 and 2, 3 only]
+      options: [1 and 3 only, 2 and 3 only, 1 and 2 only, 3 only]
       solution: Results are often guessed before they are proved, and the subject has roots across the world. One answer can be reached by many sound methods.
     hi:
       stem: |-
@@ -852,7 +852,7 @@ questions:
         1. परिणामों की खोज में अंतःप्रज्ञा की भूमिका होती है।
         2. एक उत्तर वाले सवाल की एक ही मान्य विधि होती है।
         3. इसमें अनेक संस्कृतियों का योगदान है।
-      options: [1 और 3, 2 और 3, 1 और 2, केवल 3]
+      options: [केवल 1 और 3, केवल 2 और 3, केवल 1 और 2, केवल 3]
       solution: परिणाम प्रायः सिद्ध होने से पहले सूझते हैं और गणित की जड़ें पूरे विश्व में हैं। एक उत्तर तक कई सही विधियों से पहुँचा जा सकता है।
   - id: maths-pedagogy-074
     topicId: nature-of-mathematics
@@ -863,7 +863,7 @@ questions:
         1. Grouping in tens to write numbers
         2. Dividing a full turn into 360 degrees
         3. The product of two even numbers being even
-      options: [1 and 2, 2 and 3, 1 only, "1, 2 and 3"]
+      options: [1 and 2 only, 2 and 3 only, 1 only, "1, 2 and 3"]
       solution: The base and the degree are human choices that children must be told. The property of even numbers can be reasoned out.
     hi:
       stem: |-
@@ -871,7 +871,7 @@ questions:
         1. संख्याएँ लिखने के लिए दस-दस के समूह बनाना
         2. पूरे चक्कर को 360 अंशों में बाँटना
         3. दो सम संख्याओं का गुणनफल सम होना
-      options: [1 और 2, 2 और 3, केवल 1, "1, 2 और 3"]
+      options: [केवल 1 और 2, केवल 2 और 3, केवल 1, "1, 2 और 3"]
       solution: आधार और अंश मनुष्य के चुनाव हैं, जो बच्चों को बताने पड़ते हैं। सम संख्याओं का गुण तर्क से निकाला जा सकता है।
   - id: maths-pedagogy-075
     topicId: nature-of-mathematics
@@ -922,7 +922,7 @@ questions:
         1. Reserving rich problems for quick calculators
         2. Using tasks that can be entered at several levels
         3. Letting children explain in their home language
-      options: [2 and 3, 1 and 2, 1 and 3, 2 only]
+      options: [2 and 3 only, 1 and 2 only, 1 and 3 only, 2 only]
       solution: Every child should meet significant mathematics. Accessible tasks and a familiar language let all reason, while selection by speed shuts many out.
     hi:
       stem: |-
@@ -930,7 +930,7 @@ questions:
         1. गहरे सवाल तेज़ गणना करने वालों के लिए रखना
         2. ऐसे कार्य देना जो कई स्तरों से शुरू किए जा सकें
         3. बच्चों को घर की भाषा में समझाने देना
-      options: [2 और 3, 1 और 2, 1 और 3, केवल 2]
+      options: [केवल 2 और 3, केवल 1 और 2, केवल 1 और 3, केवल 2]
       solution: हर बच्चे को सार्थक गणित मिलना चाहिए। सुलभ कार्य और परिचित भाषा सबको तर्क का अवसर देते हैं, जबकि गति से चयन कई बच्चों को बाहर कर देता है।
   - id: maths-pedagogy-078
     topicId: teaching-primary-mathematics
@@ -1063,7 +1063,7 @@ questions:
         1. Learners pass through the levels in order.
         2. Progress depends more on age than on instruction.
         3. Each level has its own language.
-      options: [1 and 3, 1 and 2, 2 and 3, "1, 2 and 3"]
+      options: [1 and 3 only, 1 and 2 only, 2 and 3 only, "1, 2 and 3"]
       solution: Progress depends chiefly on suitable experience, not on age. Teaching in the language of a higher level leads to memorising.
     hi:
       stem: |-
@@ -1071,7 +1071,7 @@ questions:
         1. शिक्षार्थी स्तरों को क्रम से पार करते हैं।
         2. प्रगति शिक्षण से अधिक आयु पर निर्भर है।
         3. हर स्तर की अपनी भाषा होती है।
-      options: [1 और 3, 1 और 2, 2 और 3, "1, 2 और 3"]
+      options: [केवल 1 और 3, केवल 1 और 2, केवल 2 और 3, "1, 2 और 3"]
       solution: प्रगति आयु पर नहीं, मुख्यतः उपयुक्त अनुभवों पर निर्भर है। ऊँचे स्तर की भाषा में पढ़ाने पर बच्चे रटने लगते हैं।
   - id: maths-pedagogy-085
     topicId: teaching-primary-mathematics
@@ -1082,7 +1082,7 @@ questions:
         1. Subtract 30 and then add 2.
         2. Work out 65 − 30 instead.
         3. Subtract 30 and then subtract 2.
-      options: [1 and 2, 2 and 3, 1 only, 2 only]
+      options: [1 and 2 only, 2 and 3 only, 1 only, 2 only]
       solution: Taking away 30 removes 2 too many, so 2 must be returned. Adding 2 to both numbers keeps the difference; both methods give 35.
     hi:
       stem: |-
@@ -1090,7 +1090,7 @@ questions:
         1. 30 घटाकर 2 जोड़ना।
         2. इसके बदले 65 − 30 निकालना।
         3. 30 घटाकर 2 और घटाना।
-      options: [1 और 2, 2 और 3, केवल 1, केवल 2]
+      options: [केवल 1 और 2, केवल 2 और 3, केवल 1, केवल 2]
       solution: 30 घटाने पर 2 अधिक घट जाते हैं, इसलिए 2 लौटाने होंगे। दोनों संख्याओं में 2 जोड़ने से अंतर नहीं बदलता; दोनों विधियों से 35 आता है।
   - id: maths-pedagogy-086
     topicId: maths-errors-and-assessment

@@ -740,7 +740,7 @@ questions:
       options: [lengthens cells on the shaded side, lengthens cells on the lighted side, shortens cells on the shaded side, stops cell division on the shaded side]
       solution: Auxin moves to the side away from the light, and cells there grow longer. The unequal growth is called phototropism.
     hi:
-      stem: एक ओर से प्रकाश मिलने पर नया प्ररोह उसी ओर मुड़ता है, क्योंकि ऑक्सिन
+      stem: एक ओर से प्रकाश मिलने पर नया प्ररोह उसी ओर मुड़ता है, क्योंकि ऑक्सिन—
       options: [छाया वाली ओर कोशिकाएँ लंबी करता है, प्रकाश वाली ओर कोशिकाएँ लंबी करता है, छाया वाली ओर कोशिकाएँ छोटी करता है, छाया वाली ओर कोशिका विभाजन रोकता है]
       solution: ऑक्सिन प्रकाश से दूर वाले भाग में जाता है और वहाँ कोशिकाएँ लंबी होती हैं। यह असमान वृद्धि प्रकाशानुवर्तन कहलाती है।
   - id: biology-067

@@ -542,7 +542,7 @@ questions:
       options: ["3 : 1", "1 : 3", "2 : 1", "1 : 2"]
       solution: It has three parts of hydrochloric acid to one of nitric acid. The mixture dissolves gold, which neither acid does alone.
     hi:
-      stem: अम्लराज में सांद्र HCl और सांद्र HNO₃ के आयतनों का अनुपात होता है
+      stem: अम्लराज में सांद्र HCl और सांद्र HNO₃ के आयतनों का अनुपात होता है—
       options: ["3 : 1", "1 : 3", "2 : 1", "1 : 2"]
       solution: इसमें तीन भाग हाइड्रोक्लोरिक और एक भाग नाइट्रिक अम्ल होता है। यह सोने को घोल देता है, जबकि दोनों अम्ल अकेले ऐसा नहीं कर पाते।
   - id: chemistry-049
@@ -718,7 +718,7 @@ questions:
       options: [ionic XY₂, covalent XY₂, ionic X₂Y, covalent X₂Y]
       solution: X loses two electrons and each Y gains one, so electrons are transferred. The compound is magnesium chloride.
     hi:
-      stem: तत्वों X और Y की परमाणु संख्याएँ 12 और 17 हैं। इनका यौगिक होगा
+      stem: तत्वों X और Y की परमाणु संख्याएँ 12 और 17 हैं। इनका यौगिक होगा—
       options: [आयनिक XY₂, सहसंयोजी XY₂, आयनिक X₂Y, सहसंयोजी X₂Y]
       solution: X दो इलेक्ट्रॉन देता है और प्रत्येक Y एक लेता है, अर्थात इलेक्ट्रॉनों का स्थानांतरण होता है। यह यौगिक मैग्नीशियम क्लोराइड है।
   - id: chemistry-065
@@ -817,7 +817,7 @@ questions:
       options: [1000 times that of Y, 3 times that of Y, 1/1000 of that of Y, 100000 times that of Y]
       solution: Each step down the pH scale multiplies the concentration by ten. Three steps give 1000 times.
     hi:
-      stem: विलयन X का pH 2 और Y का pH 5 है। X में हाइड्रोजन आयनों की सांद्रता है
+      stem: विलयन X का pH 2 और Y का pH 5 है। X में हाइड्रोजन आयनों की सांद्रता है—
       options: [Y की 1000 गुनी, Y की 3 गुनी, Y की 1/1000, Y की 100000 गुनी]
       solution: pH एक इकाई घटने पर सांद्रता दस गुनी होती है। तीन इकाइयों के अंतर से यह 1000 गुनी होगी।
   - id: chemistry-074

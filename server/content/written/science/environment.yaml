@@ -568,7 +568,7 @@ questions:
       options: [commensalism, mutualism, parasitism, competition]
       solution: One partner gains and the other is unaffected. In mutualism both gain.
     hi:
-      stem: आम की शाखा पर उगा ऑर्किड पेड़ को न हानि पहुँचाता है, न लाभ। यह संबंध है
+      stem: आम की शाखा पर उगा ऑर्किड पेड़ को न हानि पहुँचाता है, न लाभ। यह संबंध है—
       options: [सहभोजिता, सहोपकारिता, परजीविता, स्पर्धा]
       solution: इसमें एक को लाभ होता है और दूसरा अप्रभावित रहता है। सहोपकारिता में दोनों को लाभ होता है।
   - id: environment-051
@@ -612,7 +612,7 @@ questions:
       options: [expel their partner algae, absorb too much salt, get coated with white sand, grow a thicker skeleton]
       solution: Algae called zooxanthellae give corals their colour and much of their food. Without them the white skeleton shows through.
     hi:
-      stem: असामान्य गर्म जल में प्रवाल विरंजन होता है, क्योंकि प्रवाल
+      stem: असामान्य गर्म जल में प्रवाल विरंजन होता है, क्योंकि प्रवाल—
       options: [सहजीवी शैवाल निकाल देते हैं, बहुत अधिक लवण सोख लेते हैं, सफेद रेत की परत से ढक जाते हैं, मोटा कंकाल बना लेते हैं]
       solution: जूजैंथेली शैवाल प्रवाल को रंग और अधिकांश भोजन देते हैं। उनके बिना सफेद कंकाल दिखने लगता है।
   - id: environment-055

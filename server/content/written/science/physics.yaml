@@ -36,7 +36,7 @@ questions:
       options: [inertia, gravity, buoyancy, elasticity]
       solution: The feet stop with the bus, but the upper body tends to keep moving. Newton’s first law describes this inertia.
     hi:
-      stem: बस के अचानक रुकने पर यात्री आगे की ओर झुक जाते हैं। इसका कारण है
+      stem: बस के अचानक रुकने पर यात्री आगे की ओर झुक जाते हैं। इसका कारण है—
       options: [जड़त्व, गुरुत्व, उत्प्लावन, प्रत्यास्थता]
       solution: पैर बस के साथ रुक जाते हैं, पर ऊपरी शरीर गति में बना रहता है। न्यूटन का पहला नियम इसी जड़त्व को बताता है।
   - id: physics-003
@@ -267,7 +267,7 @@ questions:
       options: [9 times, 3 times, 6 times, 27 times]
       solution: Kinetic energy is ½mv², so it varies as the square of speed. Here 3 × 3 = 9.
     hi:
-      stem: किसी पिंड की चाल तिगुनी करने पर उसकी गतिज ऊर्जा हो जाएगी
+      stem: किसी पिंड की चाल तिगुनी करने पर उसकी गतिज ऊर्जा हो जाएगी—
       options: [9 गुनी, 3 गुनी, 6 गुनी, 27 गुनी]
       solution: गतिज ऊर्जा ½mv² है, अतः यह चाल के वर्ग के समानुपाती है। यहाँ 3 × 3 = 9।
   - id: physics-024
@@ -465,7 +465,7 @@ questions:
       options: [double, half, four times, one-fourth]
       solution: The period varies as the square root of the length. It does not depend on the mass of the bob.
     hi:
-      stem: सरल लोलक की लंबाई चार गुनी करने पर उसका आवर्तकाल हो जाएगा
+      stem: सरल लोलक की लंबाई चार गुनी करने पर उसका आवर्तकाल हो जाएगा—
       options: [दोगुना, आधा, चार गुना, एक-चौथाई]
       solution: आवर्तकाल लंबाई के वर्गमूल के समानुपाती होता है। यह गोलक के द्रव्यमान पर निर्भर नहीं करता।
   - id: physics-042
@@ -487,7 +487,7 @@ questions:
       options: [stays the same, rises slightly, falls slightly, first rises and then falls]
       solution: Floating ice displaces its own weight of water. The meltwater fills exactly that displaced volume.
     hi:
-      stem: गिलास के शुद्ध जल में शुद्ध बर्फ का टुकड़ा तैर रहा है। उसके पिघलने पर जल का स्तर
+      stem: गिलास के शुद्ध जल में शुद्ध बर्फ का टुकड़ा तैर रहा है। उसके पिघलने पर जल का स्तर—
       options: [वही रहेगा, थोड़ा बढ़ेगा, थोड़ा घटेगा, पहले बढ़ेगा फिर घटेगा]
       solution: तैरती बर्फ अपने भार के बराबर जल हटाती है। पिघलकर बना जल ठीक उतना ही आयतन भरता है।
   - id: physics-044
@@ -597,7 +597,7 @@ questions:
       options: [Doppler effect, Raman effect, Tyndall effect, Compton effect]
       solution: Relative motion between source and listener changes the observed frequency. Speed guns use the same effect.
     hi:
-      stem: पास आती रेलगाड़ी का हॉर्न तीखा और दूर जाती का मोटा सुनाई देता है। यह है
+      stem: पास आती रेलगाड़ी का हॉर्न तीखा और दूर जाती का मोटा सुनाई देता है। यह है—
       options: [डॉप्लर प्रभाव, रमन प्रभाव, टिंडल प्रभाव, कॉम्पटन प्रभाव]
       solution: स्रोत और श्रोता की सापेक्ष गति से आभासी आवृत्ति बदलती है। स्पीड गन भी इसी प्रभाव पर काम करती है।
   - id: physics-054
@@ -619,7 +619,7 @@ questions:
       options: [4R, 2R, R/2, R/4]
       solution: The volume is fixed, so doubling the length halves the cross-section. Each change doubles the resistance, giving 4R.
     hi:
-      stem: R प्रतिरोध के तार को एकसमान खींचकर लंबाई दोगुनी कर दी जाती है। नया प्रतिरोध होगा
+      stem: R प्रतिरोध के तार को एकसमान खींचकर लंबाई दोगुनी कर दी जाती है। नया प्रतिरोध होगा—
       options: [4R, 2R, R/2, R/4]
       solution: आयतन नियत है, अतः लंबाई दोगुनी होने पर अनुप्रस्थ काट आधी होती है। दोनों परिवर्तन प्रतिरोध को दोगुना करते हैं, जिससे 4R मिलता है।
   - id: physics-056
@@ -762,7 +762,7 @@ questions:
       options: [real and twice the size, virtual and twice the size, real and half the size, virtual and half the size]
       solution: The focal length is 10 cm, and the mirror formula puts the image 30 cm in front. It is real, inverted and 30/15 = 2 times as large.
     hi:
-      stem: 20 cm वक्रता त्रिज्या के अवतल दर्पण के सामने 15 cm पर वस्तु रखी है। प्रतिबिंब होगा
+      stem: 20 cm वक्रता त्रिज्या के अवतल दर्पण के सामने 15 cm पर वस्तु रखी है। प्रतिबिंब होगा—
       options: [वास्तविक और दोगुना, आभासी और दोगुना, वास्तविक और आधा, आभासी और आधे आकार का]
       solution: फोकस दूरी 10 cm है और दर्पण सूत्र से प्रतिबिंब 30 cm सामने बनता है। वह वास्तविक, उलटा और 30/15 = 2 गुना होगा।
   - id: physics-069
