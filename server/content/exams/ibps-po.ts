@@ -26,7 +26,7 @@ export const IBPS_PO: ExamDefinition = {
       },
     ],
     timingGroups: [{ durationMin: 20 }, { durationMin: 20 }, { durationMin: 20 }],
-    levelWeights: LEVEL_WEIGHTS.graduate,
+    levelWeights: LEVEL_WEIGHTS.banking,
     choices: [],
     sections: [
       {

@@ -47,8 +47,7 @@ export const RRB_NTPC: ExamDefinition = {
           physics: 3,
           chemistry: 3,
           biology: 3,
-          environment: 1,
-        }),
+        }).concat(takeFromTopic(1, 'environment', 'pollution-and-conservation')),
       },
       {
         id: 'maths',

@@ -13,6 +13,7 @@ export const LEVEL_WEIGHTS = {
   class10: { easy: 11, medium: 8, hard: 1, advanced: 0 },
   class12: { easy: 5, medium: 10, hard: 4, advanced: 1 },
   graduate: { easy: 2, medium: 7, hard: 8, advanced: 3 },
+  banking: { easy: 0, medium: 8, hard: 9, advanced: 3 },
   even: { easy: 1, medium: 1, hard: 1, advanced: 1 },
 };
 

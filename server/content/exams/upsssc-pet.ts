@@ -108,7 +108,7 @@ export const UPSSSC_PET: ExamDefinition = {
         'awareness',
         { en: 'General Awareness', hi: 'सामान्य जागरूकता' },
         SHORT_TITLES.awareness,
-        takeFromChapters(10, 'culture', 'sports-and-organisations', 'uttar-pradesh', 'environment'),
+        takeFromChapters(10, 'culture', 'sports-and-organisations', 'uttar-pradesh'),
       ),
       createSection(
         'passages',
