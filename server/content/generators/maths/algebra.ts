@@ -1,5 +1,6 @@
 import { formatNumber } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
+import { getHcf } from '../support/integer-math.js';
 import { createNumericProblem } from '../support/worked-problem.js';
 import {
   askValue,
@@ -79,7 +80,7 @@ const problemTypes: ProblemType[] = [
       const [x, y] = [random.integer(2, 12), random.integer(2, 9)];
       const [a, b, c, d] = random.sample([2, 3, 4, 5, 7], 4);
       const [first, second] = [a * x + b * y, c * x - d * y];
-      if (second <= 0) return undefined;
+      if (second <= 0 || getHcf(b, d) > 1 || getHcf(a, b) > 1 || getHcf(c, d) > 1) return undefined;
       return createNumericProblem(random, {
         parameters: {
           rows: [

@@ -119,12 +119,12 @@ const problemTypes: ProblemType[] = [
         }),
         stem: {
           en: formatEn`The ${m} students of section A average ${a} marks, and the ${n} students of section B average ${b} marks. What is the average of both sections together?`,
-          hi: formatHi`वर्ग A के ${m} विद्यार्थियों के औसत अंक ${a} और वर्ग B के ${n} विद्यार्थियों के औसत अंक ${b} हैं। दोनों वर्गों का संयुक्त औसत कितना है?`,
+          hi: formatHi`सेक्शन A के ${m} विद्यार्थियों के औसत अंक ${a} और सेक्शन B के ${n} विद्यार्थियों के औसत अंक ${b} हैं। दोनों सेक्शनों का संयुक्त औसत कितना है?`,
         },
         solution: formatSteps`
           [Total marks|कुल अंक] = ${m} × ${a} + ${n} × ${b} = ${m * a + n * b}
           [Average|औसत] = ${m * a + n * b} ÷ ${m + n} = ${average}
-          [The sections differ in size, so the mean of the two averages is wrong.|वर्गों में विद्यार्थियों की संख्या अलग-अलग है, इसलिए दोनों औसतों का सीधा औसत लेना गलत है।]`,
+          [The sections differ in size, so the mean of the two averages is wrong.|सेक्शनों में विद्यार्थियों की संख्या अलग-अलग है, इसलिए दोनों औसतों का सीधा औसत लेना गलत है।]`,
       };
     },
   },

@@ -128,7 +128,7 @@ const problemTypes: ProblemType[] = [
       const [ad, db] = random.sample([3, 4, 5, 6, 8, 9, 10], 2);
       const bc = random.integer(10, 28);
       const [ab, share] = [ad + db, ad / (ad + db)];
-      if (bc > 1.6 * ab || bc < 0.7 * ab) return undefined;
+      if (bc === ab || bc > 1.6 * ab || bc < 0.7 * ab) return undefined;
       const { A, B, C } = constructTriangleBySides(bc, 1.1 * ab, ab);
       return createNumericProblem(random, {
         parameters: { ad, db, bc },

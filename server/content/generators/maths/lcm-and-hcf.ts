@@ -3,7 +3,14 @@ import type { Random } from 'random-js';
 import { formatNumber, isExact } from '../number-format.js';
 import type { ChapterGenerator, ProblemType } from '../problem-type.js';
 import { joinList } from '../support/bilingual-text.js';
-import { drawAscending, drawCoprimes, getDigits, getHcf, getLcm } from '../support/integer-math.js';
+import {
+  createRange,
+  drawAscending,
+  drawCoprimes,
+  getDigits,
+  getHcf,
+  getLcm,
+} from '../support/integer-math.js';
 import { buildChoices } from '../support/numeric-choices.js';
 import { formatSeconds } from '../support/unit-formats.js';
 import { formatFactorisation } from './support/arithmetic-notation.js';
@@ -26,6 +33,13 @@ function drawDivisors(
 
 function formatFactorisations(values: number[]): string {
   return values.map((value) => `${value} = ${formatFactorisation(value)}`).join('\n');
+}
+
+/** The factors of any of `values` other than `hcf`, nearest to `hcf` first. */
+function listNearbyFactors(values: number[], hcf: number): number[] {
+  return createRange(2, 3 * hcf)
+    .filter((factor) => factor !== hcf && values.some((value) => value % factor === 0))
+    .sort((left, right) => Math.abs(left - hcf) - Math.abs(right - hcf));
 }
 
 const problemTypes: ProblemType[] = [
@@ -62,7 +76,10 @@ const problemTypes: ProblemType[] = [
       const values = drawCoprimes(random, 3, 2, 9).map((value) => value * hcf);
       return {
         parameters: { values },
-        ...buildChoices(random, hcf, [getHcf(values[0], values[1]), hcf / 2, hcf * 2]),
+        ...buildChoices(random, hcf, [
+          getHcf(values[0], values[1]),
+          ...listNearbyFactors(values, hcf),
+        ]),
         stem: {
           en: formatEn`Find the HCF of ${joinList(values)}.`,
           hi: formatHi`${joinList(values)} का महत्तम समापवर्तक (म.स.) ज्ञात कीजिए।`,

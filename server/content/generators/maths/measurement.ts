@@ -177,6 +177,7 @@ const problemTypes: ProblemType[] = [
         },
         answer,
         mistakes: [answer + 60, departure - arrival, answer - 60, answer + 40, answer - 20],
+        step: 10,
         format: (amount) => formatCompound(amount, DURATION),
         steps: [
           { en: `Until midnight: ${before.en}`, hi: `मध्यरात्रि तक: ${before.hi}` },

@@ -288,7 +288,7 @@ const problemTypes: ProblemType[] = [
         },
         solution: formatSteps`
           [${base} divided by ${prime} leaves ${residue}.|${base} को ${prime} से भाग देने पर ${residue} शेष बचता है।]
-          [${prime} is prime, so by Fermat's theorem ${formatPower(residue, prime - 1)} leaves 1.|${prime} अभाज्य है, अतः फ़र्मा की प्रमेय से ${formatPower(residue, prime - 1)} का शेषफल 1 है।]
+          [${prime} is prime, so by Fermat's theorem ${formatPower(residue, prime - 1)} leaves 1.|${prime} अभाज्य है, अतः फ़र्मा के प्रमेय से ${formatPower(residue, prime - 1)} का शेषफल 1 है।]
           ${exponent} = ${prime - 1} × ${cycleCount} + ${rest}
           ${formatPower(residue, rest)} = ${residue ** rest}; [its remainder by ${prime}|इसे ${prime} से भाग देने पर शेषफल] = ${remainder}`,
       };

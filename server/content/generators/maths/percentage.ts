@@ -16,7 +16,7 @@ const problemTypes: ProblemType[] = [
       const remaining = (total * (100 - percent)) / 100;
       return {
         parameters: { total, percent },
-        ...buildChoices(random, remaining, [total - remaining, total - percent], formatNumber, {
+        ...buildChoices(random, remaining, [total - remaining], formatNumber, {
           max: total,
         }),
         stem: random.pick([

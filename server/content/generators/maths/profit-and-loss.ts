@@ -41,7 +41,7 @@ const problemTypes: ProblemType[] = [
       const gain = (cost * profit) / 100;
       return {
         parameters: { cost, profit },
-        ...buildChoices(random, cost + gain, [cost + profit, cost - gain], formatRupees, {
+        ...buildChoices(random, cost + gain, [cost - gain], formatRupees, {
           step: cost / 20,
         }),
         stem: {

@@ -34,7 +34,7 @@ const problemTypes: ProblemType[] = [
         },
         solution: formatSteps`
           [Total work (LCM)|कुल काम (ल.स.)] = ${work} [units|इकाई]
-          [Work per day|प्रतिदिन काम] = ${p} + ${q} = ${p + q}
+          [Work per day|प्रतिदिन काम] = ${work}/${a} + ${work}/${b} = ${p} + ${q} = ${p + q}
           [Time|समय] = ${work} ÷ ${p + q} = ${formatDays(work / (p + q))}`,
       };
     },
@@ -304,7 +304,7 @@ const problemTypes: ProblemType[] = [
           hi: formatHi`एक ठेकेदार को ${deadline} दिन में एक सड़क बनानी है। ${count} मज़दूर प्रतिदिन ${hours} घंटे काम करके ${elapsed} दिन में केवल ${done}/${whole} भाग बना पाते हैं। यदि अब सभी प्रतिदिन ${newHours} घंटे काम करें, तो समय पर काम पूरा करने के लिए कितने अतिरिक्त मज़दूर चाहिए?`,
         },
         solution: formatSteps`
-          [Work done : work left|पूरा काम : शेष काम] = ${done} : ${whole - done}; [days left|शेष दिन] = ${remainingDays}
+          [Work done : work left|हो चुका काम : शेष काम] = ${done} : ${whole - done}; [days left|शेष दिन] = ${remainingDays}
           (${count} × ${elapsed} × ${hours}) ÷ ${done} = (x × ${remainingDays} × ${newHours}) ÷ ${whole - done} ⇒ x = ${needed}
           [Extra workers|अतिरिक्त मज़दूर] = ${needed} − ${count} = ${needed - count}`,
       };

@@ -163,9 +163,9 @@ const problemTypes: ProblemType[] = [
         parameters: { major, minor, target, k },
         stem: askAcuteValue(`${major} θ + ${minor} θ = ${k}`, `${target} θ`),
         answer: [minus, plus],
+        upperBound: 1,
         mistakes: [
           [2 * k, plus],
-          [plus, minus],
           [2 * k, minus],
           [k - 1, k + 1],
           [k * k, plus],

@@ -89,14 +89,18 @@ function formatOption(relation: Relation): BilingualText {
 }
 
 /** Relations of the same length and gender as `relation`, the most similar first. */
+/** With `isOriginMale`, omits a man's husband and a woman's wife, which no reader would select. */
 function createRelationChoices(
   random: Random,
   relation: Relation,
+  isOriginMale?: boolean,
 ): { answer: BilingualText; distractors: BilingualText[] } {
   const countSharedLinks = (other: Relation): number =>
     other.filter((term, index) => term.link === relation[index].link).length;
   const candidates = RELATIONS_BY_LENGTH[relation.length].filter(
-    (other) => other.at(-1)?.isMale === relation.at(-1)?.isMale,
+    (other) =>
+      other.at(-1)?.isMale === relation.at(-1)?.isMale &&
+      !(other[0].link === 'spouse' && other[0].isMale === isOriginMale),
   );
   const similar = random
     .shuffle(candidates)
@@ -218,7 +222,7 @@ function createPhotographProblem(linkCount: number, relationLengths: number[]): 
         en: `Pointing to a ${person.en} in a photograph, ${speaker.en} said, “${pronoun} is ${spoken.en}.” How is the ${person.en} in the photograph related to ${speaker.en}?`,
         hi: `एक तस्वीर में एक ${person.hi} की ओर इशारा करते हुए ${speaker.hi} ने कहा, “यह ${spoken.hi} है।” तस्वीर ${chain[linkCount - 1].isMale ? 'वाले' : 'वाली'} ${person.hi} का ${speaker.hi} से क्या संबंध है?`,
       },
-      ...createRelationChoices(random, relation),
+      ...createRelationChoices(random, relation, isOriginMale),
       solution: joinLines(
         {
           en: 'Start from the speaker and take one relation at a time.',

@@ -37,6 +37,7 @@ const ITEM_KINDS = {
   words: { en: 'words', hi: 'शब्दों' },
   wordPairs: { en: 'word pairs', hi: 'शब्द-युग्मों' },
   numbers: { en: 'numbers', hi: 'संख्याओं' },
+  numberPairs: { en: 'number pairs', hi: 'संख्या-युग्मों' },
   numberGroups: { en: 'number groups', hi: 'संख्या-समूहों' },
   clusters: { en: 'letter clusters', hi: 'अक्षर-समूहों' },
 };
@@ -76,12 +77,12 @@ function createWordOutlier(level: keyof typeof CATEGORY_PAIRS): Generate {
       [outlier, ...members],
       [
         {
-          en: `${memberList.en} are ${category.name.en}.`,
+          en: `Three are ${category.name.en}: ${memberList.en}.`,
           hi: `${memberList.hi} ${category.name.hi} हैं।`,
         },
         {
-          en: `${outlier.en} is one of the ${otherCategory.name.en}.`,
-          hi: `${outlier.hi} का वर्ग अलग है: ${otherCategory.name.hi}।`,
+          en: `${outlier.en} belongs to another class: ${otherCategory.name.en}.`,
+          hi: `‘${outlier.hi}’ का वर्ग अलग है: ${otherCategory.name.hi}।`,
         },
       ],
     );
@@ -184,7 +185,8 @@ function createTupleOutlier(createRule: NumberRuleFactory): Generate {
     const outlierValue = rule.evaluate(baseTuple) + 2 * drawSigned(random, 1, 3);
     const tuples = [baseTuple.with(-1, outlierValue), ...validTuples];
     if (outlierValue < 1 || hasSecondOutlier(tuples, TUPLE_PROPERTIES)) return;
-    return createProblem(ITEM_KINDS.numberGroups, tuples.map(formatTuple), [
+    const kind = baseTuple.length === 2 ? ITEM_KINDS.numberPairs : ITEM_KINDS.numberGroups;
+    return createProblem(kind, tuples.map(formatTuple), [
       describeNumberRule(rule),
       ...validTuples.map((tuple) => formatCalculation(rule, tuple)),
       `${formatCalculation(rule, baseTuple)} ≠ ${outlierValue}`,

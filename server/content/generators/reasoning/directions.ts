@@ -2,7 +2,13 @@ import { sum } from 'es-toolkit';
 import type { Random } from 'random-js';
 import type { BilingualText } from '../../../src/common/localized-text.js';
 import type { ChapterGenerator, OptionText, Problem } from '../problem-type.js';
-import { composeText, joinLines, joinTexts, stateAnswer } from '../support/bilingual-text.js';
+import {
+  composeText,
+  joinLines,
+  joinList,
+  joinTexts,
+  stateAnswer,
+} from '../support/bilingual-text.js';
 import { getModulo } from '../support/integer-math.js';
 import { drawDistractors } from '../support/numeric-choices.js';
 import { formatMetres } from '../support/unit-formats.js';
@@ -58,16 +64,15 @@ function getTurn(legs: Leg[], index: number): BilingualText {
 
 function describeWalk(person: NamedPerson, legs: Leg[], endLabel: string): BilingualText {
   const direction = getDirection(legs[0].heading);
-  const laterLegs = joinTexts(
+  const laterLegs = joinList(
     legs.slice(1).map(({ length }, index) => {
       const side = getTurn(legs, index + 1);
-      return { en: `turns ${side.en} and walks ${length} m`, hi: `${side.hi} मुड़कर ${length} मीटर` };
+      return { en: `turns ${side.en} to walk ${length} m`, hi: `${side.hi} मुड़कर ${length} मीटर` };
     }),
-    ', ',
   );
   return {
-    en: `From point O, ${person.en} walks ${legs[0].length} m ${direction.en}. Then ${person.pronoun} ${laterLegs.en}, and stops at point ${endLabel}.`,
-    hi: `${person.hi} बिंदु O से ${direction.hi} की ओर ${legs[0].length} मीटर चल${person.verbEnding} है। फिर वह क्रम से ${laterLegs.hi} चलकर बिंदु ${endLabel} पर रुक${person.verbEnding} है।`,
+    en: `From point O, ${person.en} walks ${legs[0].length} m ${direction.en}. Then ${person.pronoun} ${laterLegs.en}, stopping at point ${endLabel}.`,
+    hi: `${person.hi} बिंदु O से ${direction.hi} की ओर ${legs[0].length} मीटर चल${person.verbEnding} है। फिर वह ${laterLegs.hi} चलकर बिंदु ${endLabel} पर रुक${person.verbEnding} है।`,
   };
 }
 

@@ -18,7 +18,7 @@ export default {
   topics: [
     {
       id: 'figure-series-and-images',
-      title: { en: 'Figure series and images', hi: 'आकृति श्रृंखला और प्रतिबिंब' },
+      title: { en: 'Figure series and images', hi: 'आकृति शृंखला और प्रतिबिंब' },
     },
     {
       id: COUNTING_TOPIC_ID,

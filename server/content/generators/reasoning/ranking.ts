@@ -50,13 +50,16 @@ function createProblem(random: Random, problem: CountProblem): Problem {
 function generateTotal(random: Random): Problem {
   const [person] = drawPersons(random, 1);
   const [left, right] = [random.integer(6, 30), random.integer(6, 30)];
+  const [fromLeft, fromRight] = [left, right].map(formatOrdinal);
   const answer = left + right - 1;
   return createProblem(random, {
     parameters: { left, right },
     sentences: [
       ROW_INTRODUCTION,
-      stateRank(person, left, LEFT),
-      stateRank(person, right, RIGHT),
+      {
+        en: `${person.en} is ${fromLeft.en} from ${LEFT.en} and ${fromRight.en} from ${RIGHT.en}.`,
+        hi: `${person.hi} ${LEFT.hi} से ${fromLeft.hi} और ${RIGHT.hi} से ${fromRight.hi} स्थान पर है।`,
+      },
       TOTAL_QUESTION,
     ],
     steps: [

@@ -34,11 +34,13 @@ import {
 import {
   describeLocation,
   explainPuzzle,
+  formatPlacement,
   introducePuzzle,
   stateClue,
   type Cast,
 } from './support/puzzle-text.js';
 
+const DERIVATION_HEADING = { en: 'How to find the arrangement:', hi: 'व्यवस्था ऐसे बनती है:' };
 const COLOURS: BilingualText[] = [
   { en: 'red', hi: 'लाल' },
   { en: 'blue', hi: 'नीला' },
@@ -247,13 +249,27 @@ function generatePuzzleSet(random: Random, layout: Layout, level: Level): Proble
     introducePuzzle(layout, cast),
     ...(level === 'easy' ? clues : random.shuffle(clues)),
   );
+  // The five solutions share the long derivation, so each starts with its own answer.
+  const label = {
+    en: `Final arrangement, ${layout.readingOrder.en}`,
+    hi: `अंतिम व्यवस्था, ${layout.readingOrder.hi}`,
+  };
+  const [placement] = puzzle.steps[puzzle.steps.length - 1].cases;
+  const arrangement = composeText`${label}:\n${formatPlacement(cast, placement)}`;
   const derivation = explainPuzzle(puzzle, cast, layout.readingOrder, formatClue);
   return {
     stimulus: { passage },
     problems: questions.map(({ conclusion, ...question }) => ({
       ...question,
       parameters: { passage: passage.en, stem: question.stem.en },
-      solution: joinLines(derivation, conclusion, stateAnswer(question.answer)),
+      solution: joinLines(
+        arrangement,
+        conclusion,
+        stateAnswer(question.answer),
+        '',
+        DERIVATION_HEADING,
+        derivation,
+      ),
     })),
   };
 }

@@ -16,7 +16,7 @@ import {
 
 const MISSING_TERM_PROMPT: BilingualText = {
   en: 'What should replace the question mark (?) in the following series?',
-  hi: 'निम्नलिखित श्रृंखला में प्रश्नचिह्न (?) के स्थान पर क्या आएगा?',
+  hi: 'निम्नलिखित शृंखला में प्रश्नचिह्न (?) के स्थान पर क्या आएगा?',
 };
 const LETTER_STEP_HINT: BilingualText = {
   en: 'Follow each place in the terms separately (A follows Z).',
@@ -25,6 +25,14 @@ const LETTER_STEP_HINT: BilingualText = {
 const LETTER_TERM_COUNT = 5;
 const BLANK_SERIES_LETTERS = 'abcdefghkmnpqrstuwxyz'.split('');
 const MAX_CORRECTION = 30;
+
+/** True when both series rise and fall at the same indexes, so their shape reveals no key. */
+function hasSameTrend(first: number[], second: number[]): boolean {
+  const [firstSigns, secondSigns] = [first, second].map((terms) =>
+    getDifferences(terms).map(Math.sign),
+  );
+  return firstSigns.every((sign, index) => sign === secondSigns[index]);
+}
 
 function createMissingNumber(createSeries: SeriesFactory): Generate {
   return (random) => {
@@ -35,6 +43,7 @@ function createMissingNumber(createSeries: SeriesFactory): Generate {
     const mistakes = Math.abs(repeatedDifference - answer) < answer / 3 ? [repeatedDifference] : [];
     const distractors = drawDistractors(random, answer, mistakes, { step: random.pick([1, 2, 4]) });
     if (distractors.some((value) => fitsCommonSeriesRule(terms.with(index, value)))) return;
+    if (distractors.some((value) => !hasSameTrend(terms.with(index, value), terms))) return;
     const shownTerms = terms.map(String).with(index, '?');
     return {
       parameters: { shownTerms },
@@ -57,13 +66,13 @@ function createWrongNumber(factories: SeriesFactory[]): Generate {
         fitsCommonSeriesRule(shownTerms.with(index, shownTerms[index] + correction)),
       );
     if (new Set(shownTerms).size < terms.length || wrongTerm < 1) return;
-    if (otherIndexes.some(isCorrectableAt)) return;
+    if (otherIndexes.some(isCorrectableAt) || !hasSameTrend(shownTerms, terms)) return;
     return {
       parameters: { shownTerms },
       stem: joinLines(
         {
           en: 'One term of the following series is wrong. Find the wrong term.',
-          hi: 'निम्नलिखित श्रृंखला में एक पद गलत है। गलत पद ज्ञात कीजिए।',
+          hi: 'निम्नलिखित शृंखला में एक पद गलत है। गलत पद ज्ञात कीजिए।',
         },
         shownTerms.join(', '),
       ),
@@ -201,7 +210,7 @@ function createBlankSeries(blockLength: number, blankCount: number): Generate {
       stem: joinLines(
         {
           en: 'Which letters, placed in the blanks from left to right, complete the series?',
-          hi: 'रिक्त स्थानों में बाएँ से दाएँ क्रम से कौन-से अक्षर रखने पर श्रृंखला पूरी होगी?',
+          hi: 'रिक्त स्थानों में बाएँ से दाएँ क्रम से कौन-से अक्षर रखने पर शृंखला पूरी होगी?',
         },
         pattern,
       ),
@@ -237,10 +246,10 @@ function createTopicTypes(
 export default {
   id: 'series',
   subjectId: 'reasoning',
-  title: { en: 'Series', hi: 'श्रृंखला' },
+  title: { en: 'Series', hi: 'शृंखला' },
   topics: [
-    { id: 'number-series', title: { en: 'Number series', hi: 'संख्या श्रृंखला' } },
-    { id: 'letter-series', title: { en: 'Letter series', hi: 'अक्षर श्रृंखला' } },
+    { id: 'number-series', title: { en: 'Number series', hi: 'संख्या शृंखला' } },
+    { id: 'letter-series', title: { en: 'Letter series', hi: 'अक्षर शृंखला' } },
   ],
   problemTypes: [
     ...createTopicTypes(

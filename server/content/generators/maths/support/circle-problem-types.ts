@@ -71,6 +71,7 @@ const problemTypes: ProblemType[] = [
           hi: `केंद्र O वाले वृत्त की त्रिज्या ${radius} सेमी है। जीवा AB पर डाले गए लंब OM की लंबाई ${distance} सेमी है। AB ज्ञात कीजिए।`,
         },
         answer: 2 * half,
+        upperBound: 2 * radius,
         mistakes: [half, 2 * (radius - distance), 2 * distance, radius + distance],
         format: formatCentimetres,
         steps: [

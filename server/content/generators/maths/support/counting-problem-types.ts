@@ -34,7 +34,7 @@ const problemTypes: ProblemType[] = [
         stem: random.pick([
           {
             en: `Each of ${count} people at a meeting shakes hands once with every other person. How many handshakes take place?`,
-            hi: `एक बैठक में ${count} व्यक्तियों में से प्रत्येक, हर दूसरे व्यक्ति से एक बार हाथ मिलाता है। कुल कितनी बार हाथ मिलाए जाते हैं?`,
+            hi: `एक बैठक में ${count} व्यक्ति हैं और प्रत्येक व्यक्ति शेष सभी से एक-एक बार हाथ मिलाता है। कुल कितनी बार हाथ मिलाए जाते हैं?`,
           },
           {
             en: `Each of ${count} teams in a tournament plays every other team once. How many matches are played?`,

@@ -75,8 +75,8 @@ function introduceData({ context, measures, grandTotal }: DataSet): BilingualTex
   const { categories, first, second, total } = context;
   const hasParts = measures.length > 1;
   const introduction = {
-    en: `The data below is about the ${total.en} in five ${categories.en}, A to E.${hasParts ? ` There are only ${first.en} and ${second.en}.` : ''}`,
-    hi: `नीचे पाँच ${categories.hi} (A से E) में ${total.hi}${hasParts ? ` (केवल ${first.hi} और ${second.hi})` : ''} के आँकड़े दिए गए हैं।`,
+    en: `The data below is about the ${total.en} in five ${categories.en}, A to E.${hasParts ? ` They are either ${first.en} or ${second.en}.` : ''}`,
+    hi: `नीचे पाँच ${categories.hi} (A से E) में ${total.hi} के आँकड़े दिए गए हैं।${hasParts ? ` इनमें केवल ${first.hi} और ${second.hi} को गिना गया है।` : ''}`,
   };
   const totalNote = {
     en: `There are ${grandTotal} ${total.en} in all.`,

@@ -217,18 +217,21 @@ export function drawDataQuestions(
   level: Level,
 ): Problem[] | undefined {
   const problems: Problem[] = [];
+  const usedOperands = new Set<string>();
   for (const plan of QUESTION_PLANS[level]) {
-    const problem = drawQuestion(random, dataSet, plan);
+    const problem = drawQuestion(random, dataSet, plan, usedOperands);
     if (!problem) return undefined;
     problems.push(problem);
   }
   return problems;
 }
 
+/** Adds the question's operands to `usedOperands`, so that no question answers another. */
 function drawQuestion(
   random: Random,
   dataSet: DataSet,
   [kind, categoryCount]: QuestionPlan,
+  usedOperands: Set<string>,
 ): Problem | undefined {
   const { measures, grandTotal } = dataSet;
   const derivedParts = (['first', 'second'] as const).filter((part) => !measures.includes(part));
@@ -243,8 +246,11 @@ function drawQuestion(
           ];
     const x = createQuantity(dataSet, parts[0], indexes.slice(0, categoryCount));
     const y = createQuantity(dataSet, parts[1], indexes.slice(-categoryCount));
-    const problem = x.value === y.value ? undefined : QUESTION_BUILDERS[kind](random, x, y);
+    const operands = [x.subject.en, y.subject.en].sort().join();
+    if (x.value === y.value || usedOperands.has(operands)) continue;
+    const problem = QUESTION_BUILDERS[kind](random, x, y);
     if (!problem) continue;
+    usedOperands.add(operands);
     const columns = Object.fromEntries(
       measures.map((measure) => [measure, formatColumn(dataSet, measure)]),
     );

@@ -28,11 +28,11 @@ export interface DataSet {
 const CONTEXTS: DataContext[] = [
   ['school|विद्यालय', 'schools|विद्यालयों', 'students|विद्यार्थियों', 'boys|लड़कों', 'girls|लड़कियों'],
   [
-    'village|गाँव',
-    'villages|गाँवों',
-    'voters|मतदाताओं',
-    'male voters|पुरुष मतदाताओं',
-    'female voters|महिला मतदाताओं',
+    'hospital|अस्पताल',
+    'hospitals|अस्पतालों',
+    'patients|रोगियों',
+    'male patients|पुरुष रोगियों',
+    'female patients|महिला रोगियों',
   ],
   [
     'library|पुस्तकालय',

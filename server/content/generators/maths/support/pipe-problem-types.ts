@@ -27,7 +27,7 @@ const problemTypes: ProblemType[] = [
         },
         solution: formatSteps`
           [Capacity (LCM)|टंकी की धारिता (ल.स.)] = ${work} [units|इकाई]
-          [Net filling per minute|प्रति मिनट कुल भराव] = ${p} − ${q} = ${p - q}
+          [Net filling per minute|प्रति मिनट कुल भराव] = ${work}/${a} − ${work}/${b} = ${p} − ${q} = ${p - q}
           [Time|समय] = ${work} ÷ ${p - q} = ${formatMinutes(work / (p - q))}`,
       };
     },
@@ -82,7 +82,7 @@ const problemTypes: ProblemType[] = [
         ),
         stem: {
           en: formatEn`A leak empties a full tank in ${leak} hours. With an inlet that admits ${inflow} litres a minute also open, the full tank empties in ${slowed} hours. What is the capacity of the tank?`,
-          hi: formatHi`एक रिसाव से भरी हुई टंकी ${leak} घंटे में खाली हो जाती है। यदि ${inflow} लीटर प्रति मिनट पानी भरने वाला नल भी खुला हो, तो भरी टंकी ${slowed} घंटे में खाली होती है। टंकी की धारिता कितनी है?`,
+          hi: formatHi`पानी से भरी एक टंकी रिसाव के कारण ${leak} घंटे में खाली हो जाती है। यदि ${inflow} लीटर प्रति मिनट पानी भरने वाला नल भी खुला हो, तो भरी टंकी ${slowed} घंटे में खाली होती है। टंकी की धारिता कितनी है?`,
         },
         solution: formatSteps`
           [Part filled by the inlet per hour|नल द्वारा प्रति घंटा भरा भाग] = 1/${leak} − 1/${slowed} = 1/${hours}

@@ -199,7 +199,7 @@ export function generateRepeatedCalendar(random: Random): Problem | undefined {
     ),
     solution: {
       en: `An ordinary year has 1 odd day and a leap year has 2. Add them until the sum is a multiple of 7 and the next year is ordinary, like ${year}.\n${year} to ${answer - 1}: ${sumText}\nSo the calendar repeats in ${answer}.`,
-      hi: `साधारण वर्ष में 1 और लीप वर्ष में 2 विषम दिन होते हैं। इन्हें तब तक जोड़िए जब तक योग 7 का गुणज न हो जाए और अगला वर्ष भी ${year} की तरह साधारण न हो।\n${year} से ${answer - 1} तक: ${sumText}\nअतः वही कैलेंडर ${answer} में आएगा।`,
+      hi: `साधारण वर्ष में 1 और लीप वर्ष में 2 विषम दिन होते हैं। इन्हें जोड़ते जाइए। कैलेंडर तब दोहराता है जब योग 7 का गुणज हो और अगला वर्ष भी ${year} की तरह साधारण हो।\n${year} से ${answer - 1} तक: ${sumText}\nअतः वही कैलेंडर ${answer} में आएगा।`,
     },
   };
 }

@@ -12,6 +12,12 @@ const MINUTES_PER_DIAL = 720;
 const MINUTES: BilingualText = { en: 'minutes', hi: 'मिनट' };
 
 /** Minutes after 12 o'clock as "h:mm" on a 12-hour dial. */
+/** The Hindi name of the part of the day, for a time from noon in `minutes` since midnight. */
+function getDayPeriod(minutes: number): string {
+  if (minutes < 16 * 60) return 'दोपहर';
+  return minutes < 20 * 60 ? 'शाम' : 'रात';
+}
+
 function formatTime(minuteCount: number): string {
   const dialMinutes = getModulo(minuteCount, MINUTES_PER_DIAL);
   return `${Math.floor(dialMinutes / 60) || 12}:${String(dialMinutes % 60).padStart(2, '0')}`;
@@ -168,11 +174,11 @@ export function generateFaultyClock(random: Random, isTrueTimeAsked: boolean): P
   const question = isTrueTimeAsked
     ? {
         en: `What is the true time when it shows ${shownText} p.m. that day?`,
-        hi: `उसी दिन दोपहर के बाद जब यह ${shownText} दिखाती है, तब सही समय क्या है?`,
+        hi: `उसी दिन जब यह ${getDayPeriod(trueTime + error)} ${shownText} बजे का समय दिखाती है, तब सही समय क्या है?`,
       }
     : {
         en: `What time does it show when the true time is ${trueText} p.m. that day?`,
-        hi: `उसी दिन दोपहर के बाद जब सही समय ${trueText} है, तब यह क्या समय दिखाएगी?`,
+        hi: `उसी दिन ${getDayPeriod(trueTime)} को जब सही समय ${trueText} है, तब यह क्या समय दिखाएगी?`,
       };
   const solution = isTrueTimeAsked
     ? {

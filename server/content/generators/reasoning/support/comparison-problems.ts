@@ -113,7 +113,7 @@ export function createScorePuzzle(size: number, maxCaseCount: number): Generate 
         joinTexts(clues.map(formatClue).map(appendFullStop), ' '),
         {
           en: `Who ranks ${ordinal.en} from the top?`,
-          hi: `ऊपर से ${ordinal.hi} स्थान पर कौन है?`,
+          hi: `अंकों के घटते क्रम में ${ordinal.hi} स्थान पर कौन है?`,
         },
       ),
       answer: labels[person],

@@ -2,7 +2,7 @@ import type { Random } from 'random-js';
 import type { BilingualText } from '../../../../src/common/localized-text.js';
 import { formatSigned } from '../../number-format.js';
 import { composeText, joinLines } from '../../support/bilingual-text.js';
-import { createRange, drawSigned } from '../../support/integer-math.js';
+import { createRange, drawSigned, isConstant } from '../../support/integer-math.js';
 import {
   drawMiscountedVariants,
   getPositions,
@@ -89,19 +89,31 @@ export function applyLetterRule({ transforms, shifts }: LetterRule, word: string
   return shiftLetters(applyTransforms(transforms, word), shifts);
 }
 
+function describeShifts(shifts: number[], letterCount: number): BilingualText {
+  if (isConstant(shifts)) {
+    const distance = Math.abs(shifts[0]);
+    const [en, hi] = shifts[0] > 0 ? ['forward', 'आगे'] : ['back', 'पीछे'];
+    return {
+      en: `Move each letter ${en} by ${distance} in the alphabet`,
+      hi: `हर अक्षर को वर्णमाला में ${distance} स्थान ${hi} खिसकाइए`,
+    };
+  }
+  const shiftList = createRange(0, letterCount - 1)
+    .map((index) => formatSigned(shifts[index % shifts.length]))
+    .join(', ');
+  return {
+    en: `Move the letters in the alphabet by ${shiftList}`,
+    hi: `अक्षरों को वर्णमाला में क्रमशः ${shiftList} स्थान खिसकाइए`,
+  };
+}
+
 /** One line per step of `rule`, each applied to all `words`. */
 export function explainLetterRule(rule: LetterRule, words: string[]): BilingualText {
   const steps = [...rule.transforms];
   if (rule.shifts.some((shift) => shift !== 0)) {
-    const shiftList = createRange(0, words[0].length - 1)
-      .map((index) => formatSigned(rule.shifts[index % rule.shifts.length]))
-      .join(', ');
     steps.push({
       apply: (word) => shiftLetters(word, rule.shifts),
-      description: {
-        en: `Move the letters in the alphabet by ${shiftList}`,
-        hi: `अक्षरों को वर्णमाला में क्रमशः ${shiftList} स्थान खिसकाइए`,
-      },
+      description: describeShifts(rule.shifts, words[0].length),
     });
   }
   return joinLines(

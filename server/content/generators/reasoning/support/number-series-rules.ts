@@ -72,7 +72,7 @@ export const SERIES_RULES = {
     );
     return {
       terms,
-      rule: { en: 'Two series alternate.', hi: 'इसमें दो श्रृंखलाएँ एकांतर क्रम में हैं।' },
+      rule: { en: 'Two series alternate.', hi: 'इसमें दो शृंखलाएँ एकांतर क्रम में हैं।' },
       calculations: gaps.map((gap, parity) => {
         const subseries = terms.filter((_, index) => index % 2 === parity);
         return `${subseries.join(', ')} (${formatAddend(gap).trim()})`;

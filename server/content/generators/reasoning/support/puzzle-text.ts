@@ -96,7 +96,7 @@ export function introducePuzzle(layout: Layout, { labels, colours }: Cast): Bili
   }}`;
 }
 
-function formatPlacement({ labels, colours }: Cast, placement: Placement): BilingualText {
+export function formatPlacement({ labels, colours }: Cast, placement: Placement): BilingualText {
   const cells = labels.map((_, position) => {
     const label = labels[placement.slice(0, labels.length).indexOf(position)] ?? '_';
     const colour = colours[placement.slice(labels.length).indexOf(position)];
@@ -119,8 +119,8 @@ export function explainPuzzle(
     );
   return joinLines(
     {
-      en: `Write the places ${readingOrder.en}. Keep every case that fits the clues so far; the last one left takes the last empty place.`,
-      hi: `स्थानों को ${readingOrder.hi} लिखिए। हर शर्त के बाद सभी संभव स्थितियाँ रखिए; अंत में जो बचे, वह बचे हुए खाली स्थान पर आएगा।`,
+      en: `Write the places ${readingOrder.en}. After each clue, keep every case that still fits. When one place is left, it goes to the remaining person.`,
+      hi: `स्थानों को ${readingOrder.hi} लिखिए। हर शर्त के बाद सभी संभव स्थितियाँ रखिए; एक ही स्थान खाली बचे, तो वहाँ शेष व्यक्ति आएगा।`,
     },
     ...steps.flatMap(({ clue, cases }) => [
       appendFullStop(formatClue(clue)),

@@ -239,7 +239,7 @@ export function generateSeries(
     distractors: combineMistakes(frames[FRAME_COUNT], mistakes[0], random.pick(mistakes.slice(1))),
     stem: {
       en: 'The top row is a series, from left to right. Which numbered figure comes next?',
-      hi: 'ऊपर की पंक्ति में बाएँ से दाएँ एक आकृति-श्रृंखला दी गई है। इसमें अगली उत्तर आकृति कौन-सी होगी?',
+      hi: 'ऊपर की पंक्ति में बाएँ से दाएँ एक आकृति-शृंखला दी गई है। इसमें अगली उत्तर आकृति कौन-सी होगी?',
     },
     steps: [
       explainMotion(arrowMotion),
