@@ -1,27 +1,14 @@
-import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
-import { EXPO_ENVIRONMENT } from './expo-environment';
-import { OUTPUT_DIRECTORY } from './output-directories';
+import { readFileSync } from 'node:fs';
+import { createLicenseList, LICENSE_LIST_PATH } from './license-list';
+import { exportNativeBundles, HAS_BYTECODE, type NativeBundle } from './native-bundles';
 
-// Exports the production bundles, and fails if one is too large or includes development code.
+// Exports the production bundles, and fails if one is too large, includes development code, or has
+// other packages than the licence list.
 
 const MAX_BYTECODE_BYTES = 5_500_000;
-const PLATFORMS = ['android', 'ios'];
-const outputDirectory = path.join(OUTPUT_DIRECTORY, 'bundles');
-// Hermes ships no bytecode compiler for Linux on Arm.
-const hasBytecode = !(process.platform === 'linux' && process.arch === 'arm64');
 
-function findProblems(platform: string): string[] {
-  const directory = path.join(outputDirectory, '_expo/static/js', platform);
-  const sourceMapName = readdirSync(directory).find((fileName) => fileName.endsWith('.map'));
-  if (!sourceMapName) {
-    return [`${directory} has no source map.`];
-  }
-  const sourceMapPath = path.join(directory, sourceMapName);
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+function findProblems({ platform, sizeBytes, sources }: NativeBundle): string[] {
   const projectSources = sources.filter((source) => !source.includes('node_modules'));
-  const sizeBytes = statSync(sourceMapPath.replace(/\.map$/, '')).size;
   console.log(`${platform}: ${sizeBytes} bytes, ${projectSources.length} project modules`);
 
   const problems = projectSources
@@ -30,7 +17,7 @@ function findProblems(platform: string): string[] {
   if (!projectSources.some((source) => /^\/?src\/app\//.test(source))) {
     problems.push(`The ${platform} source map lists no module of src/app.`);
   }
-  if (hasBytecode && sizeBytes > MAX_BYTECODE_BYTES) {
+  if (HAS_BYTECODE && sizeBytes > MAX_BYTECODE_BYTES) {
     problems.push(
       `The ${platform} bundle has ${sizeBytes} bytes; the limit is ${MAX_BYTECODE_BYTES}.`,
     );
@@ -38,16 +25,12 @@ function findProblems(platform: string): string[] {
   return problems;
 }
 
-const platformOptions = PLATFORMS.map((platform) => `--platform ${platform}`).join(' ');
-execSync(
-  `expo export ${platformOptions} --source-maps ${hasBytecode ? '' : '--no-bytecode'} --output-dir "${outputDirectory}"`,
-  {
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-  },
-);
-
-for (const problem of PLATFORMS.flatMap(findProblems)) {
+const bundles = exportNativeBundles();
+const problems = bundles.flatMap(findProblems);
+if (readFileSync(LICENSE_LIST_PATH, 'utf8') !== createLicenseList(bundles)) {
+  problems.push(`${LICENSE_LIST_PATH} is out of date. Run npm run generate:licenses.`);
+}
+for (const problem of problems) {
   console.error(problem);
   process.exitCode = 1;
 }

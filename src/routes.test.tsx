@@ -21,6 +21,14 @@ test.each([
   ['/mock/ssc-cgl-mock-1', 'Before you start'],
   ['/live', 'No live exam is scheduled'],
   ['/live/unknown', 'This is no longer available.'],
+  ['/paywall', 'Unlimited mocks and live exams'],
+  ['/settings', 'Free plan'],
+  ['/settings/exams', 'Staff Selection Commission'],
+  ['/settings/about', 'They are not previous-year papers.'],
+  ['/settings/data', 'Stored on our server'],
+  ['/settings/licenses', 'OFL-1.1'],
+  ['/settings/licenses/Hind', 'Open website'],
+  ['/settings/delete-account', 'What is erased'],
   ['/attempt/unknown', 'This is no longer available.'],
 ])('signed in, %s shows "%s"', async (url, text) => {
   await launchApp(url);

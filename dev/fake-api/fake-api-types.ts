@@ -22,6 +22,7 @@ export interface FakeState {
   profiles: Map<string, Profile>;
   userIdsByToken: Map<string, string>;
   codesByEmail: Map<string, string>;
+  userIdsByReceipt: Map<string, string>;
   attempts: Map<string, FakeAttempt>;
   liveExams: Map<string, FakeLiveExam>;
 }
@@ -33,6 +34,7 @@ export interface RouteContext<Body> {
   id: string;
   query: URLSearchParams;
   body: Body;
+  token: string;
   /** Returns the session's profile, or throws `unauthenticated`. */
   getProfile: () => Profile;
 }

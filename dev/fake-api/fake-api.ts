@@ -1,4 +1,5 @@
 import { FakeApiError, type FakeState, type Routes } from './fake-api-types';
+import { accountRoutes } from './routes/account-routes';
 import { attemptRoutes } from './routes/attempt-routes';
 import { authRoutes } from './routes/auth-routes';
 import { liveRoutes } from './routes/live-routes';
@@ -6,6 +7,7 @@ import { mockRoutes } from './routes/mock-routes';
 import { resultRoutes } from './routes/result-routes';
 
 const routes: Routes = {
+  ...accountRoutes,
   ...authRoutes,
   ...mockRoutes,
   ...attemptRoutes,
@@ -52,6 +54,7 @@ export class FakeApi {
     profiles: new Map(),
     userIdsByToken: new Map(),
     codesByEmail: new Map(),
+    userIdsByReceipt: new Map(),
     attempts: new Map(),
     liveExams: new Map(),
   };
@@ -105,6 +108,7 @@ export class FakeApi {
         id: match.id,
         query: searchParams,
         body: body as never,
+        token,
         getProfile: () => {
           const profile = this.state.profiles.get(this.state.userIdsByToken.get(token) ?? '');
           if (!profile) throw new FakeApiError(401, 'unauthenticated');

@@ -1,12 +1,14 @@
 import type { Services } from '@/src/lib/services/services';
 import type { FakeApi } from '../fake-api/fake-api';
 import { FakeReminderService } from '../fake-reminder-service';
+import { createFakeBilling, createFakeBillingControls } from '../fakeBilling';
 
 /** A phone whose clocks, connection and foreground state a test controls. */
 export class FakeDevice {
   readonly reminders = new FakeReminderService();
   /** The error of the wall clock. */
   wallClockOffsetMs = 0;
+  readonly billing = createFakeBillingControls();
   private sleepDurationMs = 0;
   private isOnline = true;
   private connectivityListener?: (isOnline: boolean) => void;
@@ -22,6 +24,7 @@ export class FakeDevice {
           ? this.api.fetch(request)
           : Promise.reject(new TypeError('Network request failed')),
       reminders: this.reminders,
+      createBilling: (context) => createFakeBilling(context, this.billing),
       clock: {
         getWallTimeMs: () => Date.now() + this.wallClockOffsetMs,
         getMonotonicTimeMs: () => Date.now() - this.sleepDurationMs,

@@ -3,6 +3,8 @@ import type { Database } from '../src/database/database.js';
 import type { User } from '../src/database/schema/accounts.js';
 import { requireFound } from '../src/http/api-error.js';
 import { runDueWork } from '../src/jobs/run-due-work.js';
+import { issueActivationCodes } from '../src/subscription/activation-codes.js';
+import type { Plan } from '../src/subscription/subscription.schemas.js';
 import type { AdjustableClock } from './adjustable-clock.js';
 import { listAnswerKeys } from './answer-keys.js';
 import type { FakeSmtpServer } from './fake-smtp-server.js';
@@ -48,6 +50,11 @@ export function createControlServer({
         endsAt ? new Date(endsAt) : undefined,
       ),
   );
+
+  server.post<{ Body: Plan }>('/activation-codes', async ({ body }) => {
+    const [code] = await issueActivationCodes(database, body, 1, clock.now());
+    return { code };
+  });
 
   server.get<{ Params: { id: string } }>('/attempts/:id/keys', ({ params }) =>
     listAnswerKeys(database, params.id),

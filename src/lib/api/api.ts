@@ -19,6 +19,7 @@ export const api = generatedApi.enhanceEndpoints({
   endpoints: {
     getProfile: { providesTags: ['Account'], extraOptions: PERSISTED },
     updateProfile: { invalidatesTags: ['Account'] },
+    validateReceipt: { invalidatesTags: ['Account'] },
 
     listExams: { providesTags: ['Content'], extraOptions: PERSISTED },
     listMocks: { providesTags: ['Account', 'Attempts', 'Content'], extraOptions: PERSISTED },

@@ -54,6 +54,15 @@ export function Dialog({
   );
 }
 
+/** The row of filled buttons that ends a dialog. */
+export function DialogActions({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Row align="stretch" style={styles.actions}>
+      {children}
+    </Row>
+  );
+}
+
 interface ConfirmationDialogProps extends DialogProps {
   confirmLabel: string;
   cancelLabel?: string;
@@ -77,7 +86,7 @@ export function ConfirmationDialog({
   return (
     <Dialog {...props} onClose={loading ? undefined : onClose}>
       {children}
-      <Row align="stretch" style={styles.actions}>
+      <DialogActions>
         <Button
           fill
           variant="secondary"
@@ -92,7 +101,7 @@ export function ConfirmationDialog({
           loading={loading}
           onPress={onConfirm}
         />
-      </Row>
+      </DialogActions>
     </Dialog>
   );
 }

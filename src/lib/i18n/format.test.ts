@@ -2,6 +2,7 @@ import {
   formatDateTime,
   formatDuration,
   formatNumber,
+  formatRupees,
   formatRelativeDate,
   formatTime,
   formatTimer,
@@ -49,4 +50,8 @@ test('a date in another year includes the year', () => {
 
 test('a Hindi time names the period of the day', () => {
   expect(formatTime(createI18n('hi').t, '2027-01-10T13:30:00Z')).toBe('शाम 7:00 बजे');
+});
+
+test('rupees have no decimals or two', () => {
+  expect([99, 3.3, 1.367, 1499].map(formatRupees)).toEqual(['₹99', '₹3.30', '₹1.37', '₹1,499']);
 });

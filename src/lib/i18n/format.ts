@@ -60,6 +60,11 @@ export function formatSignedNumber(value: number): string {
   return `${value > 0 ? '+' : ''}${formatNumber(value)}`;
 }
 
+/** Formats as "₹99", or with two decimals when there are paise: "₹3.30". */
+export function formatRupees(amountInr: number): string {
+  return `₹${formatNumber(amountInr).replace(/\.\d$/, '$&0')}`;
+}
+
 /** Formats `percent` (0 to 100) as a whole number. */
 export function formatPercent(percent: number): string {
   return `${Math.round(percent)}%`;

@@ -1,3 +1,4 @@
+import { createActivationCodeBilling } from './billing';
 import { systemClock } from './clock';
 import { createNativeDeviceStatus } from './device-status';
 import type { Services } from './services';
@@ -8,6 +9,7 @@ export function createNativeServices(apiBaseUrl: string): Omit<Services, 'remind
     apiBaseUrl,
     fetch: (request) => fetch(request),
     clock: systemClock,
+    createBilling: createActivationCodeBilling,
     deviceStatus: createNativeDeviceStatus(),
   };
 }

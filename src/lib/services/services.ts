@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { BillingContext, BillingService } from './billing';
 import type { Clock } from './clock';
 import type { DeviceStatus } from './device-status';
 import type { ReminderService } from './reminder-service';
@@ -8,6 +9,8 @@ export interface Services {
   apiBaseUrl: string;
   fetch: (request: Request) => Promise<Response>;
   clock: Clock;
+  /** Called for each operation, so a connection to a store must outlive the returned service. */
+  createBilling: (context: BillingContext) => BillingService;
   deviceStatus: DeviceStatus;
   reminders: ReminderService;
 }

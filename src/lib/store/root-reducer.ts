@@ -4,11 +4,13 @@ import { deviceSlice } from '../api/device-slice';
 import { sessionSlice } from '../api/session-slice';
 import { attemptsSlice } from '../features/attempt/attempts-slice';
 import { preferencesSlice } from '../features/profile/preferences-slice';
+import { purchaseSlice } from '../features/subscription/purchase-slice';
 
 export const rootReducer = combineSlices(
   api,
   sessionSlice,
   deviceSlice,
   preferencesSlice,
+  purchaseSlice,
   attemptsSlice,
 );

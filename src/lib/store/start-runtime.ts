@@ -7,6 +7,7 @@ import type { StoreDependencies } from '../api/store-dependencies';
 import { startSyncLoop } from '../features/attempt/sync-loop';
 import { startReminderListeners } from '../features/live/reminders';
 import { startProfileListeners } from '../features/profile/profile-listeners';
+import { startReceiptRecovery } from '../features/subscription/purchase-thunks';
 import { ServerClock, type ServerClockState } from '../services/server-clock';
 import type { Services } from '../services/services';
 import { readJson, writeJson } from '../storage/json-storage';
@@ -53,6 +54,7 @@ export async function startRuntime(services: Services): Promise<AppRuntime> {
   const stopStateWriter = store.subscribe(store.dispatch(createStateWriter()));
   const stopDeviceListeners = subscribeToDevice(store.dispatch, dependencies);
   startProfileListeners(listeners.startListening);
+  store.dispatch(startReceiptRecovery(listeners.startListening));
   store.dispatch(startSyncLoop(listeners.startListening));
   store.dispatch(startReminderListeners(listeners.startListening));
 

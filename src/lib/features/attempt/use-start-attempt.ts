@@ -9,6 +9,7 @@ import type { Language } from '@/src/lib/i18n/language';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { useAppDispatch } from '@/src/lib/store/hooks';
 import type { AppThunk } from '@/src/lib/store/store-types';
+import { usePaywall } from '../subscription/use-paywall';
 import { attemptOpened, selectLocalAttempts } from './attempts-slice';
 import { isAttemptFinished } from './local-attempt';
 
@@ -21,7 +22,7 @@ export interface StartOptions {
   replace?: boolean;
   /** The requests after the deadline wait for a random time within this window. */
   spreadWindowMs?: number;
-  /** Replaces the default snackbar. */
+  /** Replaces the default snackbar. A 402 opens the Paywall instead. */
   onError?: (error: unknown) => void;
 }
 
@@ -56,6 +57,7 @@ export function useStartAttempt(): AttemptStarter {
   const uiLanguage = useLanguage();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
+  const { openPaywallForError } = usePaywall();
   const [createAttempt, { isLoading }] = useStartAttemptMutation();
   // A retry after a lost response repeats its clientId, so that the server creates one attempt.
   const clientIdsByRequest = useRef(new Map<string, string>());
@@ -73,6 +75,7 @@ export function useStartAttempt(): AttemptStarter {
     clientIdsByRequest.current.set(requestKey, clientId);
     const { data: attempt, error } = await createAttempt({ ...request, clientId });
     if (!attempt) {
+      if (openPaywallForError(error)) return false;
       if (onError) onError(error);
       else showSnackbar({ message: getErrorMessage(t, error) });
       return false;

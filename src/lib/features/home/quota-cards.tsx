@@ -8,6 +8,7 @@ import { Row } from '@/src/lib/components/layout';
 import { ProgressBar } from '@/src/lib/components/progress';
 import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { Text } from '@/src/lib/components/text';
+import { usePaywall } from '../subscription/use-paywall';
 
 export function QuotaCards({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
@@ -40,9 +41,10 @@ function QuotaCard({
   limit: number;
 }): ReactElement {
   const { t } = useTranslation();
+  const { openPaywall } = usePaywall();
   const remainingCount = Math.max(0, limit - usedCount);
   return (
-    <Card style={styles.card}>
+    <Card onPress={() => openPaywall()} style={styles.card}>
       <Text variant="small" color="textMuted">
         {title}
       </Text>

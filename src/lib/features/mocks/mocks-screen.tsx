@@ -10,6 +10,7 @@ import { screenContentStyle } from '@/src/lib/components/screen';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { useTargetExams } from '../profile/use-target-exams';
 import { TabScreen } from '../shell/tab-screen';
+import { LockedNotice } from '../subscription/locked-notice';
 import { MockRow } from './mock-row';
 
 export function MocksScreen(): ReactElement {
@@ -67,6 +68,9 @@ function MockList({
           </ListGroup>
         </Column>
       )}
+      ListHeaderComponent={
+        mocks.some((mock) => mock.isLocked && mock.isFree) ? <LockedNotice isFree /> : null
+      }
       ListEmptyComponent={
         <EmptyState
           illustration="answerSheet"

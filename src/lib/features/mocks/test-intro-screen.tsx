@@ -8,6 +8,7 @@ import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { LockedNotice } from '../subscription/locked-notice';
 import { StartMockButton } from './start-mock-button';
 import { TestFormatView, useTestSetup } from './test-format-view';
 
@@ -31,6 +32,7 @@ function TestIntro({ mock }: { mock: MockDetail }): ReactElement {
   return (
     <>
       <ScreenContent>
+        {mock.isLocked && <LockedNotice isFree={mock.isFree} />}
         <TestFormatView format={mock.format} setup={setup} onChangeSetup={setSetup} />
       </ScreenContent>
       <ScreenFooter>

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { useListExamsQuery, type Exam } from '@/src/lib/api/api';
 import { ListGroup, ListRow } from '@/src/lib/components/list';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenContent } from '@/src/lib/components/screen';
-import { useSnackbar } from '@/src/lib/components/snackbar';
 import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { NonGovernmentNotice } from './non-government-notice';
+import { useOpenLink } from './use-open-link';
 
 export function OfficialSourcesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -35,18 +34,13 @@ export function OfficialSourcesScreen(): ReactElement {
 export function OfficialSourceRow({ exam, title }: { exam: Exam; title: string }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const showSnackbar = useSnackbar();
-  const openSource = (): void => {
-    openURL(exam.officialUrl).catch(() =>
-      showSnackbar({ message: t('profile.linkFailed', { site: exam.officialSourceLabel }) }),
-    );
-  };
+  const openLink = useOpenLink();
   return (
     <ListRow
       title={title}
       subtitle={`${exam.conductingBody[language]} · ${exam.officialSourceLabel}`}
       accessory="open-in-new"
-      onPress={openSource}
+      onPress={() => openLink(exam.officialUrl, exam.officialSourceLabel)}
     />
   );
 }

@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/src/lib/components/button';
 import { Dropdown } from '@/src/lib/components/dropdown';
 import { Screen } from '@/src/lib/components/screen';
 import { Heading } from '@/src/lib/components/text';
@@ -12,8 +14,14 @@ import { useTargetExams } from '../profile/use-target-exams';
 
 /** The container of every tab: a `Screen` with the shared top bar. */
 export function TabScreen({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const topBar = (
+    <TopBar leading={<ExamDropdown />}>
+      <IconButton icon="cog" label={t('settings.title')} onPress={() => router.push('/settings')} />
+    </TopBar>
+  );
   return (
-    <Screen hasTabBar header={<TopBar leading={<ExamDropdown />} />}>
+    <Screen hasTabBar header={topBar}>
       {children}
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { PaywallScreen as default } from '@/src/lib/features/subscription/paywall-screen';

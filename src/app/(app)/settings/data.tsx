@@ -1,0 +1,1 @@
+export { StoredDataScreen as default } from '@/src/lib/features/settings/stored-data-screen';

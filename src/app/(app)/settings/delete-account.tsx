@@ -1,0 +1,1 @@
+export { DeleteAccountScreen as default } from '@/src/lib/features/settings/delete-account-screen';

@@ -1,0 +1,1 @@
+export { TargetExamsScreen as default } from '@/src/lib/features/settings/target-exams-screen';

@@ -1,0 +1,1 @@
+export { SettingsScreen as default } from '@/src/lib/features/settings/settings-screen';

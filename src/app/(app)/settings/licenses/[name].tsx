@@ -1,0 +1,1 @@
+export { LicenseScreen as default } from '@/src/lib/features/settings/license-screen';
