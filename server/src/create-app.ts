@@ -1,5 +1,4 @@
 import fastifyCompress from '@fastify/compress';
-import fastifyHelmet from '@fastify/helmet';
 import fastifyMultipart from '@fastify/multipart';
 import type { NestApplicationOptions } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
@@ -13,6 +12,18 @@ import { createValidationPipe } from './http/validation.pipe.js';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 const MAX_PATH_PARAMETER_LENGTH = 200;
+
+/** A smaller body fits in a few packets, and compressing it costs more than producing it. */
+const MIN_COMPRESSED_BYTES = 4096;
+
+/** The headers that OWASP's REST Security Cheat Sheet lists for an API that serves no HTML. */
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'DENY',
+};
 
 /** The app derives its clock offset from this header of any response. */
 export const SERVER_TIME_HEADER = 'x-server-time';
@@ -31,15 +42,18 @@ export async function createApp(
     adapter,
     nestOptions,
   );
-  await app.register(fastifyHelmet);
   await app.register(fastifyMultipart);
-  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    threshold: MIN_COMPRESSED_BYTES,
+  });
   adapter
     .getInstance()
     .addHook('onRequest', createOverloadHook(app.get<Database>(DATABASE).$client));
   adapter.getInstance().addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, options.clock.now().toISOString());
-    reply.header('cache-control', 'no-store');
+    reply.headers(SECURITY_HEADERS);
     done();
   });
   app.useGlobalPipes(createValidationPipe());

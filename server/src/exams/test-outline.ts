@@ -79,7 +79,10 @@ export function createOutline(
   };
 }
 
-export function selectSections(pattern: ExamPattern, sectionChoices: SectionChoices): PatternSection[] {
+export function selectSections(
+  pattern: ExamPattern,
+  sectionChoices: SectionChoices,
+): PatternSection[] {
   return pattern.choices.reduce((sections, choice) => {
     const optionalIds = choice.options.flatMap((option) =>
       option.sections.map(({ sectionId }) => sectionId),

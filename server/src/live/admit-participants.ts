@@ -6,7 +6,7 @@ import type { StartAttemptRequest } from '../attempts/attempts.schemas.js';
 import { renewSessions, type Session } from '../auth/sessions.repository.js';
 import type { Executor } from '../database/database.js';
 import { users } from '../database/schema/accounts.js';
-import { attempts } from '../database/schema/attempts.js';
+import type { attempts } from '../database/schema/attempts.js';
 import { liveRegistrations } from '../database/schema/live.js';
 import { createLivePlan, openLiveExam } from './plan-live-attempt.js';
 
@@ -42,18 +42,13 @@ export async function admitParticipants(
   }
   if (rows.size === 0) return entries.map(() => undefined);
 
-  const inserted = await transaction
-    .insert(attempts)
-    .values([...rows.values()])
-    .onConflictDoNothing()
-    .returning({ id: attempts.id });
+  const insertedIds = new Set(await insertLiveAttempts(transaction, [...rows.values()]));
   const sessions = [...rows.keys()].map(({ session }) => session);
   await renewSessions(transaction, sessions, now);
 
-  const insertedIds = new Set<string | undefined>(inserted.map(({ id }) => id));
   return entries
     .map((entry) => rows.get(entry)?.id)
-    .map((id) => (insertedIds.has(id) ? id : undefined));
+    .map((id) => (id && insertedIds.has(id) ? id : undefined));
 }
 
 /** Takes the user lock of `startAttempt`, in id order. Returns user ids by live exam id. */
@@ -83,4 +78,21 @@ async function lockRegisteredUsers(
     registrations.set(liveExamId, (registrations.get(liveExamId) ?? new Set<string>()).add(userId));
   }
   return registrations;
+}
+
+/** Sends the rows as one JSON value: building a VALUES list took a fifth of the server's CPU. */
+async function insertLiveAttempts(
+  transaction: Executor,
+  rows: (typeof attempts.$inferInsert)[],
+): Promise<string[]> {
+  const inserted = await transaction.execute<{ id: string }>(sql`
+    insert into attempts (id, user_id, kind, ref_id, client_id, snapshot_id, section_choices,
+      started_at, timing_group_ends, deadline, answers_close_at, due_at, is_compared)
+    select * from json_to_recordset(${JSON.stringify(rows)}) as input(id uuid, "userId" uuid,
+      kind attempt_kind, "refId" text, "clientId" uuid, "snapshotId" uuid, "sectionChoices" jsonb,
+      "startedAt" timestamptz, "timingGroupEnds" timestamptz[], deadline timestamptz,
+      "answersCloseAt" timestamptz, "dueAt" timestamptz, "isCompared" boolean)
+    on conflict do nothing
+    returning id`);
+  return inserted.rows.map(({ id }) => id);
 }

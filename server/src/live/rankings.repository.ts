@@ -16,15 +16,23 @@ export function matchLiveAttempts(liveExamId: string): SQL {
   return and(eq(attempts.refId, liveExamId), eq(attempts.kind, 'live')) as SQL;
 }
 
-/** `rank() - 1` in ascending order counts the lower scores; `percent_rank()` would divide by n - 1. */
+/** Ranks the distinct scores, of which there are a few hundred, in place of every participant. */
 export async function insertRankings(transaction: Executor, liveExamId: string): Promise<void> {
   await transaction.execute(sql`
+    with participant as (
+      select id, score_units from attempts where ${matchLiveAttempts(liveExamId)} and is_compared
+    ),
+    score as materialized (
+      select score_units,
+        sum(count(*)) over (order by score_units desc) - count(*) as higher_count,
+        sum(count(*)) over (order by score_units) - count(*) as lower_count,
+        sum(count(*)) over () as participant_count
+      from participant group by score_units
+    )
     insert into live_rankings (live_exam_id, attempt_id, score_units, rank, percentile)
-    select ${liveExamId}, id, score_units,
-      rank() over (order by score_units desc),
-      round((rank() over (order by score_units) - 1) * 100.0 / count(*) over (), 2)
-    from attempts
-    where ${matchLiveAttempts(liveExamId)} and is_compared`);
+    select ${liveExamId}, id, score_units, higher_count + 1,
+      round(lower_count * 100 / participant_count, 2)
+    from participant join score using (score_units)`);
 }
 
 export function listScoreFrequencies(

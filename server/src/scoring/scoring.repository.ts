@@ -22,7 +22,7 @@ export async function scoreAttempts(transaction: Executor, condition: SQL): Prom
           count(*) filter (where graded.outcome = 'correct'),
           count(*) filter (where graded.outcome = 'wrong')
         from graded_questions graded
-        where graded.attempt_id = attempts.id
+        where graded.attempt_id = attempts.id and graded.chosen_index is not null
       )
     where ${condition}`);
 }
