@@ -10,7 +10,7 @@ import { Text } from '@/src/lib/components/text';
 import { useAppSelector } from '@/src/lib/store/hooks';
 import { useStartAttempt, type StartOptions } from '../attempt/use-start-attempt';
 import type { TestSetup } from '../mocks/test-format-view';
-import { openPaywall } from '../subscription/open-paywall';
+import { usePaywall } from '../subscription/use-paywall';
 import { Countdown } from './countdown';
 import { useLivePhase } from './live-phase';
 import { RegisterButton } from './register-button';
@@ -29,6 +29,7 @@ export function LobbyFooter({
   const isUpcoming = useLivePhase(exam) === 'upcoming';
   const isOnline = useAppSelector(selectIsOnline);
   const { startAttempt, isStarting } = useStartAttempt();
+  const { openPaywall } = usePaywall();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const enterExam = (onError?: StartOptions['onError']): Promise<boolean> =>
@@ -56,7 +57,9 @@ export function LobbyFooter({
           icon={exam.isLocked ? 'lock-outline' : undefined}
           disabled={!isOnline}
           loading={isOnline && (isEntering || isStarting)}
-          onPress={exam.isLocked ? () => openPaywall() : () => setIsConfirming(true)}
+          onPress={() =>
+            exam.isLocked ? openPaywall({ reason: 'quota_exhausted' }) : setIsConfirming(true)
+          }
         />
       )}
       {isConfirming && (

@@ -10,7 +10,7 @@ import { formatTime } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { useServerClock } from '@/src/lib/services/server-clock';
 import { useAppDispatch } from '@/src/lib/store/hooks';
-import { isPaywallError, openPaywall } from '../subscription/open-paywall';
+import { usePaywall } from '../subscription/use-paywall';
 import { enableReminder, getReminderTimeMs } from './reminders';
 import { useFreeExamNotice } from './use-free-exam-notice';
 
@@ -27,6 +27,7 @@ export function RegisterButton({
   const dispatch = useAppDispatch();
   const serverClock = useServerClock();
   const showSnackbar = useSnackbar();
+  const { openPaywall, openPaywallForError } = usePaywall();
   const freeExamNotice = useFreeExamNotice(exam);
   const [registerForLiveExam, { isLoading }] = useRegisterForLiveExamMutation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -35,8 +36,9 @@ export function RegisterButton({
     setIsConfirming(false);
     const { data: registeredExam, error } = await registerForLiveExam(exam.id);
     if (!registeredExam) {
-      if (isPaywallError(error)) openPaywall();
-      else showSnackbar({ message: getErrorMessage(t, error) });
+      if (!openPaywallForError(error, () => void register())) {
+        showSnackbar({ message: getErrorMessage(t, error) });
+      }
       return;
     }
     playHaptic('success');
@@ -50,7 +52,8 @@ export function RegisterButton({
   };
 
   const handlePress = (): void => {
-    if (exam.isLocked) openPaywall();
+    if (exam.isLocked)
+      openPaywall({ reason: 'quota_exhausted', onSubscribed: () => void register() });
     else if (exam.usesFreeQuota) setIsConfirming(true);
     else void register();
   };
