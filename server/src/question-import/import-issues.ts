@@ -51,7 +51,7 @@ export const ISSUE_MESSAGES = {
   stored_version_kept:
     'The question is already stored with other values, which are kept. To change it, import its exported row.',
   status_ignored: 'An import never changes a status, and new questions are drafts.',
-  row_skipped: 'The row has no question, options or answer, so it is skipped.',
+  row_skipped: 'The row has neither a question nor an answer, so it is skipped.',
   sheet_skipped: 'The sheet is hidden or has no question header, so it is skipped.',
 } as const;
 export type IssueCode = keyof typeof ISSUE_MESSAGES;

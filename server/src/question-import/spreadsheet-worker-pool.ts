@@ -8,8 +8,8 @@ import type { ServerConfig } from '../config/server-config.js';
 /** `.js` in the build, and `.ts` when the source runs under a loader. */
 const MODULE_EXTENSION = path.extname(import.meta.filename);
 
-/** A task that needs a larger heap fails without affecting the main thread. */
-const MAX_HEAP_MB = 768;
+/** Enough for a file at the limits. A task that needs more fails, and the main thread continues. */
+const MAX_HEAP_MB = 384;
 
 /** Runs imports and exports off the event loop that saves answers, one at a time to bound memory. */
 @Injectable()

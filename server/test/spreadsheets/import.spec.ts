@@ -234,6 +234,14 @@ describe('importing again', () => {
     ]);
   });
 
+  it('takes 4071.0 as the external id 4071', async () => {
+    await importRows([buildRow({ external_id: '4071' })]);
+
+    expect(await importRows([buildRow({ external_id: '4071.0' })])).toMatchObject({
+      updatedCount: 1,
+    });
+  });
+
   it('does not undo a correction with an old file', async () => {
     const row = buildRow();
     await importRows([row]);

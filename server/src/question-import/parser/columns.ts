@@ -95,10 +95,10 @@ const LANGUAGE_NAMES: Record<Language, string[]> = {
 
 const COLUMNS_BY_HEADER = new Map(listHeaderEntries());
 
-/** Removes the case, spacing and punctuation in which two spellings of a name can differ. */
+/** Removes the case, width, spacing and punctuation in which two spellings of a name can differ. */
 export function normalizeName(name: string): string {
   return name
-    .normalize('NFC')
+    .normalize('NFKC')
     .toLowerCase()
     .replaceAll('&', 'and')
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');

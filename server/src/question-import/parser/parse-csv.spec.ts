@@ -49,6 +49,7 @@ describe('a file as people save it', () => {
     ['extra columns', `S. No.,${HEADER},Remarks\n1,${ROW},checked`],
     ['a lower-case key', FILE.replace(',B,', ',b,')],
     ['a key in brackets', FILE.replace(',B,', ',(b),')],
+    ['a full-width key', FILE.replace(',B,', ',Ｂ,')],
     ['a Hindi key', FILE.replace(',B,', ',ख,')],
     ["the option's text as the key", FILE.replace(',B,', ',दिल्ली,')],
   ])('gives the same question with %s', async (_name, file) => {
@@ -83,6 +84,12 @@ describe('a file as people save it', () => {
     const { contents } = await parseRow({ question_en: 'Cafe\u0301 10³' });
 
     expect(contents[0].stem.en).toBe('Café 10³');
+  });
+
+  it('skips a totals row with a warning', async () => {
+    const { contents, errors, warnings } = await parseFile(`${FILE},10,20,30,40,,`);
+
+    expect([contents.length, errors, warnings]).toEqual([1, [], [{ code: 'row_skipped', row: 3 }]]);
   });
 
   it('lists the columns that it ignores', async () => {
@@ -142,14 +149,20 @@ describe('a damaged or ambiguous cell', () => {
     expect(errors).toMatchObject([{ code: 'date_cell', column: 'option_a_en' }]);
   });
 
-  it.each(['NaCl', '5 km/h', '2k + 1', 'Ctrl + V', 'mRNA', '15/08/1947', "'+' means '×'"])(
-    'accepts %s as a Hindi option',
-    async (text) => {
-      const { contents, errors } = await parseRow({ ...HINDI_CELLS, option_a_hi: text });
+  it.each([
+    'NaCl',
+    '5 km/h',
+    '2k + 1',
+    'Ctrl + V',
+    'mRNA',
+    '1.2E+03',
+    '15/08/1947',
+    "'+' means '×'",
+  ])('accepts %s as a Hindi option', async (text) => {
+    const { contents, errors } = await parseRow({ ...HINDI_CELLS, option_a_hi: text });
 
-      expect([errors, contents[0].options[0].hi]).toEqual([[], text]);
-    },
-  );
+    expect([errors, contents[0].options[0].hi]).toEqual([[], text]);
+  });
 
   it('takes a cell as typed after an apostrophe and a space', async () => {
     const { contents, errors } = await parseRow({ option_a_en: "' #NAME?" });

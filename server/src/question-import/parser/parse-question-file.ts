@@ -84,7 +84,7 @@ function readSourceRows({ header, rows, isDelimited }: QuestionTable, log: Issue
       log.errors.add({ ...source.createIssue('extra_cells'), value: extraTexts.join(' ') });
       return [];
     }
-    if (!Object.keys(source.cells).some((column) => /^(question|option|answer)/.test(column))) {
+    if (!Object.keys(source.cells).some((column) => /^(question|answer)/.test(column))) {
       source.addWarning('row_skipped');
       return [];
     }

@@ -94,7 +94,7 @@ function readText(
 
 function readKey(source: SourceRow, options: LocalizedText[]): number {
   const key = source.cells.answer ?? '';
-  const letter = KEY_PATTERN.exec(key)?.[1].toLowerCase();
+  const letter = KEY_PATTERN.exec(key.normalize('NFKC'))?.[1].toLowerCase();
   const alphabet = letter && KEY_ALPHABETS.find((letters) => letters.includes(letter));
   if (alphabet) return alphabet.indexOf(letter);
 

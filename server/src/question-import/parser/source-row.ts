@@ -35,6 +35,8 @@ export class SourceRow {
         text = text.slice(LITERAL_PREFIX.length).trim();
         this.literalColumns.push(column);
       }
+      // Data tools write the id 12 as 12.0 when its column has an empty cell.
+      if (column === 'external_id') text = text.replace(/^(\d+)\.0$/, '$1');
       if (text) this.cells[column] = text;
     }
   }

@@ -12,7 +12,8 @@ const FULL_DATE_PATTERN = new RegExp(
   'i',
 );
 const NUMBER_PATTERN = /^[-−]?[\d. ]+(\/\d+)?$/;
-const SCIENTIFIC_PATTERN = /^-?\d(\.\d+)?E\+\d\d$/;
+/** A spreadsheet writes a number of 12 or more digits in this form. */
+const SCIENTIFIC_PATTERN = /^-?\d(\.\d+)?E\+(1[1-9]|[2-9]\d)$/;
 const FORMULA_ERROR_PATTERN = /^(#(NAME\?|VALUE!|REF!|DIV\/0!|NUM!|NULL!|N\/A)|Err:5\d\d|#{4,})$/;
 /** Replacement characters, and UTF-8 Devanagari or punctuation that was read as Windows-1252. */
 const ENCODING_DAMAGE_PATTERN = /\?{3}|\uFFFD|à[¤¥]|â€|Â[²³°½]|Ã[—·]/;
