@@ -29,6 +29,12 @@ test.each([
   ['/settings/licenses', 'OFL-1.1'],
   ['/settings/licenses/Hind', 'Open website'],
   ['/settings/delete-account', 'What is erased'],
+  ['/practice', 'For your exams'],
+  ['/practice/maths', 'Time and work'],
+  ['/practice/unknown', 'This is no longer available.'],
+  ['/analysis', 'Find your weak topics'],
+  ['/bookmarks', 'No bookmarks yet'],
+  ['/history', 'No results yet'],
   ['/attempt/unknown', 'This is no longer available.'],
 ])('signed in, %s shows "%s"', async (url, text) => {
   await launchApp(url);

@@ -1,4 +1,10 @@
-import type { AnswerInput, Attempt, ErrorCode, Profile } from '@/src/lib/api/generated-endpoints';
+import type {
+  Analysis,
+  AnswerInput,
+  Attempt,
+  ErrorCode,
+  Profile,
+} from '@/src/lib/api/generated-endpoints';
 
 export interface FakeAttempt extends Omit<Attempt, 'answers' | 'serverTime'> {
   userId: string;
@@ -25,6 +31,8 @@ export interface FakeState {
   userIdsByReceipt: Map<string, string>;
   attempts: Map<string, FakeAttempt>;
   liveExams: Map<string, FakeLiveExam>;
+  analysis: Analysis;
+  bookmarkTimesByQuestionId: Map<string, string>;
 }
 
 export interface RouteContext<Body> {

@@ -5,6 +5,8 @@ import { authRoutes } from './routes/auth-routes';
 import { liveRoutes } from './routes/live-routes';
 import { mockRoutes } from './routes/mock-routes';
 import { resultRoutes } from './routes/result-routes';
+import { studyRoutes } from './routes/study-routes';
+import { EMPTY_ANALYSIS } from './study-fixtures';
 
 const routes: Routes = {
   ...accountRoutes,
@@ -13,6 +15,7 @@ const routes: Routes = {
   ...attemptRoutes,
   ...resultRoutes,
   ...liveRoutes,
+  ...studyRoutes,
 };
 
 /**
@@ -57,6 +60,8 @@ export class FakeApi {
     userIdsByReceipt: new Map(),
     attempts: new Map(),
     liveExams: new Map(),
+    analysis: EMPTY_ANALYSIS,
+    bookmarkTimesByQuestionId: new Map(),
   };
   /** The requests that reached the server, in order. */
   readonly requests: LoggedRequest[] = [];

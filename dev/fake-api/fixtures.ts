@@ -4,6 +4,7 @@ import type {
   Paper,
   PaperQuestion,
   Section,
+  SolvedQuestion,
   TestFormat,
 } from '@/src/lib/api/generated-endpoints';
 
@@ -55,6 +56,20 @@ function createQuestion(index: number): PaperQuestion {
     sourceLang: isHindiOnly ? 'hi' : 'both',
     stem: localize(`Stem ${index + 1}`, `कथन ${index + 1}`),
     options: [1, 2, 3, 4].map((number) => localize(`Option ${number}`, `विकल्प ${number}`)),
+  };
+}
+
+/** Questions with an odd number are in Maths, the others in English. */
+export function createSolvedQuestion(question: PaperQuestion, index: number): SolvedQuestion {
+  return {
+    ...question,
+    correctIndex: 0,
+    solution: { en: `Solution ${index + 1}`, hi: `हल ${index + 1}` },
+    subjectId: index % 2 === 0 ? 'maths' : 'english',
+    chapterId: 'percentage',
+    topicTitle: { en: 'Percentage', hi: 'प्रतिशत' },
+    level: 'easy',
+    isWithdrawn: false,
   };
 }
 

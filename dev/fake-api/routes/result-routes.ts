@@ -6,8 +6,9 @@ import type {
   ScoredResult,
   SolutionList,
 } from '@/src/lib/api/generated-endpoints';
+import { createPage } from '../create-page';
 import { FakeApiError, type FakeAttempt, type RouteContext, type Routes } from '../fake-api-types';
-import { SCORE_FIGURES } from '../fixtures';
+import { createSolvedQuestion, SCORE_FIGURES } from '../fixtures';
 import { applyLiveStage } from '../live-exams';
 import { getAttemptState, getOwnAttempt, getPaper } from './attempt-routes';
 
@@ -41,15 +42,15 @@ function createSummary(attempt: FakeAttempt, nowMs: number): ResultSummary {
 }
 
 export const resultRoutes: Routes = {
-  'GET /results': ({ state, getProfile, nowMs }): ResultPage => {
+  'GET /results': ({ state, getProfile, nowMs, query }): ResultPage => {
     const { userId } = getProfile();
     const summaries = [...state.attempts.values()]
       .filter((attempt) => attempt.userId === userId)
       .map((attempt) => createSummary(attempt, nowMs));
-    return {
-      items: summaries.filter((summary) => summary.state !== 'in_progress').reverse(),
-      nextCursor: null,
-    };
+    return createPage(
+      summaries.filter((summary) => summary.state !== 'in_progress').reverse(),
+      query,
+    );
   },
 
   'GET /results/:id': (context): Result => {
@@ -79,23 +80,14 @@ export const resultRoutes: Routes = {
     const items = questions.map((question, questionIndex) => {
       const outcome = OUTCOMES[questionIndex] ?? 'skipped';
       return {
-        question: {
-          ...question,
-          correctIndex: 0,
-          solution: { en: `Solution ${questionIndex + 1}`, hi: `हल ${questionIndex + 1}` },
-          subjectId: 'maths',
-          chapterId: 'percentage',
-          topicTitle: { en: 'Percentage', hi: 'प्रतिशत' },
-          level: 'easy' as const,
-          isWithdrawn: false,
-        },
+        question: createSolvedQuestion(question, questionIndex),
         questionIndex,
         sectionIndex: question.sectionIndex,
         outcome,
         ...ANSWERS_BY_OUTCOME[outcome],
         timeSpentMs: 48_000,
         isCorrected: false,
-        isBookmarked: false,
+        isBookmarked: context.state.bookmarkTimesByQuestionId.has(question.id),
       };
     });
     return { sections, items };

@@ -7,6 +7,7 @@ export const TAG_TYPES = [
   'Account',
   /** Everything that changes when an attempt starts or finishes. */
   'Attempts',
+  'Bookmarks',
   /** Exams, mocks and questions, which editors change. */
   'Content',
 ] as const;
@@ -32,6 +33,15 @@ export const api = generatedApi.enhanceEndpoints({
     listLiveExams: { providesTags: ['Account', 'Attempts', 'Content'], extraOptions: PERSISTED },
     getLiveExam: { providesTags: ['Account', 'Attempts', 'Content'], extraOptions: PERSISTED },
     registerForLiveExam: { invalidatesTags: ['Account'] },
+
+    getPracticeCatalog: {
+      providesTags: ['Account', 'Attempts', 'Content'],
+      extraOptions: PERSISTED,
+    },
+    getDailyTest: { providesTags: ['Account', 'Attempts'], extraOptions: PERSISTED },
+    getAnalysis: { providesTags: ['Attempts'], extraOptions: PERSISTED },
+    addBookmark: { invalidatesTags: ['Bookmarks'] },
+    removeBookmark: { invalidatesTags: ['Bookmarks'] },
 
     listResults: { providesTags: ['Attempts'], extraOptions: PERSISTED },
     getResult: { providesTags: ['Attempts'] },

@@ -120,5 +120,10 @@ export const baseQuery: BaseQueryFn<
   if (cacheKey && !result.error && getUserId() === userId) {
     void readCache.write(cacheKey, result.data, isImmutable);
   }
+  // A later page is requested with earlier ones in the store, so the read above skipped it.
+  if (cacheKey && args.params?.cursor && result.error && result.error.status === undefined) {
+    const data = await readCache.read(cacheKey);
+    return data === undefined ? result : { data };
+  }
   return result;
 };

@@ -12,6 +12,7 @@ import Offline from '@/assets/svgs/offline.svg';
 import Search from '@/assets/svgs/search.svg';
 import Success from '@/assets/svgs/success.svg';
 import Timer from '@/assets/svgs/timer.svg';
+import Unlocked from '@/assets/svgs/unlocked.svg';
 import { useTheme } from '../theme/theme';
 import type { ColorName } from '../theme/tokens';
 
@@ -28,6 +29,7 @@ const illustrations = {
   search: Search,
   success: Success,
   timer: Timer,
+  unlocked: Unlocked,
 };
 
 export type IllustrationName = keyof typeof illustrations;

@@ -13,6 +13,8 @@ export default function TabLayout(): ReactElement {
         options={createTabOptions(t('mocks.tab'), 'file-document-edit-outline')}
       />
       <Tabs.Screen name="live" options={createTabOptions(t('live.tab'), 'access-point')} />
+      <Tabs.Screen name="practice" options={createTabOptions(t('practice.tab'), 'dumbbell')} />
+      <Tabs.Screen name="analysis" options={createTabOptions(t('analysis.tab'), 'chart-line')} />
     </Tabs>
   );
 }

@@ -3,6 +3,7 @@ import { api, TAG_TYPES, useGetProfileQuery } from '@/src/lib/api/api';
 import { QueryState } from '@/src/lib/components/query-state';
 import { ScreenContent } from '@/src/lib/components/screen';
 import { useAppDispatch } from '@/src/lib/store/hooks';
+import { DailyTestCard } from '../daily-test/daily-test-card';
 import { NextLiveExamCard } from '../live/next-live-exam-card';
 import { TabScreen } from '../shell/tab-screen';
 import { QuotaCards } from './quota-cards';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
         {(profile) => (
           <ScreenContent onRefresh={refreshCards}>
             <ResumeCards />
+            <DailyTestCard />
             <NextLiveExamCard />
             <QuotaCards profile={profile} />
             <RecentResults />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useListResultsQuery } from '@/src/lib/api/api';
 import { Banner } from '@/src/lib/components/banner';
+import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { ListGroup, SectionHeader } from '@/src/lib/components/list';
@@ -41,7 +42,16 @@ export function RecentResults(): ReactElement {
   }
   return (
     <>
-      <SectionHeader title={t('home.recentResults')} />
+      <SectionHeader
+        title={t('home.recentResults')}
+        action={
+          <Button
+            variant="text"
+            label={t('history.seeAll')}
+            onPress={() => router.push('/history')}
+          />
+        }
+      />
       <ListGroup>
         {data.items.map((result) => (
           <ResultRow key={result.id} result={result} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useListOpenAttemptsQuery, type AttemptKind, type BilingualText } from '@/src/lib/api/api';
+import { useListOpenAttemptsQuery, type Attempt } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
 import { Icon, IconTile } from '@/src/lib/components/icon';
 import { Column } from '@/src/lib/components/layout';
@@ -13,15 +13,13 @@ import { useAppSelector } from '@/src/lib/store/hooks';
 import { useTheme } from '@/src/lib/theme/theme';
 import { spacing } from '@/src/lib/theme/tokens';
 import { selectLocalAttempts } from '../attempt/attempts-slice';
+import { formatAttemptTitle } from '../attempt/format-attempt-title';
 import { countAnswered, getDeadlineMs } from '../attempt/local-attempt';
 import { openPlayer } from '../attempt/use-start-attempt';
 
 const MAX_CARD_COUNT = 3;
 
-interface ResumableAttempt {
-  id: string;
-  kind: AttemptKind;
-  title: BilingualText;
+interface ResumableAttempt extends Pick<Attempt, 'id' | 'kind' | 'title' | 'level'> {
   answeredCount: number;
   /** Infinity for an untimed attempt. */
   deadlineMs: number;
@@ -87,7 +85,7 @@ function ResumeCard({ attempt }: { attempt: ResumableAttempt }): ReactElement {
         <Text variant="caption" bold color="primary">
           {t(isFinished ? 'home.waitingToSubmit' : 'attempt.resume')}
         </Text>
-        <Text bold>{attempt.title[language]}</Text>
+        <Text bold>{formatAttemptTitle(t, language, attempt)}</Text>
         <Text variant="small" color="textMuted">
           {details.filter(Boolean).join(' · ')}
         </Text>

@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScoredResult } from '@/src/lib/api/api';
+import type { AttemptKind, ScoredResult } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
 import { Column, Row } from '@/src/lib/components/layout';
 import { Text } from '@/src/lib/components/text';
 import { formatNumber } from '@/src/lib/i18n/format';
 
+export function hasNegativeMarking(kind: AttemptKind): boolean {
+  return kind === 'mock' || kind === 'live';
+}
+
 export function NegativeMarksCard({ result }: { result: ScoredResult }): ReactElement | null {
   const { t } = useTranslation();
   const { kind, negativeLost, insight } = result;
-  // Only mocks and live exams can have negative marking.
-  if (kind !== 'mock' && kind !== 'live') {
+  if (!hasNegativeMarking(kind)) {
     return null;
   }
   const hasLoss = negativeLost > 0;

@@ -2,20 +2,31 @@ import type { ReactElement } from 'react';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { ResultSummary } from '@/src/lib/api/api';
+import type { IconName } from '@/src/lib/components/icon';
 import { ListRow } from '@/src/lib/components/list';
 import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { formatNumber, formatPercent, formatRelativeDate } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { formatAttemptTitle } from '../attempt/format-attempt-title';
 
-export function ResultRow({ result }: { result: ResultSummary }): ReactElement {
+interface ResultRowProps {
+  result: ResultSummary;
+  icon?: IconName;
+  /** For a row under a date heading. */
+  hidesDate?: boolean;
+}
+
+export function ResultRow({ result, icon, hidesDate = false }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const date = useServerTimeSelector((timeMs) => formatRelativeDate(t, result.submittedAt, timeMs));
+  const accuracy = t('results.accuracyValue', { percent: formatPercent(result.accuracy) });
   return (
     <ListRow
-      title={result.title[language]}
-      subtitle={`${date} · ${t('results.accuracyValue', { percent: formatPercent(result.accuracy) })}`}
+      icon={icon}
+      title={formatAttemptTitle(t, language, result)}
+      subtitle={hidesDate ? accuracy : `${date} · ${accuracy}`}
       trailing={
         <ValueWithSuffix
           value={formatNumber(result.score)}

@@ -8,12 +8,16 @@ import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { ResultInsightCard } from '../analysis/result-insight-card';
 import { DiscardedAnswersBanner } from '../attempt/attempt-banners';
+import { formatAttemptTitle } from '../attempt/format-attempt-title';
 import { SubmissionGate } from '../attempt/submission-gate';
 import { PendingResultView } from '../live/pending-result-view';
 import { RankStatusCard } from '../live/rank-status-card';
 import { ScoreDistributionCard } from '../live/score-distribution-card';
 import { useLiveResultRefresh } from '../live/use-live-result-refresh';
+import { NextSetCard, UnlockCard } from '../practice/next-set-card';
+import { RetryMistakesButton } from '../practice/retry-mistakes-button';
 import { ComparisonCard } from './comparison-card';
 import { NegativeMarksCard } from './negative-marks-card';
 import { ScoreCard } from './score-card';
@@ -33,10 +37,11 @@ function ResultLoader({ attemptId }: { attemptId: string }): ReactElement {
   const language = useLanguage();
   const resultQuery = useGetResultQuery(attemptId);
   useLiveResultRefresh(resultQuery.currentData, resultQuery.refetch);
+  const title = resultQuery.currentData
+    ? formatAttemptTitle(t, language, resultQuery.currentData)
+    : t('results.title');
   return (
-    <Screen
-      header={<TopBar title={resultQuery.currentData?.title[language] ?? t('results.title')} />}
-    >
+    <Screen header={<TopBar title={title} />}>
       <DiscardedAnswersBanner attemptId={attemptId} />
       <QueryState query={resultQuery} skeletonHeights={[204, 68, 168, 104]}>
         {(result) =>
@@ -62,15 +67,19 @@ function ScoredResultView({
   return (
     <>
       <ScreenContent onRefresh={onRefresh}>
+        <UnlockCard result={result} />
         <ScoreCard result={result} />
         <RankStatusCard result={result} />
         <ScoreDistributionCard result={result} />
+        <NextSetCard result={result} />
         <NegativeMarksCard result={result} />
         <SectionResultsCard sections={result.sections} />
+        <ResultInsightCard result={result} />
         <ComparisonCard result={result} />
       </ScreenContent>
       <ScreenFooter>
         <Row align="stretch">
+          <RetryMistakesButton result={result} />
           <Button
             fill
             label={t('results.viewSolutions')}

@@ -11,6 +11,7 @@ import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen
 import { SwipeArea } from '@/src/lib/components/swipe-area';
 import { navigateBack, TopBar } from '@/src/lib/components/top-bar';
 import { SubmissionGate } from '../attempt/submission-gate';
+import { BookmarkToggle } from '../bookmarks/bookmark-toggle';
 import { SolutionJumpSheet } from './solution-jump-sheet';
 import { SolutionPane } from './solution-pane';
 
@@ -47,7 +48,13 @@ function Solutions({ attemptId }: { attemptId: string }): ReactElement {
     index < solutions.length - 1 ? () => setSelection({ filter, index: index + 1 }) : undefined;
 
   return (
-    <Screen header={<TopBar title={t('results.solutions')} />}>
+    <Screen
+      header={
+        <TopBar title={t('results.solutions')}>
+          {solution && <BookmarkToggle solution={solution} />}
+        </TopBar>
+      }
+    >
       <QueryState query={solutionsQuery} skeletonHeights={[36, 96, 52, 52, 52, 52, 140]}>
         {({ items, sections }) => (
           <>

@@ -17,6 +17,11 @@ export function TabScreen({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const topBar = (
     <TopBar leading={<ExamDropdown />}>
+      <IconButton
+        icon="bookmark-outline"
+        label={t('bookmarks.title')}
+        onPress={() => router.push('/bookmarks')}
+      />
       <IconButton icon="cog" label={t('settings.title')} onPress={() => router.push('/settings')} />
     </TopBar>
   );

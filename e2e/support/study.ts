@@ -1,0 +1,22 @@
+import type { Locator, Page } from '@playwright/test';
+import type { StartAttemptRequest } from '@/src/lib/api/generated-endpoints';
+
+/** The seeded user with several weeks of history. */
+export const DEMO_EMAIL = 'aspirant@kasauti.test';
+
+export const EASY_PERCENTAGE_SET: StartAttemptRequest = {
+  kind: 'practice',
+  refId: 'percentage',
+  level: 'easy',
+};
+
+export function getTab(page: Page, name: string): Locator {
+  return page.getByRole('tab', { name, exact: true });
+}
+
+/** Makes every API request hang or fail until `page.unrouteAll()`. */
+export async function interruptApi(page: Page, mode: 'hang' | 'fail'): Promise<void> {
+  await page.route(`${process.env.E2E_API_URL}/**`, (route) =>
+    mode === 'fail' ? route.abort() : undefined,
+  );
+}

@@ -1,0 +1,1 @@
+export { AnalysisScreen as default } from '@/src/lib/features/analysis/analysis-screen';

@@ -1,0 +1,1 @@
+export { ChaptersScreen as default } from '@/src/lib/features/practice/chapters-screen';

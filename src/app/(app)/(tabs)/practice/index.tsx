@@ -1,0 +1,1 @@
+export { SubjectsScreen as default } from '@/src/lib/features/practice/subjects-screen';

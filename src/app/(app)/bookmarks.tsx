@@ -1,0 +1,1 @@
+export { BookmarksScreen as default } from '@/src/lib/features/bookmarks/bookmarks-screen';

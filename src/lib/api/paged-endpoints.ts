@@ -1,0 +1,32 @@
+import { api, type BookmarkPage, type ResultPage } from './api';
+
+/** The `nextCursor` of the previous page; null for the first page. */
+type Cursor = string | null;
+
+const infiniteQueryOptions = {
+  initialPageParam: null as Cursor,
+  getNextPageParam: (lastPage: { nextCursor: Cursor }): Cursor => lastPage.nextCursor,
+};
+
+/** Infinite queries, which the endpoint generator does not produce. */
+export const pagedApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listResultPages: build.infiniteQuery<ResultPage, void, Cursor>({
+      infiniteQueryOptions,
+      query: ({ pageParam }) => ({ url: '/results', params: { cursor: pageParam ?? undefined } }),
+      providesTags: ['Attempts'],
+      extraOptions: { persistence: 'revalidated' },
+    }),
+    listBookmarkPages: build.infiniteQuery<BookmarkPage, { subjectId?: string }, Cursor>({
+      infiniteQueryOptions,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/bookmarks',
+        params: { ...queryArg, cursor: pageParam ?? undefined },
+      }),
+      providesTags: ['Bookmarks', 'Content'],
+      extraOptions: { persistence: 'revalidated' },
+    }),
+  }),
+});
+
+export const { useListResultPagesInfiniteQuery, useListBookmarkPagesInfiniteQuery } = pagedApi;

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScoredResult } from '@/src/lib/api/api';
+import { Card } from '@/src/lib/components/card';
+import { Heading, Text } from '@/src/lib/components/text';
+import { formatNumber } from '@/src/lib/i18n/format';
+import { useLanguage } from '@/src/lib/i18n/use-language';
+import { TopicPracticeList } from '../practice/topic-practice-list';
+import { hasNegativeMarking } from '../results/negative-marks-card';
+
+/** The topics whose wrong answers cost the most marks in one attempt. */
+export function ResultInsightCard({ result }: { result: ScoredResult }): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { costliestTopics, quickWrongCount, quickAnswerSeconds } = result.insight;
+  if (costliestTopics.length === 0) {
+    return null;
+  }
+  return (
+    <Card>
+      <Heading variant="body">{t('analysis.costliestTopics')}</Heading>
+      {/* With negative marking, NegativeMarksCard states this count. */}
+      {quickWrongCount > 0 && !hasNegativeMarking(result.kind) && (
+        <Text variant="small" color="textMuted">
+          {t('results.quickWrong', { count: quickWrongCount, seconds: quickAnswerSeconds })}
+        </Text>
+      )}
+      <TopicPracticeList
+        topics={costliestTopics.map((topic) => ({
+          ...topic,
+          title: topic.title[language],
+          value: formatNumber(-topic.marksLost),
+          color: 'danger',
+        }))}
+      />
+    </Card>
+  );
+}

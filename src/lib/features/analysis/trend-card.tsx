@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { TrendPoint } from '@/src/lib/api/api';
+import { Badge } from '@/src/lib/components/badge';
+import { Button } from '@/src/lib/components/button';
+import { Card } from '@/src/lib/components/card';
+import { Illustration } from '@/src/lib/components/illustration';
+import { Column, Divider, Row } from '@/src/lib/components/layout';
+import { ListRow } from '@/src/lib/components/list';
+import { ValueWithSuffix } from '@/src/lib/components/statistic';
+import { Heading, Text } from '@/src/lib/components/text';
+import { formatDate, formatNumber, formatPercent } from '@/src/lib/i18n/format';
+import { useLanguage } from '@/src/lib/i18n/use-language';
+import { spacing } from '@/src/lib/theme/tokens';
+import { TrendChart } from './trend-chart';
+
+export function TrendCard({ points }: { points: TrendPoint[] }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [selectedAttemptId, setSelectedAttemptId] = useState<string | null>(null);
+  const firstPoint = points[0];
+  const lastPoint = points.at(-1);
+  if (!firstPoint || !lastPoint) {
+    return <EmptyTrendCard />;
+  }
+  const selectedPoint = points.find((point) => point.attemptId === selectedAttemptId) ?? lastPoint;
+
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <Heading>{t('analysis.trendTitle', { count: points.length })}</Heading>
+        {points.length > 1 && <ChangeBadge from={firstPoint.percent} to={lastPoint.percent} />}
+      </Row>
+      <TrendChart
+        points={points}
+        selectedPoint={selectedPoint}
+        onSelect={(point) => setSelectedAttemptId(point.attemptId)}
+      />
+      <View style={styles.selection}>
+        <Divider inset={spacing.md} />
+        <ListRow
+          title={selectedPoint.title[language]}
+          subtitle={`${formatDate(t, selectedPoint.submittedAt)} · ${t('analysis.percentOfMarks', { percent: formatPercent(selectedPoint.percent) })}`}
+          trailing={
+            <ValueWithSuffix
+              value={formatNumber(selectedPoint.score)}
+              suffix={`/ ${formatNumber(selectedPoint.maxScore)}`}
+            />
+          }
+          onPress={() => router.push(`/result/${selectedPoint.attemptId}`)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function ChangeBadge({ from, to }: { from: number; to: number }): ReactElement {
+  const { t } = useTranslation();
+  const label = t('analysis.change', { from: formatPercent(from), to: formatPercent(to) });
+  const change = Math.round(to) - Math.round(from);
+  if (change === 0) {
+    return <Badge icon="trending-neutral" label={label} />;
+  }
+  return change > 0 ? (
+    <Badge tone="success" icon="trending-up" label={label} />
+  ) : (
+    <Badge tone="warning" icon="trending-down" label={label} />
+  );
+}
+
+function EmptyTrendCard(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Row gap="md">
+        <Illustration name="chart" width={96} />
+        <Column fill>
+          <Heading>{t('analysis.noTrendTitle')}</Heading>
+          <Text variant="small" color="textMuted">
+            {t('analysis.noTrendMessage')}
+          </Text>
+        </Column>
+      </Row>
+      <Button
+        variant="secondary"
+        label={t('analysis.takeMock')}
+        onPress={() => router.navigate('/mocks')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  selection: { marginHorizontal: -spacing.md, marginBottom: -spacing.md },
+});

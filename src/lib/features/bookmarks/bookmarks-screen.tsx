@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { Bookmark, BookmarkPage, BookmarkSubject } from '@/src/lib/api/api';
+import { useListBookmarkPagesInfiniteQuery } from '@/src/lib/api/paged-endpoints';
+import { Chip, ChipRow } from '@/src/lib/components/chip';
+import { EmptyState } from '@/src/lib/components/empty-state';
+import { PagedList } from '@/src/lib/components/paged-list';
+import { QueryState } from '@/src/lib/components/query-state';
+import { Screen } from '@/src/lib/components/screen';
+import { TopBar } from '@/src/lib/components/top-bar';
+import { formatNumber } from '@/src/lib/i18n/format';
+import { useLanguage } from '@/src/lib/i18n/use-language';
+import { BookmarkCard } from './bookmark-card';
+import { useBookmarkActions } from './use-bookmark-actions';
+
+/** Returns undefined while no page is loaded. */
+function listBookmarks(data: { pages: BookmarkPage[] } | undefined): Bookmark[] | undefined {
+  return data?.pages.flatMap((page) => page.items);
+}
+
+export function BookmarksScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { removeWithUndo } = useBookmarkActions();
+  const [selectedSubjectId, setSelectedSubjectId] = useState<string>();
+  const unfilteredQuery = useListBookmarkPagesInfiniteQuery({});
+  const subjects = unfilteredQuery.currentData?.pages[0]?.subjects ?? [];
+  // Removing the last bookmark of the selected subject clears the filter.
+  const subjectId = subjects.find(({ id }) => id === selectedSubjectId)?.id;
+  const filteredQuery = useListBookmarkPagesInfiniteQuery({ subjectId });
+
+  // Until the filtered pages load, which needs a connection, the unfiltered ones supply the list.
+  const loadedMatches = listBookmarks(unfilteredQuery.currentData)?.filter(
+    ({ question }) => question.subjectId === subjectId,
+  );
+  const bookmarks =
+    listBookmarks(filteredQuery.currentData) ?? (loadedMatches?.length ? loadedMatches : undefined);
+
+  return (
+    <Screen header={<TopBar title={t('bookmarks.title')} />}>
+      {subjects.length > 0 && (
+        <SubjectFilter subjects={subjects} selectedId={subjectId} onSelect={setSelectedSubjectId} />
+      )}
+      <QueryState
+        query={{ ...filteredQuery, currentData: bookmarks }}
+        skeletonHeights={[36, 136, 136, 136, 136]}
+      >
+        {(items) => (
+          <PagedList
+            // The key scrolls back to the top when another subject is selected.
+            key={subjectId}
+            query={filteredQuery}
+            data={items}
+            keyExtractor={({ question }) => question.id}
+            renderItem={({ item }) => (
+              <BookmarkCard question={item.question} onRemove={() => removeWithUndo(item)} />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                illustration="bookmark"
+                title={t('bookmarks.emptyTitle')}
+                message={t('bookmarks.emptyMessage')}
+                action={{
+                  label: t('bookmarks.openHistory'),
+                  onPress: () => router.push('/history'),
+                }}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+interface SubjectFilterProps {
+  subjects: BookmarkSubject[];
+  selectedId: string | undefined;
+  onSelect: (subjectId: string | undefined) => void;
+}
+
+function SubjectFilter({ subjects, selectedId, onSelect }: SubjectFilterProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const totalCount = subjects.reduce((sum, subject) => sum + subject.bookmarkCount, 0);
+  return (
+    <ChipRow>
+      <Chip
+        label={`${t('common.all')} ${formatNumber(totalCount)}`}
+        selected={selectedId === undefined}
+        onPress={() => onSelect(undefined)}
+      />
+      {subjects.map(({ id, title, bookmarkCount }) => (
+        <Chip
+          key={id}
+          label={`${title[language]} ${formatNumber(bookmarkCount)}`}
+          selected={id === selectedId}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
