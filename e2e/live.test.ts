@@ -1,6 +1,12 @@
 import type { Attempt, Result } from '@/src/lib/api/generated-endpoints';
 import { expectAccessible } from './support/accessibility';
-import { callApi, completeAttempt, createUser, getOpenAttempt, type TestUser } from './support/backend';
+import {
+  callApi,
+  completeAttempt,
+  createUser,
+  getOpenAttempt,
+  type TestUser,
+} from './support/backend';
 import { expect, test } from './support/fixtures';
 import { advanceServerClockTo, MINUTE_MS, scheduleLiveExam } from './support/live';
 import { answerQuestions, getButton, getOptions } from './support/player';
@@ -84,7 +90,7 @@ test('a registered user waiting in the lobby enters at the start', async ({ page
 
   await advanceServerClockTo(exam.startsAt, -20_000);
   await page.reload();
-  await expect(page.getByText(/^Stay on this screen/)).toBeVisible();
+  await expect(page.getByText(/^Be on this screen/)).toBeVisible();
   await expect(getOptions(page, t)).toHaveCount(4, { timeout: MINUTE_MS });
   expect(await callApi(user, 'GET', '/profile')).toMatchObject({ freeLiveUsed: 1 });
 });

@@ -1,3 +1,4 @@
+import type { LiveExamDetail } from '@/src/lib/api/generated-endpoints';
 import { completeAttempt, createUser } from '../support/backend';
 import { expect, test } from '../support/fixtures';
 import { advanceServerClockTo, MINUTE_MS, scheduleLiveExam } from '../support/live';
@@ -62,6 +63,15 @@ test('live exam that can no longer be entered', async ({ page, signIn, t, captur
   await expect(page.getByText(t('live.unavailable.entryClosed.title'))).toBeVisible();
   await capture('live-entry-closed');
 
+  await page.route(`${process.env.E2E_API_URL}/live/${exam.id}`, async (route) => {
+    const response = await route.fetch();
+    const detail = (await response.json()) as LiveExamDetail;
+    await route.fulfill({ response, json: { ...detail, status: 'cancelled' } });
+  });
+  await page.reload();
+  await expect(page.getByText(t('live.unavailable.cancelled.title'))).toBeVisible();
+  await capture('live-cancelled');
+
   await page.route(`${process.env.E2E_API_URL}/live`, (route) =>
     route.fulfill({ json: { items: [] } }),
   );
@@ -83,7 +93,7 @@ test('live result from pending to ranked', async ({ page, signIn, t, capture }) 
 
   await advanceServerClockTo(exam.endsAt, 5 * MINUTE_MS);
   await page.reload();
-  await expect(getButton(page, t('results.solutions'))).toBeVisible();
+  await expect(page.getByText(t('results.attempted'))).toBeVisible();
   await capture('live-result-provisional');
 
   await advanceServerClockTo(exam.endsAt, 30 * MINUTE_MS);

@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/src/lib/components/layout';
 import { Text } from '@/src/lib/components/text';
 import { useRemainingMs, useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
-import { DAY_MS, formatTimer } from '@/src/lib/i18n/format';
+import { DAY_MS, formatTimer, HOUR_MS } from '@/src/lib/i18n/format';
 import { useTheme } from '@/src/lib/theme/theme';
 import type { ColorName } from '@/src/lib/theme/tokens';
 
-/** From this remaining time upwards, a countdown shows whole days. */
-const MIN_DAY_FORMAT_MS = 2 * DAY_MS;
+/** Formats as a timer, or as "1 day 13 hr" from one day. */
+function formatCountdown(t: TFunction, remainingMs: number): string {
+  if (remainingMs < DAY_MS) return formatTimer(remainingMs);
+  const days = t('live.days', { count: Math.floor(remainingMs / DAY_MS) });
+  const hourCount = Math.floor((remainingMs % DAY_MS) / HOUR_MS);
+  return hourCount === 0 ? days : `${days} ${t('format.hours', { count: hourCount })}`;
+}
 
 interface CountdownProps {
   label: string;
@@ -27,12 +33,7 @@ export function Countdown({
   large = false,
 }: CountdownProps): ReactElement {
   const { t } = useTranslation();
-  const time = useServerTimeSelector((timeMs) => {
-    const remainingMs = Date.parse(endsAt) - timeMs;
-    return remainingMs >= MIN_DAY_FORMAT_MS
-      ? t('live.days', { count: Math.floor(remainingMs / DAY_MS) })
-      : formatTimer(remainingMs);
-  });
+  const time = useServerTimeSelector((timeMs) => formatCountdown(t, Date.parse(endsAt) - timeMs));
   return (
     <Column
       accessible
@@ -59,8 +60,8 @@ export function PublicationCountdown({ publishedAt }: { publishedAt: string }): 
   return remainingMs === 0 ? (
     <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
   ) : (
-    <Text role="timer" bold color="primary" maxFontSizeMultiplier={1.5}>
-      {formatTimer(remainingMs)}
+    <Text role="timer" variant="small" bold color="primary" maxFontSizeMultiplier={1.3}>
+      {t('attempt.timeLeft', { time: formatTimer(remainingMs) })}
     </Text>
   );
 }

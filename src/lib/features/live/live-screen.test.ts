@@ -43,6 +43,14 @@ test('with no free live exam left, Register opens the Paywall', async () => {
   expect(countRequests(app, REGISTER_ROUTE)).toBe(0);
 });
 
+test('a purchase on the Paywall completes the registration', async () => {
+  await launchAt('12:00:00', '/live', { profile: { freeLiveUsed: 3 } });
+  await press('Register for SSC CGL Live 1');
+  await press('Pay ₹99');
+  await press('Back to your test');
+  expect(await screen.findByText('Registered')).toBeOnTheScreen();
+});
+
 test('a quota that another device spent opens the Paywall', async () => {
   const { app } = await launchAt('12:00:00', '/live');
   [...app.api.state.profiles.values()][0].freeLiveUsed = 3;
@@ -62,6 +70,12 @@ test('the countdown follows the server when the device clock is a day fast', asy
   app.device.wallClockOffsetMs = 86_400_000;
   await app.restart('/live');
   expect(screen.getByLabelText('Starts in 1:00:00')).toBeOnTheScreen();
+});
+
+test('a countdown of more than a day shows days and hours', async () => {
+  const startTimeMs = getExamDayTimeMs('19:00:00') + 86_400_000;
+  await launchAt('05:30:00', '/live', { exam: { startTimeMs } });
+  expect(screen.getByLabelText('Starts in 1 day 13 hr')).toBeOnTheScreen();
 });
 
 test.each([

@@ -7,6 +7,7 @@ import { Button } from '@/src/lib/components/button';
 import { ConfirmationDialog } from '@/src/lib/components/dialog';
 import { ScreenFooter } from '@/src/lib/components/screen';
 import { Text } from '@/src/lib/components/text';
+import { formatTime } from '@/src/lib/i18n/format';
 import { useAppSelector } from '@/src/lib/store/hooks';
 import { useStartAttempt, type StartOptions } from '../attempt/use-start-attempt';
 import type { TestSetup } from '../mocks/test-format-view';
@@ -49,7 +50,10 @@ export function LobbyFooter({
       {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('live.offline')} />}
       {isUpcoming && !exam.isRegistered && <RegisterButton exam={exam} />}
       {isUpcoming && exam.isRegistered && isOnline && (
-        <Banner icon="login" message={t('live.stayInLobby')} />
+        <Banner
+          icon="login"
+          message={t('live.stayInLobby', { time: formatTime(t, exam.startsAt) })}
+        />
       )}
       {!isUpcoming && (
         <Button

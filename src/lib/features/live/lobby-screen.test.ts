@@ -1,3 +1,4 @@
+import * as KeepAwake from 'expo-keep-awake';
 import { act, screen } from 'expo-router/testing-library';
 import { FakeApiError } from '@/dev/fake-api/fake-api-types';
 import {
@@ -10,6 +11,12 @@ import {
   limitRandomRange,
 } from '@/dev/testing/live-steps';
 import { press } from '@/dev/testing/test-app';
+
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: jest.fn(),
+  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
+  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
+}));
 
 const START_ROUTE = 'POST /attempts';
 
@@ -27,6 +34,15 @@ describe('automatic entry', () => {
     await advanceTo('19:00:01');
     expect(isPlayerOpen()).toBe(true);
     expect(countRequests(app, START_ROUTE)).toBe(1);
+  });
+
+  test('keeps the screen awake in the last 15 minutes of the wait', async () => {
+    await launchAt('18:44:00', '/live/1', { isRegistered: true });
+    const activateStub = jest.mocked(KeepAwake.activateKeepAwakeAsync).mockClear();
+    await advanceTo('18:44:59');
+    expect(activateStub).not.toHaveBeenCalled();
+    await advanceTo('18:45:01');
+    expect(activateStub).toHaveBeenCalledTimes(1);
   });
 
   test('uses the question language chosen in the lobby', async () => {
@@ -146,9 +162,15 @@ test.each([
 ])('at %s, offline after a restart, a participant is offered "%s"', async (time, name) => {
   const { app } = await launchAt('19:40:00', '/live/1');
   await enterLate();
-  app.device.setOnline(false);
+  act(() => app.device.setOnline(false));
   await app.restart('/live/1', getExamDayTimeMs(time) - Date.now());
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('the lobby of an ended exam leads to the Live tab', async () => {
+  await launchAt('20:00:01', '/live/1');
+  await press('See live exams');
+  expect(await screen.findByText('Past exams')).toBeOnTheScreen();
 });
 
 test('a participant resumes after entry has closed', async () => {

@@ -1,12 +1,15 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { LiveExam } from '@/src/lib/api/api';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { MINUTE_MS } from '@/src/lib/i18n/format';
 import { useLivePhase } from './live-phase';
+import { getReminderTimeMs } from './reminders';
 import { useSpreadRequest } from './use-spread-request';
 
 /** A user who has not entered this long after the start is a late entrant and must confirm. */
 const AUTOMATIC_ENTRY_TIMEOUT_MS = 2 * MINUTE_MS;
+const KEEP_AWAKE_TAG = 'lobby';
 
 /**
  * Enters `exam` at its start for a registered user who was already waiting in the lobby.
@@ -26,11 +29,25 @@ export function useAutomaticEntry(
     (timeMs) => timeMs > startTimeMs + AUTOMATIC_ENTRY_TIMEOUT_MS,
   );
   const isEntering = phase === 'open' && wasWaiting && exam.isRegistered && !hasTimedOut;
+  const isStartNear = useServerTimeSelector((timeMs) => timeMs >= getReminderTimeMs(exam));
 
+  // A screen timeout during the wait would suspend the app before it can enter.
+  useKeepAwakeWhile(exam.isRegistered && isStartNear && !hasTimedOut);
   useSpreadRequest({
     dueTimeMs: isEntering ? startTimeMs : Infinity,
     spreadWindowMs: exam.spreadWindowMs,
     sendRequest: enterExam,
   });
   return isEntering;
+}
+
+function useKeepAwakeWhile(isEnabled: boolean): void {
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    // Both calls reject on Android when the activity is gone, and then no screen needs the lock.
+    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
+    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+  }, [isEnabled]);
 }

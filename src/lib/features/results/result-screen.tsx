@@ -36,7 +36,7 @@ function ResultLoader({ attemptId }: { attemptId: string }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const resultQuery = useGetResultQuery(attemptId);
-  useLiveResultRefresh(resultQuery.currentData, resultQuery.refetch);
+  useLiveResultRefresh(attemptId, resultQuery);
   const title = resultQuery.currentData
     ? formatAttemptTitle(t, language, resultQuery.currentData)
     : t('results.title');

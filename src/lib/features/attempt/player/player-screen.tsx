@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useGetPaperQuery } from '@/src/lib/api/api';
+import { useAutomaticRetry } from '@/src/lib/api/use-automatic-retry';
 import { ErrorState } from '@/src/lib/components/query-state';
 import { Screen } from '@/src/lib/components/screen';
 import { SkeletonList } from '@/src/lib/components/skeleton';
@@ -26,6 +27,8 @@ export function PlayerScreen(): ReactElement {
     (timeMs) => progress && getOpenGroupIndex(progress, timeMs),
   );
   const paperQuery = useGetPaperQuery(attemptId, { refetchOnFocus: false });
+  // All participants of a live exam request its paper within seconds, while the timer runs.
+  useAutomaticRetry(paperQuery, header?.kind === 'live');
   const [loadError, setLoadError] = useState<unknown>();
   const [retryCount, setRetryCount] = useState(0);
   const [wasLoaded, setWasLoaded] = useState(false);
