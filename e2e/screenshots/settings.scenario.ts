@@ -1,0 +1,55 @@
+import { randomInt } from 'node:crypto';
+import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/player';
+
+test('settings', async ({ page, signIn, t, capture }) => {
+  const openRow = (title: string): Promise<void> => getButton(page, new RegExp(title)).click();
+  const goBack = (): Promise<void> => getButton(page, t('common.back')).click();
+  await signIn({
+    email: `asha${randomInt(100_000)}@kasauti.test`,
+    displayName: 'आशा यादव',
+    targetExamIds: ['ssc-cgl', 'rrb-ntpc', 'up-police-constable'],
+  });
+  await page.goto('/settings');
+  await expect(page.getByText('RRB NTPC')).toBeVisible();
+  await capture('settings', { narrow: true });
+
+  await openRow('आशा यादव');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('settings-name');
+  await getButton(page, t('common.cancel')).click();
+
+  await openRow(t('settings.colorScheme'));
+  await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 1 });
+  await capture('settings-theme');
+  await getButton(page, t('common.close')).click();
+
+  for (const [name, title, expectedText] of [
+    ['exams', t('settings.targetExams'), t('settings.save')],
+    ['about', t('settings.about.title'), t('settings.about.questionsTitle')],
+    ['data', t('settings.data.title'), t('settings.data.serverTitle')],
+    ['delete', t('settings.deletion.title'), t('settings.deletion.erasedTitle')],
+  ] as const) {
+    await openRow(title);
+    await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
+    await capture(`settings-${name}`, { narrow: name === 'delete' });
+    await goBack();
+  }
+
+  await page
+    .getByText(t('settings.version', { version: '' }))
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture('settings-end');
+  await openRow(t('settings.signOut.action'));
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('settings-sign-out', { narrow: true });
+  await getButton(page, t('common.cancel')).click();
+
+  await openRow(t('settings.licenses.title'));
+  await expect(page.getByText('OFL-1.1')).toBeVisible();
+  await capture('settings-licenses');
+  await openRow('@babel/runtime');
+  await expect(page.getByText(/Permission is hereby granted/)).toBeVisible();
+  await capture('settings-license');
+});
