@@ -1,14 +1,17 @@
 import '@expo/metro-runtime';
+import { Platform } from 'react-native';
 import { registerRootComponent } from 'expo';
 import { createRootComponent } from '@/src/create-root-component';
 import { createNativeServices } from '@/src/lib/services/native-services';
 import { getDevApiBaseUrl } from './api-base-url';
+import { FakeDateTimePicker } from './fake-date-time-picker';
 import { FakeReminderService } from './fake-reminder-service';
 import { createFakeBilling, getDevBillingControls } from './fakeBilling';
 
 registerRootComponent(
   createRootComponent({
     ...createNativeServices(getDevApiBaseUrl()),
+    ...(Platform.OS === 'web' && { DateTimePicker: FakeDateTimePicker }),
     reminders: new FakeReminderService(),
     createBilling: (context) => createFakeBilling(context, getDevBillingControls()),
   }),

@@ -1,5 +1,6 @@
 import type { Services } from '@/src/lib/services/services';
 import type { FakeApi } from '../fake-api/fake-api';
+import { FakeDateTimePicker } from '../fake-date-time-picker';
 import { FakeReminderService } from '../fake-reminder-service';
 import { createFakeBilling, createFakeBillingControls } from '../fakeBilling';
 
@@ -23,6 +24,7 @@ export class FakeDevice {
         this.isOnline
           ? this.api.fetch(request)
           : Promise.reject(new TypeError('Network request failed')),
+      DateTimePicker: FakeDateTimePicker,
       reminders: this.reminders,
       createBilling: (context) => createFakeBilling(context, this.billing),
       clock: {

@@ -13,6 +13,8 @@ export const TAG_TYPES = [
 ] as const;
 
 const PERSISTED = { persistence: 'revalidated' } as const;
+const READS_CONTENT = { providesTags: ['Content'] } as const;
+const CHANGES_CONTENT = { invalidatesTags: ['Content'] } as const;
 
 /** The generated endpoints with their cache tags and persistence. */
 export const api = generatedApi.enhanceEndpoints({
@@ -46,5 +48,37 @@ export const api = generatedApi.enhanceEndpoints({
     listResults: { providesTags: ['Attempts'], extraOptions: PERSISTED },
     getResult: { providesTags: ['Attempts'] },
     listSolutions: { providesTags: ['Content'] },
+
+    getEditorOverview: READS_CONTENT,
+    getCatalog: READS_CONTENT,
+    listEditorExams: READS_CONTENT,
+    getEditorExam: READS_CONTENT,
+    previewPattern: READS_CONTENT,
+    countQuestions: READS_CONTENT,
+    getEditorQuestion: READS_CONTENT,
+    listEditorMocks: READS_CONTENT,
+    getEditorMock: READS_CONTENT,
+    getEditorLiveExam: READS_CONTENT,
+    getReportQueue: READS_CONTENT,
+    getReportedQuestion: READS_CONTENT,
+    createChapter: CHANGES_CONTENT,
+    renameChapter: CHANGES_CONTENT,
+    createTopic: CHANGES_CONTENT,
+    renameTopic: CHANGES_CONTENT,
+    updateExam: CHANGES_CONTENT,
+    createQuestion: CHANGES_CONTENT,
+    updateQuestion: CHANGES_CONTENT,
+    setQuestionStatus: CHANGES_CONTENT,
+    setQuestionStatuses: CHANGES_CONTENT,
+    createMock: CHANGES_CONTENT,
+    updateMock: CHANGES_CONTENT,
+    deleteMock: CHANGES_CONTENT,
+    fillMock: CHANGES_CONTENT,
+    replaceMockQuestion: CHANGES_CONTENT,
+    setMockStatus: CHANGES_CONTENT,
+    scheduleLiveExam: CHANGES_CONTENT,
+    rescheduleLiveExam: CHANGES_CONTENT,
+    cancelLiveExam: CHANGES_CONTENT,
+    resolveReports: CHANGES_CONTENT,
   },
 });

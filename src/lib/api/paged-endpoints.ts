@@ -1,12 +1,5 @@
 import { api, type BookmarkPage, type ResultPage } from './api';
-
-/** The `nextCursor` of the previous page; null for the first page. */
-type Cursor = string | null;
-
-const infiniteQueryOptions = {
-  initialPageParam: null as Cursor,
-  getNextPageParam: (lastPage: { nextCursor: Cursor }): Cursor => lastPage.nextCursor,
-};
+import { infiniteQueryOptions, type Cursor } from './paging';
 
 /** Infinite queries, which the endpoint generator does not produce. */
 export const pagedApi = api.injectEndpoints({

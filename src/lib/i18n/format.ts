@@ -40,6 +40,10 @@ function getIstDayNumber(timestamp: Timestamp): number {
   return Math.floor(shiftToIst(timestamp).getTime() / DAY_MS);
 }
 
+export function getIstDayStartMs(timestamp: Timestamp): number {
+  return getIstDayNumber(timestamp) * DAY_MS - IST_OFFSET_MS;
+}
+
 function getDayPeriod(hour: number): 'lateNight' | 'morning' | 'afternoon' | 'evening' | 'night' {
   if (hour < 4) return 'lateNight';
   if (hour < 12) return 'morning';

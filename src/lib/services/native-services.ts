@@ -1,5 +1,6 @@
 import { createActivationCodeBilling } from './billing';
 import { systemClock } from './clock';
+import { NativeDateTimePicker } from './date-time-picker';
 import { createNativeDeviceStatus } from './device-status';
 import type { Services } from './services';
 
@@ -10,6 +11,7 @@ export function createNativeServices(apiBaseUrl: string): Omit<Services, 'remind
     fetch: (request) => fetch(request),
     clock: systemClock,
     createBilling: createActivationCodeBilling,
+    DateTimePicker: NativeDateTimePicker,
     deviceStatus: createNativeDeviceStatus(),
   };
 }

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { BillingContext, BillingService } from './billing';
 import type { Clock } from './clock';
+import type { DateTimePicker } from './date-time-picker';
 import type { DeviceStatus } from './device-status';
 import type { ReminderService } from './reminder-service';
 
@@ -11,6 +12,7 @@ export interface Services {
   clock: Clock;
   /** Called for each operation, so a connection to a store must outlive the returned service. */
   createBilling: (context: BillingContext) => BillingService;
+  DateTimePicker: DateTimePicker;
   deviceStatus: DeviceStatus;
   reminders: ReminderService;
 }

@@ -39,6 +39,17 @@ export function SettingsScreen(): ReactElement {
           </ListGroup>
         )}
 
+        {profile?.isEditor && (
+          <ListGroup>
+            <ListRow
+              icon="pencil-ruler"
+              title={t('editor.title')}
+              subtitle={t('editor.settingsSubtitle')}
+              onPress={() => router.push('/editor')}
+            />
+          </ListGroup>
+        )}
+
         <SectionHeader title={t('settings.preferences')} />
         <ListGroup>
           {profile && <TargetExamsRow />}

@@ -1,0 +1,1 @@
+export { EditorLayout as default } from '@/src/lib/features/editor/editor-layout';

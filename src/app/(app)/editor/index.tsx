@@ -1,0 +1,1 @@
+export { EditorHomeScreen as default } from '@/src/lib/features/editor/editor-home-screen';

@@ -1,0 +1,1 @@
+export { RescheduleLiveScreen as default } from '@/src/lib/features/editor/live/reschedule-live-screen';

@@ -1,0 +1,1 @@
+export { EditorMockScreen as default } from '@/src/lib/features/editor/mocks/mock-screen';

@@ -1,0 +1,1 @@
+export { ReplaceQuestionScreen as default } from '@/src/lib/features/editor/mocks/replace-question-screen';

@@ -1,0 +1,1 @@
+export { PatternScreen as default } from '@/src/lib/features/editor/patterns/pattern-screen';

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import {
+  useGetEditorLiveExamQuery,
+  useGetEditorMockQuery,
+  useRescheduleLiveExamMutation,
+  type EditorLiveExam,
+} from '@/src/lib/api/api';
+import { Banner } from '@/src/lib/components/banner';
+import { Button } from '@/src/lib/components/button';
+import { QueryState } from '@/src/lib/components/query-state';
+import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
+import { Heading } from '@/src/lib/components/text';
+import { navigateBack, TopBar } from '@/src/lib/components/top-bar';
+import { useLanguage } from '@/src/lib/i18n/use-language';
+import { AuditNote } from '../audit-note';
+import { useEditorRequest } from '../use-editor-request';
+import { createWindowRequest, LiveWindowFields, type LiveWindow } from './live-window-fields';
+
+export function RescheduleLiveScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { liveExamId } = useLocalSearchParams<{ liveExamId: string }>();
+  const examQuery = useGetEditorLiveExamQuery(liveExamId);
+  return (
+    <Screen header={<TopBar title={t('editorLive.reschedule')} />}>
+      <QueryState query={examQuery} skeletonHeights={[32, 72, 56]}>
+        {(exam) => <RescheduleForm key={exam.updatedAt} exam={exam} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function RescheduleForm({ exam }: { exam: EditorLiveExam }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const runRequest = useEditorRequest();
+  const mockQuery = useGetEditorMockQuery(exam.mockTestId);
+  const [rescheduleLiveExam, rescheduling] = useRescheduleLiveExamMutation();
+  const startMs = Date.parse(exam.startsAt);
+  const [liveWindow, setLiveWindow] = useState<LiveWindow>({
+    startMs,
+    durationMs: Date.parse(exam.endsAt) - startMs,
+  });
+
+  const reschedule = async (): Promise<void> => {
+    const request = rescheduleLiveExam({
+      id: exam.id,
+      liveWindowRequest: createWindowRequest(liveWindow),
+    });
+    if (await runRequest(request, t('editorLive.rescheduled'))) navigateBack();
+  };
+
+  return (
+    <QueryState query={mockQuery} skeletonHeights={[32, 72, 56]}>
+      {(mock) => (
+        <>
+          <ScreenContent>
+            <Heading>{exam.title[language]}</Heading>
+            <LiveWindowFields
+              mock={mock}
+              value={liveWindow}
+              error={rescheduling.error}
+              onChange={setLiveWindow}
+            />
+            {exam.registeredCount > 0 && (
+              <Banner
+                tone="warning"
+                icon="bell-outline"
+                message={t('editorLive.reminderNote', { count: exam.registeredCount })}
+              />
+            )}
+            <AuditNote record={exam} />
+          </ScreenContent>
+          <ScreenFooter>
+            <Button
+              fill
+              label={t('editor.save')}
+              loading={rescheduling.isLoading}
+              onPress={() => void reschedule()}
+            />
+          </ScreenFooter>
+        </>
+      )}
+    </QueryState>
+  );
+}
