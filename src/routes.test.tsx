@@ -52,3 +52,25 @@ test('a mock leads from the player through the result to the solutions', async (
   await press('Solutions');
   expect(await screen.findByText('Solution 1')).toBeOnTheScreen();
 });
+
+test.each([
+  ['/editor', 'Question bank'],
+  ['/editor/patterns', '2026 · 1 question · 60 min'],
+  ['/editor/patterns/ssc-cgl', 'Year and source'],
+  ['/editor/mocks', 'Published'],
+  ['/editor/mocks/new', 'For a live exam'],
+  ['/editor/mocks/ssc-cgl-mock-1', 'What is 20% of 50?'],
+  ['/editor/mocks/ssc-cgl-mock-1/details', 'Open to free users'],
+  ['/editor/mocks/ssc-cgl-mock-1/replace?sectionId=quant', 'What is 20% of 50?'],
+  ['/editor/live', '5 Jan 2030, 7:00 pm – 8:00 pm IST'],
+  ['/editor/live/new?mockId=ssc-cgl-mock-1', 'Start time (IST)'],
+  ['/editor/live/live-1', 'End time (IST)'],
+])('as an editor, %s shows "%s"', async (url, text) => {
+  await launchApp(url, { isEditor: true });
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('an aspirant who opens an editor link is sent to Home', async () => {
+  await launchApp('/editor/mocks');
+  expect(await screen.findByText('Free mocks')).toBeOnTheScreen();
+});

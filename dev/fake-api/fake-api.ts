@@ -2,6 +2,7 @@ import { FakeApiError, type FakeState, type Routes } from './fake-api-types';
 import { accountRoutes } from './routes/account-routes';
 import { attemptRoutes } from './routes/attempt-routes';
 import { authRoutes } from './routes/auth-routes';
+import { editorTestRoutes } from './routes/editor-test-routes';
 import { liveRoutes } from './routes/live-routes';
 import { mockRoutes } from './routes/mock-routes';
 import { resultRoutes } from './routes/result-routes';
@@ -11,6 +12,7 @@ import { EMPTY_ANALYSIS } from './study-fixtures';
 const routes: Routes = {
   ...accountRoutes,
   ...authRoutes,
+  ...editorTestRoutes,
   ...mockRoutes,
   ...attemptRoutes,
   ...resultRoutes,
