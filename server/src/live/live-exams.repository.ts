@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { LockStrength } from 'drizzle-orm/pg-core';
 import type { Executor } from '../database/database.js';
 import { attempts, type Attempt } from '../database/schema/attempts.js';
@@ -19,7 +19,6 @@ export interface UserLiveExam extends LiveExam {
   mock: MockTest;
   pattern: ExamPattern;
   sectionCounts: Record<string, number>;
-  registeredCount: number;
   isRegistered: boolean;
   attempt: Pick<Attempt, 'id' | 'state' | 'deadline'> | null;
   ranking: { rank: number; percentile: number } | null;
@@ -77,9 +76,6 @@ export function listUserLiveExams(
       mock: mockTests,
       pattern: exams.pattern,
       sectionCounts: sectionCountsColumn,
-      // A ranked exam shows its stored participant count, so its registrations are not counted.
-      registeredCount: sql<number>`coalesce((${liveExams.rankingSummary} ->> 'participantCount')::int,
-        ${executor.$count(liveRegistrations, isExamRegistration)}::int)`,
       isRegistered: sql<boolean>`${liveRegistrations.userId} is not null`,
       attempt: { id: attempts.id, state: attempts.state, deadline: attempts.deadline },
       ranking: { rank: liveRankings.rank, percentile: liveRankings.percentile },
@@ -108,6 +104,18 @@ export const scheduledHolderColumn = sql<string | null>`(
   join live_exams on live_exams.mock_test_id = mock_questions.mock_id
   where mock_questions.question_id = questions.id and live_exams.stage = 'scheduled'
   limit 1)`;
+
+/** Returns no row for an exam without registrations. */
+export function countRegistrations(
+  executor: Executor,
+  liveExamIds: readonly string[],
+): Promise<{ liveExamId: string; registeredCount: number }[]> {
+  return executor
+    .select({ liveExamId: liveRegistrations.liveExamId, registeredCount: count() })
+    .from(liveRegistrations)
+    .where(inArray(liveRegistrations.liveExamId, liveExamIds))
+    .groupBy(liveRegistrations.liveExamId);
+}
 
 /** Ends the reservation of a mock's questions, unless another scheduled live exam holds them. */
 export async function releaseReservedQuestions(executor: Executor, mockId: string): Promise<void> {

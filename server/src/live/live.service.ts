@@ -17,18 +17,20 @@ import {
 } from './live-schedule.js';
 import type { LiveExamDetail, LiveExamList, LiveExamView } from './live.schemas.js';
 import { registerForLiveExam } from './register-for-live-exam.js';
+import { RegistrationCounter } from './registration-counter.js';
 
 @Injectable()
 export class LiveService {
   constructor(
     @InjectDatabase() private readonly database: Database,
     private readonly clock: Clock,
+    private readonly registrationCounter: RegistrationCounter,
   ) {}
 
   async listLiveExams(userId: string): Promise<LiveExamList> {
     const account = await getAccount(this.database, userId);
     const rows = await listUserLiveExams(this.database, userId);
-    return { items: rows.map((row) => createLiveExamView(row, account, this.clock.now())) };
+    return { items: await Promise.all(rows.map((row) => this.createView(row, account))) };
   }
 
   async getLiveExam(userId: string, liveExamId: string): Promise<LiveExamDetail> {
@@ -36,7 +38,7 @@ export class LiveService {
     const rows = await listUserLiveExams(this.database, userId, liveExamId);
     const row = requireFound(rows.at(0), 'live exam', liveExamId);
     return {
-      ...createLiveExamView(row, account, this.clock.now()),
+      ...(await this.createView(row, account)),
       format: createTestFormat(row.pattern, row.sectionCounts),
     };
   }
@@ -49,24 +51,29 @@ export class LiveService {
     });
     return this.getLiveExam(userId, liveExamId);
   }
-}
 
-function createLiveExamView(row: UserLiveExam, account: Account, now: Date): LiveExamView {
-  const { mock, attempt, startsAt, endsAt } = row;
-  return {
-    ...row,
-    ...createDefaultOutlineView(row.pattern, row.sectionCounts),
-    ...(row.isRegistered ? GRANTED_ACCESS : describeAccess(account, 'freeLiveUsed', true, now)),
-    examId: mock.examId,
-    title: mock.title,
-    status: getLiveStatus(row, now),
-    entryClosesAt: getEntryCloseTime(endsAt),
-    rankingAt: getRankingTime(endsAt),
-    durationMin: Math.round((endsAt.getTime() - startsAt.getTime()) / MINUTE_MS),
-    participantCount: row.rankingSummary?.participantCount ?? null,
-    spreadWindowMs: getSpreadWindowMs(row.registeredCount),
-    attempt: attempt && { id: attempt.id, state: getAttemptState(attempt, now) },
-    rank: row.ranking?.rank ?? null,
-    percentile: row.ranking?.percentile ?? null,
-  };
+  private async createView(row: UserLiveExam, account: Account): Promise<LiveExamView> {
+    // A ranked exam shows its stored participant count, so its registrations are not counted.
+    const registeredCount =
+      row.rankingSummary?.participantCount ?? (await this.registrationCounter.getCount(row.id));
+    const now = this.clock.now();
+    const { mock, attempt, startsAt, endsAt } = row;
+    return {
+      ...row,
+      ...createDefaultOutlineView(row.pattern, row.sectionCounts),
+      ...(row.isRegistered ? GRANTED_ACCESS : describeAccess(account, 'freeLiveUsed', true, now)),
+      examId: mock.examId,
+      title: mock.title,
+      status: getLiveStatus(row, now),
+      entryClosesAt: getEntryCloseTime(endsAt),
+      rankingAt: getRankingTime(endsAt),
+      durationMin: Math.round((endsAt.getTime() - startsAt.getTime()) / MINUTE_MS),
+      participantCount: row.rankingSummary?.participantCount ?? null,
+      registeredCount,
+      spreadWindowMs: getSpreadWindowMs(registeredCount),
+      attempt: attempt && { id: attempt.id, state: getAttemptState(attempt, now) },
+      rank: row.ranking?.rank ?? null,
+      percentile: row.ranking?.percentile ?? null,
+    };
+  }
 }
