@@ -1,10 +1,10 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { render } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeDateTimePicker } from './date-time-picker';
 
+// The library needs its native module, so a host component of this name takes its props.
+jest.mock('@react-native-community/datetimepicker', () => 'SystemPicker');
+
 test('opens the Android picker in IST and reports the selection', () => {
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-  jest.spyOn(DateTimePickerAndroid, 'dismiss').mockImplementation();
   const onSelect = jest.fn();
   render(
     <NativeDateTimePicker
@@ -16,9 +16,8 @@ test('opens the Android picker in IST and reports the selection', () => {
     />,
   );
 
-  const [[options]] = open.mock.calls;
-  options.onValueChange({}, new Date(60_000));
+  fireEvent(screen.root, 'valueChange', {}, new Date(60_000));
 
-  expect(options).toMatchObject({ mode: 'time', timeZoneName: 'Asia/Kolkata' });
+  expect(screen.root.props).toMatchObject({ mode: 'time', timeZoneName: 'Asia/Kolkata' });
   expect(onSelect).toHaveBeenCalledWith(60_000);
 });
