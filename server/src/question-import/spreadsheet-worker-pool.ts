@@ -10,6 +10,7 @@ const MODULE_EXTENSION = path.extname(import.meta.filename);
 
 /** Enough for a file at the limits. A task that needs more fails, and the main thread continues. */
 const MAX_HEAP_MB = 384;
+const MAX_YOUNG_HEAP_MB = 12;
 
 /** Runs imports and exports off the event loop that saves answers, one at a time to bound memory. */
 @Injectable()
@@ -18,7 +19,10 @@ export class SpreadsheetWorkerPool implements OnApplicationShutdown {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: MINUTE_MS,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
+    resourceLimits: {
+      maxOldGenerationSizeMb: MAX_HEAP_MB,
+      maxYoungGenerationSizeMb: MAX_YOUNG_HEAP_MB,
+    },
   });
 
   constructor(private readonly config: ConfigService<ServerConfig, true>) {}
