@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { createRootComponent } from '@/src/create-root-component';
 import { createNativeServices } from '@/src/lib/services/native-services';
 import { getDevApiBaseUrl } from './api-base-url';
+import { browserFileService } from './browser-file-service';
 import { FakeDateTimePicker } from './fake-date-time-picker';
 import { FakeReminderService } from './fake-reminder-service';
 import { createFakeBilling, getDevBillingControls } from './fakeBilling';
@@ -11,7 +12,7 @@ import { createFakeBilling, getDevBillingControls } from './fakeBilling';
 registerRootComponent(
   createRootComponent({
     ...createNativeServices(getDevApiBaseUrl()),
-    ...(Platform.OS === 'web' && { DateTimePicker: FakeDateTimePicker }),
+    ...(Platform.OS === 'web' && { DateTimePicker: FakeDateTimePicker, files: browserFileService }),
     reminders: new FakeReminderService(),
     createBilling: (context) => createFakeBilling(context, getDevBillingControls()),
   }),

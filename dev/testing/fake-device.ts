@@ -3,9 +3,11 @@ import type { FakeApi } from '../fake-api/fake-api';
 import { FakeDateTimePicker } from '../fake-date-time-picker';
 import { FakeReminderService } from '../fake-reminder-service';
 import { createFakeBilling, createFakeBillingControls } from '../fakeBilling';
+import { FakeFileService } from './fake-file-service';
 
 /** A phone whose clocks, connection and foreground state a test controls. */
 export class FakeDevice {
+  readonly files = new FakeFileService();
   readonly reminders = new FakeReminderService();
   /** The error of the wall clock. */
   wallClockOffsetMs = 0;
@@ -25,6 +27,7 @@ export class FakeDevice {
           ? this.api.fetch(request)
           : Promise.reject(new TypeError('Network request failed')),
       DateTimePicker: FakeDateTimePicker,
+      files: this.files,
       reminders: this.reminders,
       createBilling: (context) => createFakeBilling(context, this.billing),
       clock: {

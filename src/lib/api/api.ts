@@ -16,6 +16,9 @@ const PERSISTED = { persistence: 'revalidated' } as const;
 const READS_CONTENT = { providesTags: ['Content'] } as const;
 const CHANGES_CONTENT = { invalidatesTags: ['Content'] } as const;
 
+/** A spreadsheet of 50 MB or 20,000 rows takes far longer than an ordinary request. */
+export const SPREADSHEET_OPTIONS = { timeoutMs: 120_000 };
+
 /** The generated endpoints with their cache tags and persistence. */
 export const api = generatedApi.enhanceEndpoints({
   addTagTypes: TAG_TYPES,
@@ -61,6 +64,8 @@ export const api = generatedApi.enhanceEndpoints({
     getEditorLiveExam: READS_CONTENT,
     getReportQueue: READS_CONTENT,
     getReportedQuestion: READS_CONTENT,
+    dryRunImport: { ...READS_CONTENT, extraOptions: SPREADSHEET_OPTIONS },
+    createImportCatalogEntries: { ...CHANGES_CONTENT, extraOptions: SPREADSHEET_OPTIONS },
     createChapter: CHANGES_CONTENT,
     renameChapter: CHANGES_CONTENT,
     createTopic: CHANGES_CONTENT,

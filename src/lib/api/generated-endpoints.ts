@@ -392,7 +392,7 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/editor/imports/${encodeURIComponent(String(queryArg))}`,
       }),
     }),
-    dryRunImport: build.mutation<DryRunImportApiResponse, DryRunImportApiArg>({
+    dryRunImport: build.query<DryRunImportApiResponse, DryRunImportApiArg>({
       query: (queryArg) => ({
         url: `/editor/imports/${encodeURIComponent(String(queryArg.id))}/dry-run`,
         method: 'POST',
@@ -2053,7 +2053,7 @@ export const {
   useExportTemplateQuery,
   useUploadImportFileMutation,
   useGetImportQuery,
-  useDryRunImportMutation,
+  useDryRunImportQuery,
   useCreateImportCatalogEntriesMutation,
   useCommitImportMutation,
   useCreateReportMutation,

@@ -2,6 +2,7 @@ import { createActivationCodeBilling } from './billing';
 import { systemClock } from './clock';
 import { NativeDateTimePicker } from './date-time-picker';
 import { createNativeDeviceStatus } from './device-status';
+import { nativeFileService } from './native-file-service';
 import type { Services } from './services';
 
 /** Returns the services that are the same in the production entry and the dev entry. */
@@ -13,5 +14,6 @@ export function createNativeServices(apiBaseUrl: string): Omit<Services, 'remind
     createBilling: createActivationCodeBilling,
     DateTimePicker: NativeDateTimePicker,
     deviceStatus: createNativeDeviceStatus(),
+    files: nativeFileService,
   };
 }

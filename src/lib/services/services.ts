@@ -3,6 +3,7 @@ import type { BillingContext, BillingService } from './billing';
 import type { Clock } from './clock';
 import type { DateTimePicker } from './date-time-picker';
 import type { DeviceStatus } from './device-status';
+import type { FileService } from './file-service';
 import type { ReminderService } from './reminder-service';
 
 /** The app's external dependencies. Each entry point supplies its own implementations. */
@@ -14,6 +15,7 @@ export interface Services {
   createBilling: (context: BillingContext) => BillingService;
   DateTimePicker: DateTimePicker;
   deviceStatus: DeviceStatus;
+  files: FileService;
   reminders: ReminderService;
 }
 

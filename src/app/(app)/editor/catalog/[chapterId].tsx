@@ -1,0 +1,1 @@
+export { CatalogChapterScreen as default } from '@/src/lib/features/editor/catalog/catalog-chapter-screen';

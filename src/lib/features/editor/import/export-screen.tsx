@@ -1,0 +1,112 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useCountQuestionsQuery,
+  useGetCatalogQuery,
+  type CatalogSubject,
+  type CountQuestionsApiArg,
+} from '@/src/lib/api/api';
+import { Banner } from '@/src/lib/components/banner';
+import type { Choice } from '@/src/lib/components/choice-sheet';
+import { QueryState } from '@/src/lib/components/query-state';
+import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
+import { SelectField } from '@/src/lib/components/select-field';
+import { Text } from '@/src/lib/components/text';
+import { TopBar } from '@/src/lib/components/top-bar';
+import { formatNumber } from '@/src/lib/i18n/format';
+import { useLanguage } from '@/src/lib/i18n/use-language';
+import { getCatalogChoices, getLevelChoices } from './catalog-choices';
+import { DownloadButtons } from './download-buttons';
+
+const STATUSES = ['draft', 'published', 'withdrawn'] as const;
+
+export function ExportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const catalogQuery = useGetCatalogQuery();
+  return (
+    <Screen header={<TopBar title={t('editorExport.title')} />}>
+      <QueryState query={catalogQuery} skeletonHeights={[72, 72, 72]}>
+        {({ subjects }) => <ExportForm subjects={subjects} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function ExportForm({ subjects }: { subjects: CatalogSubject[] }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [filter, setFilter] = useState<CountQuestionsApiArg>({});
+  const matchCount = useCountQuestionsQuery(filter).data?.matchCount;
+  const subject = subjects.find(({ id }) => id === filter.subjectId);
+  return (
+    <>
+      <ScreenContent>
+        <FilterField
+          label={t('editorImport.subject')}
+          choices={getCatalogChoices(subjects, language)}
+          value={filter.subjectId}
+          onChange={(subjectId) => setFilter({ ...filter, subjectId, chapterId: undefined })}
+        />
+        {subject && (
+          <FilterField
+            label={t('editorImport.chapter')}
+            choices={getCatalogChoices(subject.chapters, language)}
+            value={filter.chapterId}
+            onChange={(chapterId) => setFilter({ ...filter, chapterId })}
+          />
+        )}
+        <FilterField
+          label={t('editorImport.level')}
+          choices={getLevelChoices(t)}
+          value={filter.level}
+          onChange={(level) => setFilter({ ...filter, level })}
+        />
+        <FilterField
+          label={t('editorExport.status')}
+          choices={STATUSES.map((value) => ({ value, label: t(`editorExport.statuses.${value}`) }))}
+          value={filter.status}
+          onChange={(status) => setFilter({ ...filter, status })}
+        />
+        <Banner message={t('editorExport.formatHint')} />
+      </ScreenContent>
+      <ScreenFooter>
+        {matchCount !== undefined && (
+          <Text variant="small" color="textMuted" align="center" aria-live="polite">
+            {matchCount === 0
+              ? t('editorExport.noMatch')
+              : t('editorExport.matchCount', {
+                  count: matchCount,
+                  number: formatNumber(matchCount),
+                })}
+          </Text>
+        )}
+        <DownloadButtons kind="questions" filter={filter} disabled={matchCount === 0} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+interface FilterFieldProps<Value> {
+  label: string;
+  choices: Choice<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+/** A `SelectField` whose first choice, "All", stands for undefined. */
+function FilterField<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+}: FilterFieldProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SelectField<Value | null>
+      label={label}
+      choices={[{ value: null, label: t('common.all') }, ...choices]}
+      value={value ?? null}
+      onChange={(newValue) => onChange(newValue ?? undefined)}
+    />
+  );
+}
