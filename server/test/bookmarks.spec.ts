@@ -39,6 +39,20 @@ it('removes a bookmark', async () => {
   expect((await user.get('/bookmarks')).items).toEqual([]);
 });
 
+it('restores a removed bookmark at its position', async () => {
+  const [older, newer] = [await bookmarkNewQuestion(), await bookmarkNewQuestion()];
+  const { createdAt } = (await user.get('/bookmarks')).items[1];
+  await user.call('DELETE', `/bookmarks/${older.questionId}`);
+  server.clock.advance(MINUTE_MS);
+
+  await user.call('PUT', `/bookmarks/${older.questionId}?createdAt=${createdAt}`);
+
+  expect((await user.get('/bookmarks')).items.map(({ question }) => question.id)).toEqual([
+    newer.questionId,
+    older.questionId,
+  ]);
+});
+
 it('filters by subject and still counts every subject', async () => {
   await bookmarkNewQuestion('maths');
   const { questionId } = await bookmarkNewQuestion('science');

@@ -3,8 +3,10 @@ import { CurrentUserId } from '../auth/access.decorators.js';
 import { SlugParam } from '../http/id-param.decorator.js';
 import { Responds, RespondsNoContent } from '../http/responds.decorator.js';
 import {
+  addBookmarkQuerySchema,
   bookmarkPageSchema,
   bookmarkQuerySchema,
+  type AddBookmarkQuery,
   type BookmarkPage,
   type BookmarkQuery,
 } from './bookmarks.schemas.js';
@@ -28,8 +30,9 @@ export class BookmarksController {
   addBookmark(
     @CurrentUserId() userId: string,
     @SlugParam('questionId') questionId: string,
+    @Query({ schema: addBookmarkQuerySchema }) query: AddBookmarkQuery,
   ): Promise<void> {
-    return this.bookmarksService.addBookmark(userId, questionId);
+    return this.bookmarksService.addBookmark(userId, questionId, query.createdAt);
   }
 
   @Delete(':questionId')

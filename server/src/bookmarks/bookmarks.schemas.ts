@@ -1,11 +1,18 @@
 import { z } from 'zod';
 import { bilingualTextSchema } from '../common/localized-text.js';
 import { nextCursorSchema, pageQuerySchema } from '../common/pagination.js';
-import { slugSchema, timestampOutputSchema } from '../common/schemas.js';
+import { slugSchema, timestampInputSchema, timestampOutputSchema } from '../common/schemas.js';
 import { solvedQuestionSchema } from '../questions/solved-question.js';
 
 export const bookmarkQuerySchema = pageQuerySchema.extend({ subjectId: slugSchema.optional() });
 export type BookmarkQuery = z.infer<typeof bookmarkQuerySchema>;
+
+export const addBookmarkQuerySchema = z.object({
+  createdAt: timestampInputSchema
+    .optional()
+    .describe('The createdAt of a removed bookmark, which restores its position in the list.'),
+});
+export type AddBookmarkQuery = z.infer<typeof addBookmarkQuerySchema>;
 
 const bookmarkSchema = z
   .object({ question: solvedQuestionSchema, createdAt: timestampOutputSchema })

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { clamp } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { createPage } from '../common/pagination.js';
 import type { Database } from '../database/database.js';
@@ -27,9 +28,11 @@ export class BookmarksService {
     return { ...createPage(rows, query, (row) => [row.createdAt, row.question.id]), subjects };
   }
 
-  async addBookmark(userId: string, questionId: string): Promise<void> {
+  async addBookmark(userId: string, questionId: string, restoredAt?: Date): Promise<void> {
     await requireOpenSolution(this.database, userId, questionId);
-    await insertBookmark(this.database, { userId, questionId, createdAt: this.clock.now() });
+    // The bounds keep the time within the range that a page cursor can express.
+    const createdAtMs = clamp(restoredAt?.getTime() ?? Infinity, 0, this.clock.now().getTime());
+    await insertBookmark(this.database, { userId, questionId, createdAt: new Date(createdAtMs) });
   }
 
   removeBookmark(userId: string, questionId: string): Promise<void> {

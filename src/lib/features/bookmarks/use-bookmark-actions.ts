@@ -10,6 +10,8 @@ import type { AppThunk } from '@/src/lib/store/store-types';
 interface BookmarkChange {
   questionId: string;
   isBookmarked: boolean;
+  /** Restores a removed bookmark at its position in the list. */
+  createdAt?: string;
 }
 
 interface BookmarkActions {
@@ -40,11 +42,15 @@ function patchCachedResponses({ questionId, isBookmarked }: BookmarkChange): App
   };
 }
 
-function sendChange({ questionId, isBookmarked }: BookmarkChange): AppThunk<Promise<unknown>> {
+function sendChange({
+  questionId,
+  isBookmarked,
+  createdAt,
+}: BookmarkChange): AppThunk<Promise<unknown>> {
   const { addBookmark, removeBookmark } = api.endpoints;
   return (dispatch) =>
     isBookmarked
-      ? dispatch(addBookmark.initiate(questionId, { track: false })).unwrap()
+      ? dispatch(addBookmark.initiate({ questionId, createdAt }, { track: false })).unwrap()
       : dispatch(removeBookmark.initiate(questionId, { track: false })).unwrap();
 }
 
@@ -66,13 +72,13 @@ export function useBookmarkActions(): BookmarkActions {
       });
   };
 
-  const removeWithUndo = ({ question }: Bookmark): void => {
+  const removeWithUndo = ({ question, createdAt }: Bookmark): void => {
     changeBookmark({ questionId: question.id, isBookmarked: false });
     showSnackbar({
       message: t('bookmarks.removed'),
       action: {
         label: t('bookmarks.undo'),
-        onPress: () => changeBookmark({ questionId: question.id, isBookmarked: true }),
+        onPress: () => changeBookmark({ questionId: question.id, isBookmarked: true, createdAt }),
       },
     });
   };
