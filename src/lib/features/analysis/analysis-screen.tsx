@@ -11,7 +11,7 @@ import { ProgressBar } from '@/src/lib/components/progress';
 import { QueryState } from '@/src/lib/components/query-state';
 import { ScreenContent } from '@/src/lib/components/screen';
 import { Heading, Text } from '@/src/lib/components/text';
-import { formatNumber, formatPercent, SECOND_MS } from '@/src/lib/i18n/format';
+import { formatNumber, formatPercent, MINUTE_MS, SECOND_MS } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { spacing, type ColorName } from '@/src/lib/theme/tokens';
 import { TopicPracticeList } from '../practice/topic-practice-list';
@@ -119,7 +119,7 @@ function SubjectAccuracyCard({ analysis }: { analysis: Analysis }): ReactElement
 function SubjectTimeCard({ subjects }: { subjects: SubjectAnalysis[] }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const maxTimeMs = Math.max(...subjects.map((subject) => subject.averageTimeMs));
+  const maxTimeMs = Math.max(MINUTE_MS, ...subjects.map((subject) => subject.averageTimeMs));
   return (
     <Card>
       <Heading>{t('analysis.subjectTime')}</Heading>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScoredResult } from '@/src/lib/api/api';
+import { Banner } from '@/src/lib/components/banner';
 import { Card } from '@/src/lib/components/card';
-import { Heading, Text } from '@/src/lib/components/text';
+import { Heading } from '@/src/lib/components/text';
 import { formatNumber } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { TopicPracticeList } from '../practice/topic-practice-list';
@@ -19,12 +20,6 @@ export function ResultInsightCard({ result }: { result: ScoredResult }): ReactEl
   return (
     <Card>
       <Heading variant="body">{t('analysis.costliestTopics')}</Heading>
-      {/* With negative marking, NegativeMarksCard states this count. */}
-      {quickWrongCount > 0 && !hasNegativeMarking(result.kind) && (
-        <Text variant="small" color="textMuted">
-          {t('results.quickWrong', { count: quickWrongCount, seconds: quickAnswerSeconds })}
-        </Text>
-      )}
       <TopicPracticeList
         topics={costliestTopics.map((topic) => ({
           ...topic,
@@ -33,6 +28,14 @@ export function ResultInsightCard({ result }: { result: ScoredResult }): ReactEl
           color: 'danger',
         }))}
       />
+      {/* With negative marking, NegativeMarksCard states this count. */}
+      {quickWrongCount > 0 && !hasNegativeMarking(result.kind) && (
+        <Banner
+          tone="warning"
+          icon="timer-alert-outline"
+          message={t('results.quickWrong', { count: quickWrongCount, seconds: quickAnswerSeconds })}
+        />
+      )}
     </Card>
   );
 }

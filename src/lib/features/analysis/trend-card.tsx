@@ -7,7 +7,7 @@ import { Badge } from '@/src/lib/components/badge';
 import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
 import { Illustration } from '@/src/lib/components/illustration';
-import { Column, Divider, Row } from '@/src/lib/components/layout';
+import { Column, Row } from '@/src/lib/components/layout';
 import { ListRow } from '@/src/lib/components/list';
 import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { Heading, Text } from '@/src/lib/components/text';
@@ -39,7 +39,6 @@ export function TrendCard({ points }: { points: TrendPoint[] }): ReactElement {
         onSelect={(point) => setSelectedAttemptId(point.attemptId)}
       />
       <View style={styles.selection}>
-        <Divider inset={spacing.md} />
         <ListRow
           title={selectedPoint.title[language]}
           subtitle={`${formatDate(t, selectedPoint.submittedAt)} · ${t('analysis.percentOfMarks', { percent: formatPercent(selectedPoint.percent) })}`}
@@ -93,5 +92,5 @@ function EmptyTrendCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  selection: { marginHorizontal: -spacing.md, marginBottom: -spacing.md },
+  selection: { marginHorizontal: -spacing.md, marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

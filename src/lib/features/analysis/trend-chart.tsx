@@ -79,10 +79,12 @@ interface TrendPlotProps {
 
 function TrendPlot({ width, fractions, selectedIndex }: TrendPlotProps): ReactElement {
   const { colors } = useTheme();
-  const getX = (index: number): number => ((index + 0.5) * width) / fractions.length;
+  const lastIndex = fractions.length - 1;
+  const getX = (index: number): number =>
+    lastIndex === 0 ? width / 2 : PLOT_INSET + (index / lastIndex) * (width - 2 * PLOT_INSET);
   const getY = (fraction: number): number => PLOT_BOTTOM - fraction * (PLOT_BOTTOM - PLOT_INSET);
   const linePoints = fractions.map((value, index) => `${getX(index)},${getY(value)}`).join(' ');
-  const baselinePoints = `${getX(fractions.length - 1)},${PLOT_BOTTOM} ${getX(0)},${PLOT_BOTTOM}`;
+  const baselinePoints = `${getX(lastIndex)},${PLOT_BOTTOM} ${getX(0)},${PLOT_BOTTOM}`;
 
   return (
     <Svg width={width} height={CHART_HEIGHT}>

@@ -82,6 +82,11 @@ export function BookmarkCard({ question, onRemove }: BookmarkCardProps): ReactEl
           <Text numberOfLines={PREVIEW_LINE_COUNT}>
             {getLocalizedText(question.stem, language)}
           </Text>
+          {question.stimulus?.passage && (
+            <Text variant="small" color="textMuted" numberOfLines={2}>
+              {getLocalizedText(question.stimulus.passage, language)}
+            </Text>
+          )}
           <Row gap="xs" style={styles.expandHint}>
             <Text variant="small" bold color="primary">
               {t('bookmarks.showSolution')}

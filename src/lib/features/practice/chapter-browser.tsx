@@ -8,6 +8,7 @@ import { SearchField } from '@/src/lib/components/search-field';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { spacing } from '@/src/lib/theme/tokens';
 import { ChapterCard } from './chapter-card';
+import { isChapterStarted } from './format-progress';
 import { searchChapters } from './search-chapters';
 
 interface ChapterBrowserProps {
@@ -18,7 +19,7 @@ interface ChapterBrowserProps {
   onRefresh: () => unknown;
 }
 
-/** A search field above the matching chapters of `subjects`. */
+/** A search field above the matching chapters of `subjects`, started ones first. */
 export function ChapterBrowser({
   subjects,
   searchLabel,
@@ -29,6 +30,7 @@ export function ChapterBrowser({
   const refreshProps = useRefresh(onRefresh);
   const [searchText, setSearchText] = useState('');
   const trimmedText = searchText.trim();
+  const chapters = searchChapters(subjects, trimmedText);
   return (
     <>
       <View style={styles.search}>
@@ -38,7 +40,10 @@ export function ChapterBrowser({
         overview
       ) : (
         <FlatList
-          data={searchChapters(subjects, trimmedText)}
+          data={[
+            ...chapters.filter(isChapterStarted),
+            ...chapters.filter((chapter) => !isChapterStarted(chapter)),
+          ]}
           keyExtractor={(chapter) => chapter.id}
           initialNumToRender={5}
           keyboardShouldPersistTaps="handled"

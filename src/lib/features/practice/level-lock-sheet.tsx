@@ -107,7 +107,7 @@ function Requirement({
     <Card>
       <Row>
         <Icon
-          name={isMet ? 'check-circle' : 'circle-outline'}
+          name={isMet ? 'check-circle' : 'bullseye-arrow'}
           size={20}
           color={isMet ? 'success' : 'textMuted'}
         />

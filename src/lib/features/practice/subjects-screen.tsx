@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useGetPracticeCatalogQuery, type PracticeSubject } from '@/src/lib/api/api';
@@ -73,6 +79,8 @@ function SubjectGrid({
   title: string;
   subjects: PracticeSubject[];
 }): ReactElement | null {
+  const { fontScale } = useWindowDimensions();
+  const tileStyle = [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }];
   if (subjects.length === 0) {
     return null;
   }
@@ -81,17 +89,24 @@ function SubjectGrid({
       <SectionHeader title={title} />
       <Row wrap align="stretch">
         {subjects.map((subject) => (
-          <SubjectTile key={subject.id} subject={subject} />
+          <SubjectTile key={subject.id} subject={subject} style={tileStyle} />
         ))}
+        {/* The spacer keeps an unpaired last tile at half width. */}
+        {subjects.length % 2 === 1 && <View style={tileStyle} />}
       </Row>
     </Column>
   );
 }
 
-function SubjectTile({ subject }: { subject: PracticeSubject }): ReactElement {
+function SubjectTile({
+  subject,
+  style,
+}: {
+  subject: PracticeSubject;
+  style: StyleProp<ViewStyle>;
+}): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { fontScale } = useWindowDimensions();
   const chapterCount = subject.chapters.length;
   const startedCount = subject.chapters.filter(isChapterStarted).length;
   const status =
@@ -102,7 +117,7 @@ function SubjectTile({ subject }: { subject: PracticeSubject }): ReactElement {
     <Card
       aria-label={`${subject.title[language]}, ${status}`}
       onPress={() => router.push(`/practice/${subject.id}`)}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={style}
     >
       <IconTile name={getSubjectIcon(subject.id)} />
       <Column style={styles.labels}>
