@@ -35,7 +35,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first test of a file loads every route, which Babel must compile when its cache is empty.
+  testTimeout: 300_000,
   projects: [
     createProject('android', ['**/*.test.{ts,tsx}']),
     createProject('ios', ['**/routes.test.tsx']),
