@@ -1,8 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle } from 'react-native-progress';
+import { Bar } from 'react-native-progress';
+import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../theme/theme';
-import { radii, type ColorName } from '../theme/tokens';
+import type { ColorName } from '../theme/tokens';
+
+const BAR_HEIGHT = 6;
 
 interface ProgressProps {
   /** From 0 to 1. Other values, such as the share of a negative score, are clamped. */
@@ -30,9 +33,17 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.border }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <Bar
+        animated={false}
+        progress={percent / 100}
+        width={null}
+        height={BAR_HEIGHT}
+        borderWidth={0}
+        borderRadius={BAR_HEIGHT / 2}
+        color={colors[color]}
+        unfilledColor={colors.border}
+      />
     </View>
   );
 }
@@ -45,21 +56,25 @@ export function ProgressRing({
   children,
 }: PropsWithChildren<ProgressProps & { size?: number }>): ReactElement {
   const { colors } = useTheme();
-  const clampedProgress = clampProgress(progress);
+  const strokeWidth = size / 11;
+  const radius = (size - strokeWidth) / 2;
+  const circumference = 2 * Math.PI * radius;
+  const arcLength = circumference * clampProgress(progress);
+  const circle = { r: radius, cx: size / 2, cy: size / 2, strokeWidth, fill: 'none' };
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Circle
-          animated={false}
-          size={size}
-          progress={clampedProgress}
-          thickness={size / 11}
-          borderWidth={0}
-          strokeCap={clampedProgress > 0 ? 'round' : 'butt'}
-          fill="none"
-          color={colors[color]}
-          unfilledColor={colors.primaryTint}
-        />
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.startAtTop]}>
+        <Svg width={size} height={size}>
+          <Circle {...circle} stroke={colors.primaryTint} />
+          {arcLength > 0 && (
+            <Circle
+              {...circle}
+              stroke={colors[color]}
+              strokeLinecap="round"
+              strokeDasharray={[arcLength, circumference]}
+            />
+          )}
+        </Svg>
       </View>
       {children}
     </View>
@@ -67,7 +82,6 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: radii.pill, overflow: 'hidden' },
-  bar: { height: '100%' },
+  startAtTop: { transform: [{ rotate: '-90deg' }] },
   ring: { alignItems: 'center', justifyContent: 'center' },
 });
