@@ -1,11 +1,8 @@
-import { baseApi as api } from "./base-api";
+import { baseApi as api } from './base-api';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
-    deleteAccount: build.mutation<
-      DeleteAccountApiResponse,
-      DeleteAccountApiArg
-    >({
-      query: () => ({ url: `/account`, method: "DELETE" }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: () => ({ url: `/account`, method: 'DELETE' }),
     }),
     getAnalysis: build.query<GetAnalysisApiResponse, GetAnalysisApiArg>({
       query: () => ({ url: `/analysis` }),
@@ -13,69 +10,44 @@ const injectedRtkApi = api.injectEndpoints({
     saveAnswers: build.mutation<SaveAnswersApiResponse, SaveAnswersApiArg>({
       query: (queryArg) => ({
         url: `/attempts/${encodeURIComponent(String(queryArg.id))}/answers`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.saveAnswersRequest,
       }),
     }),
     startAttempt: build.mutation<StartAttemptApiResponse, StartAttemptApiArg>({
-      query: (queryArg) => ({
-        url: `/attempts`,
-        method: "POST",
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/attempts`, method: 'POST', body: queryArg }),
     }),
-    listOpenAttempts: build.query<
-      ListOpenAttemptsApiResponse,
-      ListOpenAttemptsApiArg
-    >({
+    listOpenAttempts: build.query<ListOpenAttemptsApiResponse, ListOpenAttemptsApiArg>({
       query: () => ({ url: `/attempts` }),
     }),
     getAttempt: build.query<GetAttemptApiResponse, GetAttemptApiArg>({
-      query: (queryArg) => ({
-        url: `/attempts/${encodeURIComponent(String(queryArg))}`,
-      }),
+      query: (queryArg) => ({ url: `/attempts/${encodeURIComponent(String(queryArg))}` }),
     }),
     getPaper: build.query<GetPaperApiResponse, GetPaperApiArg>({
-      query: (queryArg) => ({
-        url: `/attempts/${encodeURIComponent(String(queryArg))}/paper`,
-      }),
+      query: (queryArg) => ({ url: `/attempts/${encodeURIComponent(String(queryArg))}/paper` }),
     }),
-    finishTimingGroup: build.mutation<
-      FinishTimingGroupApiResponse,
-      FinishTimingGroupApiArg
-    >({
+    finishTimingGroup: build.mutation<FinishTimingGroupApiResponse, FinishTimingGroupApiArg>({
       query: (queryArg) => ({
         url: `/attempts/${encodeURIComponent(String(queryArg.id))}/finish-timing-group`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.finishTimingGroupRequest,
       }),
     }),
-    submitAttempt: build.mutation<
-      SubmitAttemptApiResponse,
-      SubmitAttemptApiArg
-    >({
+    submitAttempt: build.mutation<SubmitAttemptApiResponse, SubmitAttemptApiArg>({
       query: (queryArg) => ({
         url: `/attempts/${encodeURIComponent(String(queryArg.id))}/submit`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.body,
       }),
     }),
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/code`,
-        method: "POST",
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/auth/code`, method: 'POST', body: queryArg }),
     }),
     verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/verify`,
-        method: "POST",
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/auth/verify`, method: 'POST', body: queryArg }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: () => ({ url: `/auth/session`, method: "DELETE" }),
+      query: () => ({ url: `/auth/session`, method: 'DELETE' }),
     }),
     listBookmarks: build.query<ListBookmarksApiResponse, ListBookmarksApiArg>({
       query: (queryArg) => ({
@@ -90,19 +62,16 @@ const injectedRtkApi = api.injectEndpoints({
     addBookmark: build.mutation<AddBookmarkApiResponse, AddBookmarkApiArg>({
       query: (queryArg) => ({
         url: `/bookmarks/${encodeURIComponent(String(queryArg.questionId))}`,
-        method: "PUT",
+        method: 'PUT',
         params: {
           createdAt: queryArg.createdAt,
         },
       }),
     }),
-    removeBookmark: build.mutation<
-      RemoveBookmarkApiResponse,
-      RemoveBookmarkApiArg
-    >({
+    removeBookmark: build.mutation<RemoveBookmarkApiResponse, RemoveBookmarkApiArg>({
       query: (queryArg) => ({
         url: `/bookmarks/${encodeURIComponent(String(queryArg))}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     getDailyTest: build.query<GetDailyTestApiResponse, GetDailyTestApiArg>({
@@ -111,44 +80,27 @@ const injectedRtkApi = api.injectEndpoints({
     getCatalog: build.query<GetCatalogApiResponse, GetCatalogApiArg>({
       query: () => ({ url: `/editor/catalog` }),
     }),
-    createChapter: build.mutation<
-      CreateChapterApiResponse,
-      CreateChapterApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/editor/chapters`,
-        method: "POST",
-        body: queryArg,
-      }),
+    createChapter: build.mutation<CreateChapterApiResponse, CreateChapterApiArg>({
+      query: (queryArg) => ({ url: `/editor/chapters`, method: 'POST', body: queryArg }),
     }),
-    renameChapter: build.mutation<
-      RenameChapterApiResponse,
-      RenameChapterApiArg
-    >({
+    renameChapter: build.mutation<RenameChapterApiResponse, RenameChapterApiArg>({
       query: (queryArg) => ({
         url: `/editor/chapters/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.renameRequest,
       }),
     }),
     createTopic: build.mutation<CreateTopicApiResponse, CreateTopicApiArg>({
-      query: (queryArg) => ({
-        url: `/editor/topics`,
-        method: "POST",
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/editor/topics`, method: 'POST', body: queryArg }),
     }),
     renameTopic: build.mutation<RenameTopicApiResponse, RenameTopicApiArg>({
       query: (queryArg) => ({
         url: `/editor/topics/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.renameRequest,
       }),
     }),
-    listEditorMocks: build.query<
-      ListEditorMocksApiResponse,
-      ListEditorMocksApiArg
-    >({
+    listEditorMocks: build.query<ListEditorMocksApiResponse, ListEditorMocksApiArg>({
       query: (queryArg) => ({
         url: `/editor/mocks`,
         params: {
@@ -157,34 +109,25 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     createMock: build.mutation<CreateMockApiResponse, CreateMockApiArg>({
-      query: (queryArg) => ({
-        url: `/editor/mocks`,
-        method: "POST",
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/editor/mocks`, method: 'POST', body: queryArg }),
     }),
     getEditorMock: build.query<GetEditorMockApiResponse, GetEditorMockApiArg>({
-      query: (queryArg) => ({
-        url: `/editor/mocks/${encodeURIComponent(String(queryArg))}`,
-      }),
+      query: (queryArg) => ({ url: `/editor/mocks/${encodeURIComponent(String(queryArg))}` }),
     }),
     updateMock: build.mutation<UpdateMockApiResponse, UpdateMockApiArg>({
       query: (queryArg) => ({
         url: `/editor/mocks/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.updateMockRequest,
       }),
     }),
     deleteMock: build.mutation<DeleteMockApiResponse, DeleteMockApiArg>({
       query: (queryArg) => ({
         url: `/editor/mocks/${encodeURIComponent(String(queryArg))}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
-    listMockCandidates: build.query<
-      ListMockCandidatesApiResponse,
-      ListMockCandidatesApiArg
-    >({
+    listMockCandidates: build.query<ListMockCandidatesApiResponse, ListMockCandidatesApiArg>({
       query: (queryArg) => ({
         url: `/editor/mocks/${encodeURIComponent(String(queryArg.id))}/sections/${encodeURIComponent(String(queryArg.sectionId))}/candidates`,
         params: {
@@ -201,34 +144,25 @@ const injectedRtkApi = api.injectEndpoints({
     fillMock: build.mutation<FillMockApiResponse, FillMockApiArg>({
       query: (queryArg) => ({
         url: `/editor/mocks/${encodeURIComponent(String(queryArg.id))}/fill`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.fillMockRequest,
       }),
     }),
-    replaceMockQuestion: build.mutation<
-      ReplaceMockQuestionApiResponse,
-      ReplaceMockQuestionApiArg
-    >({
+    replaceMockQuestion: build.mutation<ReplaceMockQuestionApiResponse, ReplaceMockQuestionApiArg>({
       query: (queryArg) => ({
         url: `/editor/mocks/${encodeURIComponent(String(queryArg.id))}/replace-question`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.replaceMockQuestionRequest,
       }),
     }),
-    setMockStatus: build.mutation<
-      SetMockStatusApiResponse,
-      SetMockStatusApiArg
-    >({
+    setMockStatus: build.mutation<SetMockStatusApiResponse, SetMockStatusApiArg>({
       query: (queryArg) => ({
         url: `/editor/mocks/${encodeURIComponent(String(queryArg.id))}/status`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.mockStatusRequest,
       }),
     }),
-    searchQuestions: build.query<
-      SearchQuestionsApiResponse,
-      SearchQuestionsApiArg
-    >({
+    searchQuestions: build.query<SearchQuestionsApiResponse, SearchQuestionsApiArg>({
       query: (queryArg) => ({
         url: `/editor/questions`,
         params: {
@@ -243,20 +177,10 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    createQuestion: build.mutation<
-      CreateQuestionApiResponse,
-      CreateQuestionApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/editor/questions`,
-        method: "POST",
-        body: queryArg,
-      }),
+    createQuestion: build.mutation<CreateQuestionApiResponse, CreateQuestionApiArg>({
+      query: (queryArg) => ({ url: `/editor/questions`, method: 'POST', body: queryArg }),
     }),
-    countQuestions: build.query<
-      CountQuestionsApiResponse,
-      CountQuestionsApiArg
-    >({
+    countQuestions: build.query<CountQuestionsApiResponse, CountQuestionsApiArg>({
       query: (queryArg) => ({
         url: `/editor/questions/count`,
         params: {
@@ -269,48 +193,27 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    getEditorQuestion: build.query<
-      GetEditorQuestionApiResponse,
-      GetEditorQuestionApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/editor/questions/${encodeURIComponent(String(queryArg))}`,
-      }),
+    getEditorQuestion: build.query<GetEditorQuestionApiResponse, GetEditorQuestionApiArg>({
+      query: (queryArg) => ({ url: `/editor/questions/${encodeURIComponent(String(queryArg))}` }),
     }),
-    updateQuestion: build.mutation<
-      UpdateQuestionApiResponse,
-      UpdateQuestionApiArg
-    >({
+    updateQuestion: build.mutation<UpdateQuestionApiResponse, UpdateQuestionApiArg>({
       query: (queryArg) => ({
         url: `/editor/questions/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.updateQuestionRequest,
       }),
     }),
-    setQuestionStatus: build.mutation<
-      SetQuestionStatusApiResponse,
-      SetQuestionStatusApiArg
-    >({
+    setQuestionStatus: build.mutation<SetQuestionStatusApiResponse, SetQuestionStatusApiArg>({
       query: (queryArg) => ({
         url: `/editor/questions/${encodeURIComponent(String(queryArg.id))}/status`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.questionStatusRequest,
       }),
     }),
-    setQuestionStatuses: build.mutation<
-      SetQuestionStatusesApiResponse,
-      SetQuestionStatusesApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/editor/questions/status`,
-        method: "POST",
-        body: queryArg,
-      }),
+    setQuestionStatuses: build.mutation<SetQuestionStatusesApiResponse, SetQuestionStatusesApiArg>({
+      query: (queryArg) => ({ url: `/editor/questions/status`, method: 'POST', body: queryArg }),
     }),
-    listEditorLiveExams: build.query<
-      ListEditorLiveExamsApiResponse,
-      ListEditorLiveExamsApiArg
-    >({
+    listEditorLiveExams: build.query<ListEditorLiveExamsApiResponse, ListEditorLiveExamsApiArg>({
       query: (queryArg) => ({
         url: `/editor/live`,
         params: {
@@ -319,98 +222,58 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    scheduleLiveExam: build.mutation<
-      ScheduleLiveExamApiResponse,
-      ScheduleLiveExamApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/editor/live`,
-        method: "POST",
-        body: queryArg,
-      }),
+    scheduleLiveExam: build.mutation<ScheduleLiveExamApiResponse, ScheduleLiveExamApiArg>({
+      query: (queryArg) => ({ url: `/editor/live`, method: 'POST', body: queryArg }),
     }),
-    getEditorLiveExam: build.query<
-      GetEditorLiveExamApiResponse,
-      GetEditorLiveExamApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/editor/live/${encodeURIComponent(String(queryArg))}`,
-      }),
+    getEditorLiveExam: build.query<GetEditorLiveExamApiResponse, GetEditorLiveExamApiArg>({
+      query: (queryArg) => ({ url: `/editor/live/${encodeURIComponent(String(queryArg))}` }),
     }),
-    rescheduleLiveExam: build.mutation<
-      RescheduleLiveExamApiResponse,
-      RescheduleLiveExamApiArg
-    >({
+    rescheduleLiveExam: build.mutation<RescheduleLiveExamApiResponse, RescheduleLiveExamApiArg>({
       query: (queryArg) => ({
         url: `/editor/live/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.liveWindowRequest,
       }),
     }),
-    cancelLiveExam: build.mutation<
-      CancelLiveExamApiResponse,
-      CancelLiveExamApiArg
-    >({
+    cancelLiveExam: build.mutation<CancelLiveExamApiResponse, CancelLiveExamApiArg>({
       query: (queryArg) => ({
         url: `/editor/live/${encodeURIComponent(String(queryArg))}/cancel`,
-        method: "POST",
+        method: 'POST',
       }),
     }),
-    getEditorOverview: build.query<
-      GetEditorOverviewApiResponse,
-      GetEditorOverviewApiArg
-    >({
+    getEditorOverview: build.query<GetEditorOverviewApiResponse, GetEditorOverviewApiArg>({
       query: () => ({ url: `/editor/overview` }),
     }),
-    listEditorExams: build.query<
-      ListEditorExamsApiResponse,
-      ListEditorExamsApiArg
-    >({
+    listEditorExams: build.query<ListEditorExamsApiResponse, ListEditorExamsApiArg>({
       query: () => ({ url: `/editor/exams` }),
     }),
     getEditorExam: build.query<GetEditorExamApiResponse, GetEditorExamApiArg>({
-      query: (queryArg) => ({
-        url: `/editor/exams/${encodeURIComponent(String(queryArg))}`,
-      }),
+      query: (queryArg) => ({ url: `/editor/exams/${encodeURIComponent(String(queryArg))}` }),
     }),
     updateExam: build.mutation<UpdateExamApiResponse, UpdateExamApiArg>({
       query: (queryArg) => ({
         url: `/editor/exams/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.updateExamRequest,
       }),
     }),
-    previewPattern: build.query<
-      PreviewPatternApiResponse,
-      PreviewPatternApiArg
-    >({
+    previewPattern: build.query<PreviewPatternApiResponse, PreviewPatternApiArg>({
       query: (queryArg) => ({
         url: `/editor/exams/${encodeURIComponent(String(queryArg.id))}/preview`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.previewPatternRequest,
       }),
     }),
-    getReportQueue: build.query<
-      GetReportQueueApiResponse,
-      GetReportQueueApiArg
-    >({
+    getReportQueue: build.query<GetReportQueueApiResponse, GetReportQueueApiArg>({
       query: () => ({ url: `/editor/reports` }),
     }),
-    getReportedQuestion: build.query<
-      GetReportedQuestionApiResponse,
-      GetReportedQuestionApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/editor/reports/${encodeURIComponent(String(queryArg))}`,
-      }),
+    getReportedQuestion: build.query<GetReportedQuestionApiResponse, GetReportedQuestionApiArg>({
+      query: (queryArg) => ({ url: `/editor/reports/${encodeURIComponent(String(queryArg))}` }),
     }),
-    resolveReports: build.mutation<
-      ResolveReportsApiResponse,
-      ResolveReportsApiArg
-    >({
+    resolveReports: build.mutation<ResolveReportsApiResponse, ResolveReportsApiArg>({
       query: (queryArg) => ({
         url: `/editor/reports/${encodeURIComponent(String(queryArg.questionId))}/resolve`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.resolveReportsRequest,
       }),
     }),
@@ -421,46 +284,30 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/live` }),
     }),
     getLiveExam: build.query<GetLiveExamApiResponse, GetLiveExamApiArg>({
-      query: (queryArg) => ({
-        url: `/live/${encodeURIComponent(String(queryArg))}`,
-      }),
+      query: (queryArg) => ({ url: `/live/${encodeURIComponent(String(queryArg))}` }),
     }),
-    registerForLiveExam: build.mutation<
-      RegisterForLiveExamApiResponse,
-      RegisterForLiveExamApiArg
-    >({
+    registerForLiveExam: build.mutation<RegisterForLiveExamApiResponse, RegisterForLiveExamApiArg>({
       query: (queryArg) => ({
         url: `/live/${encodeURIComponent(String(queryArg))}/register`,
-        method: "POST",
+        method: 'POST',
       }),
     }),
     listMocks: build.query<ListMocksApiResponse, ListMocksApiArg>({
       query: () => ({ url: `/mocks` }),
     }),
     getMock: build.query<GetMockApiResponse, GetMockApiArg>({
-      query: (queryArg) => ({
-        url: `/mocks/${encodeURIComponent(String(queryArg))}`,
-      }),
+      query: (queryArg) => ({ url: `/mocks/${encodeURIComponent(String(queryArg))}` }),
     }),
-    getPracticeCatalog: build.query<
-      GetPracticeCatalogApiResponse,
-      GetPracticeCatalogApiArg
-    >({
+    getPracticeCatalog: build.query<GetPracticeCatalogApiResponse, GetPracticeCatalogApiArg>({
       query: () => ({ url: `/practice` }),
     }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
       query: () => ({ url: `/profile` }),
     }),
-    updateProfile: build.mutation<
-      UpdateProfileApiResponse,
-      UpdateProfileApiArg
-    >({
-      query: (queryArg) => ({ url: `/profile`, method: "PUT", body: queryArg }),
+    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+      query: (queryArg) => ({ url: `/profile`, method: 'PUT', body: queryArg }),
     }),
-    exportQuestions: build.query<
-      ExportQuestionsApiResponse,
-      ExportQuestionsApiArg
-    >({
+    exportQuestions: build.query<ExportQuestionsApiResponse, ExportQuestionsApiArg>({
       query: (queryArg) => ({
         url: `/editor/exports/questions`,
         params: {
@@ -474,10 +321,7 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    exportTemplate: build.query<
-      ExportTemplateApiResponse,
-      ExportTemplateApiArg
-    >({
+    exportTemplate: build.query<ExportTemplateApiResponse, ExportTemplateApiArg>({
       query: (queryArg) => ({
         url: `/editor/exports/template`,
         params: {
@@ -485,25 +329,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    uploadImportFile: build.mutation<
-      UploadImportFileApiResponse,
-      UploadImportFileApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/editor/imports`,
-        method: "POST",
-        body: queryArg,
-      }),
+    uploadImportFile: build.mutation<UploadImportFileApiResponse, UploadImportFileApiArg>({
+      query: (queryArg) => ({ url: `/editor/imports`, method: 'POST', body: queryArg }),
     }),
     getImport: build.query<GetImportApiResponse, GetImportApiArg>({
-      query: (queryArg) => ({
-        url: `/editor/imports/${encodeURIComponent(String(queryArg))}`,
-      }),
+      query: (queryArg) => ({ url: `/editor/imports/${encodeURIComponent(String(queryArg))}` }),
     }),
     dryRunImport: build.query<DryRunImportApiResponse, DryRunImportApiArg>({
       query: (queryArg) => ({
         url: `/editor/imports/${encodeURIComponent(String(queryArg.id))}/dry-run`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.importOptions,
       }),
     }),
@@ -513,23 +348,19 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/editor/imports/${encodeURIComponent(String(queryArg.id))}/catalog-entries`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.importCatalogOptions,
       }),
     }),
     commitImport: build.mutation<CommitImportApiResponse, CommitImportApiArg>({
       query: (queryArg) => ({
         url: `/editor/imports/${encodeURIComponent(String(queryArg.id))}/commit`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.importOptions,
       }),
     }),
     createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
-      query: (queryArg) => ({
-        url: `/reports`,
-        method: "POST",
-        body: queryArg,
-      }),
+      query: (queryArg) => ({ url: `/reports`, method: 'POST', body: queryArg }),
     }),
     listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
       query: (queryArg) => ({
@@ -550,27 +381,16 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getResult: build.query<GetResultApiResponse, GetResultApiArg>({
-      query: (queryArg) => ({
-        url: `/results/${encodeURIComponent(String(queryArg))}`,
-      }),
+      query: (queryArg) => ({ url: `/results/${encodeURIComponent(String(queryArg))}` }),
     }),
     listSolutions: build.query<ListSolutionsApiResponse, ListSolutionsApiArg>({
-      query: (queryArg) => ({
-        url: `/results/${encodeURIComponent(String(queryArg))}/solutions`,
-      }),
+      query: (queryArg) => ({ url: `/results/${encodeURIComponent(String(queryArg))}/solutions` }),
     }),
     listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
       query: () => ({ url: `/plans` }),
     }),
-    validateReceipt: build.mutation<
-      ValidateReceiptApiResponse,
-      ValidateReceiptApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/entitlements/validate`,
-        method: "POST",
-        body: queryArg,
-      }),
+    validateReceipt: build.mutation<ValidateReceiptApiResponse, ValidateReceiptApiArg>({
+      query: (queryArg) => ({ url: `/entitlements/validate`, method: 'POST', body: queryArg }),
     }),
   }),
   overrideExisting: false,
@@ -723,8 +543,7 @@ export type SetQuestionStatusApiArg = {
 };
 export type SetQuestionStatusesApiResponse = /** status 200  */ StatusChange;
 export type SetQuestionStatusesApiArg = BulkStatusRequest;
-export type ListEditorLiveExamsApiResponse =
-  /** status 200  */ EditorLiveExamPage;
+export type ListEditorLiveExamsApiResponse = /** status 200  */ EditorLiveExamPage;
 export type ListEditorLiveExamsApiArg = {
   /** The nextCursor of the previous page. */
   cursor?: string;
@@ -759,8 +578,7 @@ export type PreviewPatternApiArg = {
 };
 export type GetReportQueueApiResponse = /** status 200  */ ReportQueue;
 export type GetReportQueueApiArg = void;
-export type GetReportedQuestionApiResponse =
-  /** status 200  */ ReportedQuestion;
+export type GetReportedQuestionApiResponse = /** status 200  */ ReportedQuestion;
 export type GetReportedQuestionApiArg = string;
 export type ResolveReportsApiResponse = /** status 200  */ ReportResolution;
 export type ResolveReportsApiArg = {
@@ -809,8 +627,7 @@ export type DryRunImportApiArg = {
   id: string;
   importOptions: ImportOptions;
 };
-export type CreateImportCatalogEntriesApiResponse =
-  /** status 200  */ ImportReport;
+export type CreateImportCatalogEntriesApiResponse = /** status 200  */ ImportReport;
 export type CreateImportCatalogEntriesApiArg = {
   id: string;
   importCatalogOptions: ImportCatalogOptions;
@@ -843,41 +660,41 @@ export type ListPlansApiArg = void;
 export type ValidateReceiptApiResponse = /** status 200  */ Entitlement;
 export type ValidateReceiptApiArg = ValidateReceiptRequest;
 export type ErrorCode =
-  | "invalid_request"
-  | "invalid_code"
-  | "invalid_receipt"
-  | "question_not_in_attempt"
-  | "unauthenticated"
-  | "quota_exhausted"
-  | "subscription_required"
-  | "editor_required"
-  | "level_locked"
-  | "solution_not_open"
-  | "not_found"
-  | "already_reported"
-  | "attempt_in_progress"
-  | "client_id_reused"
-  | "daily_test_expired"
-  | "duplicate_title"
-  | "edit_conflict"
-  | "exposure_not_confirmed"
-  | "live_entry_closed"
-  | "live_not_editable"
-  | "live_not_started"
-  | "mock_does_not_fit"
-  | "mock_in_use"
-  | "no_questions"
-  | "receipt_already_used"
-  | "question_incomplete"
-  | "question_unavailable"
-  | "score_pending"
-  | "timing_group_locked"
-  | "payload_too_large"
-  | "rate_limited"
-  | "too_many_code_tries"
-  | "internal_error"
-  | "mail_unavailable"
-  | "service_unavailable";
+  | 'invalid_request'
+  | 'invalid_code'
+  | 'invalid_receipt'
+  | 'question_not_in_attempt'
+  | 'unauthenticated'
+  | 'quota_exhausted'
+  | 'subscription_required'
+  | 'editor_required'
+  | 'level_locked'
+  | 'solution_not_open'
+  | 'not_found'
+  | 'already_reported'
+  | 'attempt_in_progress'
+  | 'client_id_reused'
+  | 'daily_test_expired'
+  | 'duplicate_title'
+  | 'edit_conflict'
+  | 'exposure_not_confirmed'
+  | 'live_entry_closed'
+  | 'live_not_editable'
+  | 'live_not_started'
+  | 'mock_does_not_fit'
+  | 'mock_in_use'
+  | 'no_questions'
+  | 'receipt_already_used'
+  | 'question_incomplete'
+  | 'question_unavailable'
+  | 'score_pending'
+  | 'timing_group_locked'
+  | 'payload_too_large'
+  | 'rate_limited'
+  | 'too_many_code_tries'
+  | 'internal_error'
+  | 'mail_unavailable'
+  | 'service_unavailable';
 export type ErrorResponse = {
   code: ErrorCode;
   /** Technical text, not for display. */
@@ -943,10 +760,9 @@ export type AnswerInput = {
 export type SaveAnswersRequest = {
   answers: AnswerInput[];
 };
-export type AttemptKind = "mock" | "live" | "practice" | "daily" | "retry";
-export type Level = "easy" | "medium" | "hard" | "advanced";
-export type AttemptState =
-  "in_progress" | "submitted" | "auto_submitted" | "ranked";
+export type AttemptKind = 'mock' | 'live' | 'practice' | 'daily' | 'retry';
+export type Level = 'easy' | 'medium' | 'hard' | 'advanced';
+export type AttemptState = 'in_progress' | 'submitted' | 'auto_submitted' | 'ranked';
 export type SavedAnswer = {
   questionId: string;
   chosenIndex: number | null;
@@ -1017,7 +833,7 @@ export type Section = {
   maxScore: number;
   timingGroupIndex: number;
 };
-export type SourceLang = "hi" | "en" | "both";
+export type SourceLang = 'hi' | 'en' | 'both';
 export type LocalizedText = {
   hi?: string;
   en?: string;
@@ -1062,7 +878,7 @@ export type SubmitAttemptRequest = {
 export type CodeSent = {
   expiresInSeconds: number;
 };
-export type Language = "hi" | "en";
+export type Language = 'hi' | 'en';
 export type RequestCodeRequest = {
   email: string;
   language?: Language;
@@ -1110,7 +926,7 @@ export type DailyTest = {
   /** The IST date, and the refId that starts the test. */
   date: string;
   expiresAt: string;
-  state: "not_started" | "in_progress" | "done";
+  state: 'not_started' | 'in_progress' | 'done';
   attemptId: string | null;
   questionCount: number;
   /** Null until the test is done. */
@@ -1160,7 +976,7 @@ export type CreateTopicRequest = {
   title: TitleInput;
   chapterId: string;
 };
-export type MockStatus = "draft" | "published";
+export type MockStatus = 'draft' | 'published';
 export type EditorMockSummary = {
   id: string;
   examId: string;
@@ -1184,7 +1000,7 @@ export type EditorMockSummary = {
 export type EditorMockList = {
   items: EditorMockSummary[];
 };
-export type QuestionStatus = "draft" | "published" | "withdrawn";
+export type QuestionStatus = 'draft' | 'published' | 'withdrawn';
 export type QuestionSummary = {
   id: string;
   stem: LocalizedText;
@@ -1265,7 +1081,7 @@ export type MockStatusRequest = {
 };
 export type QuestionDefect = {
   path: string;
-  code: "missing_text" | "duplicate_option";
+  code: 'missing_text' | 'duplicate_option';
 };
 export type EditorQuestion = {
   id: string;
@@ -1389,8 +1205,7 @@ export type BulkStatusRequest = {
     matchCount: number;
   };
 };
-export type LiveStatus =
-  "scheduled" | "open" | "closed" | "ranked" | "cancelled";
+export type LiveStatus = 'scheduled' | 'open' | 'closed' | 'ranked' | 'cancelled';
 export type EditorLiveExam = {
   updatedAt: string;
   /** Null for the seed and for a deleted account. */
@@ -1504,16 +1319,16 @@ export type PatternDefect = {
   /** A dotted path into the pattern. */
   path: string;
   code:
-    | "duplicate_id"
-    | "empty_source"
-    | "empty_timing_group"
-    | "marks_too_fine"
-    | "no_level_weight"
-    | "timing_group_order"
-    | "too_many_questions"
-    | "unknown_section"
-    | "unknown_timing_group"
-    | "zero_marks";
+    | 'duplicate_id'
+    | 'empty_source'
+    | 'empty_timing_group'
+    | 'marks_too_fine'
+    | 'no_level_weight'
+    | 'timing_group_order'
+    | 'too_many_questions'
+    | 'unknown_section'
+    | 'unknown_timing_group'
+    | 'zero_marks';
 };
 export type PatternPreview = {
   /** Of one attempt, with the default section choices. */
@@ -1554,8 +1369,7 @@ export type UpdateExamRequest = {
 export type PreviewPatternRequest = {
   pattern: ExamPattern;
 };
-export type ReportReason =
-  "wrong_answer" | "wrong_question" | "translation_error" | "other";
+export type ReportReason = 'wrong_answer' | 'wrong_question' | 'translation_error' | 'other';
 export type ReportQueueItem = {
   questionId: string;
   stem: LocalizedText;
@@ -1596,7 +1410,7 @@ export type ReportResolution = {
   shortMocks: CatalogEntry[];
   resolvedCount: number;
 };
-export type ReportAction = "fix" | "withdraw" | "reject";
+export type ReportAction = 'fix' | 'withdraw' | 'reject';
 export type ResolveReportsRequest = {
   action: ReportAction;
   /** The reply. Required to reject. */
@@ -1813,55 +1627,54 @@ export type UpdateProfileRequest = {
   language: Language;
   displayName?: string;
 };
-export type SpreadsheetFormat = "csv" | "xlsx";
-export type ImportState =
-  "uploaded" | "running" | "completed" | "rejected" | "failed";
+export type SpreadsheetFormat = 'csv' | 'xlsx';
+export type ImportState = 'uploaded' | 'running' | 'completed' | 'rejected' | 'failed';
 export type ImportIssueCode =
-  | "file_too_large"
-  | "too_many_rows"
-  | "not_utf8"
-  | "unsupported_format"
-  | "malformed_csv"
-  | "header_not_found"
-  | "no_rows"
-  | "missing_column"
-  | "duplicate_column"
-  | "extra_cells"
-  | "extra_option"
-  | "missing_question"
-  | "missing_option"
-  | "missing_text"
-  | "duplicate_option"
-  | "missing_key"
-  | "numeric_key"
-  | "invalid_key"
-  | "date_cell"
-  | "rounded_number"
-  | "formula_error"
-  | "legacy_font"
-  | "damaged_text"
-  | "lost_superscript"
-  | "text_too_long"
-  | "invalid_table"
-  | "invalid_figure"
-  | "invalid_language"
-  | "invalid_level"
-  | "missing_level"
-  | "missing_chapter"
-  | "unknown_chapter"
-  | "ambiguous_chapter"
-  | "unknown_topic"
-  | "duplicate_external_id"
-  | "conflicting_row"
-  | "duplicate_row"
-  | "group_mismatch"
-  | "group_incomplete"
-  | "would_lose_text"
-  | "published_incomplete"
-  | "stored_version_kept"
-  | "status_ignored"
-  | "row_skipped"
-  | "sheet_skipped";
+  | 'file_too_large'
+  | 'too_many_rows'
+  | 'not_utf8'
+  | 'unsupported_format'
+  | 'malformed_csv'
+  | 'header_not_found'
+  | 'no_rows'
+  | 'missing_column'
+  | 'duplicate_column'
+  | 'extra_cells'
+  | 'extra_option'
+  | 'missing_question'
+  | 'missing_option'
+  | 'missing_text'
+  | 'duplicate_option'
+  | 'missing_key'
+  | 'numeric_key'
+  | 'invalid_key'
+  | 'date_cell'
+  | 'rounded_number'
+  | 'formula_error'
+  | 'legacy_font'
+  | 'damaged_text'
+  | 'lost_superscript'
+  | 'text_too_long'
+  | 'invalid_table'
+  | 'invalid_figure'
+  | 'invalid_language'
+  | 'invalid_level'
+  | 'missing_level'
+  | 'missing_chapter'
+  | 'unknown_chapter'
+  | 'ambiguous_chapter'
+  | 'unknown_topic'
+  | 'duplicate_external_id'
+  | 'conflicting_row'
+  | 'duplicate_row'
+  | 'group_mismatch'
+  | 'group_incomplete'
+  | 'would_lose_text'
+  | 'published_incomplete'
+  | 'stored_version_kept'
+  | 'status_ignored'
+  | 'row_skipped'
+  | 'sheet_skipped';
 export type ImportIssue = {
   code: ImportIssueCode;
   /** Present for a workbook with several sheets. */
@@ -1940,7 +1753,7 @@ export type ImportCatalogOptions = {
   /** For unknown chapters that have no `subjectId`. */
   subjectId?: string;
 };
-export type ReportStatus = "open" | "accepted" | "rejected";
+export type ReportStatus = 'open' | 'accepted' | 'rejected';
 export type Report = {
   id: string;
   questionId: string;
@@ -2044,7 +1857,7 @@ export type ScoredResult = {
   negativeLost: number;
   /** Percent of the answered questions. */
   accuracy: number;
-  status: "scored";
+  status: 'scored';
   sections: SectionResult[];
   comparison: Comparison | null;
   insight: ResultInsight;
@@ -2071,13 +1884,13 @@ export type PendingResult = {
   durationMin: number | null;
   submittedAt: string;
   timeUsedMs: number;
-  status: "pending";
+  status: 'pending';
   answeredCount: number;
   scoreAvailableAt: string;
   rankingAt: string;
 };
 export type Result = ScoredResult | PendingResult;
-export type Outcome = "correct" | "wrong" | "skipped";
+export type Outcome = 'correct' | 'wrong' | 'skipped';
 export type Solution = {
   question: SolvedQuestion;
   questionIndex: number;
