@@ -40,7 +40,7 @@ export function BookmarkCard({ question, onRemove }: BookmarkCardProps): ReactEl
           size={20}
           color="primary"
         />
-        <Column fill>
+        <Column fill style={styles.caption}>
           <Text variant="small" color="textMuted">
             {`${question.topicTitle[uiLanguage]} · ${t(`common.levels.${question.level}`)}`}
           </Text>
@@ -102,6 +102,7 @@ export function BookmarkCard({ question, onRemove }: BookmarkCardProps): ReactEl
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   header: { paddingLeft: spacing.md },
+  caption: { paddingVertical: spacing.sm },
   body: { paddingHorizontal: spacing.md },
   expandHint: { minHeight: MIN_TOUCH_SIZE - spacing.sm },
   collapseButton: { marginLeft: -spacing.sm },
