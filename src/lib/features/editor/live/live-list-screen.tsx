@@ -52,7 +52,6 @@ export function EditorLiveListScreen(): ReactElement {
       </QueryState>
       <ScreenFooter>
         <Button
-          fill
           icon="plus"
           label={t('editorLive.schedule')}
           onPress={() => router.push('/editor/live/new')}

@@ -74,7 +74,6 @@ function RescheduleForm({ exam }: { exam: EditorLiveExam }): ReactElement {
           </ScreenContent>
           <ScreenFooter>
             <Button
-              fill
               label={t('editor.save')}
               loading={rescheduling.isLoading}
               onPress={() => void reschedule()}

@@ -104,7 +104,6 @@ function ScheduleForm({ mocks }: { mocks: EditorMockSummary[] }): ReactElement {
       </ScreenContent>
       <ScreenFooter>
         <Button
-          fill
           label={t('editorLive.confirmSchedule')}
           disabled={!mock}
           loading={scheduling.isLoading}

@@ -9,6 +9,7 @@ import {
 } from '@/src/lib/api/api';
 import { Button, IconButton } from '@/src/lib/components/button';
 import { ConfirmationDialog } from '@/src/lib/components/dialog';
+import { Row } from '@/src/lib/components/layout';
 import { ListRow } from '@/src/lib/components/list';
 import { ScreenFooter } from '@/src/lib/components/screen';
 import { Sheet } from '@/src/lib/components/sheet';
@@ -28,7 +29,6 @@ export function MockFooter({ mock }: { mock: EditorMock }): ReactElement | null 
     return (
       <ScreenFooter>
         <Button
-          fill
           icon="auto-fix"
           label={t('editorMocks.fill')}
           loading={fill.isLoading}
@@ -41,24 +41,26 @@ export function MockFooter({ mock }: { mock: EditorMock }): ReactElement | null 
   const isPublishPrimary = status === 'published' && !mock.isReserved;
   return (
     <ScreenFooter>
-      <Button
-        fill
-        variant={isPublishPrimary ? 'primary' : 'secondary'}
-        label={t(`editorMocks.setStatus.${status}`)}
-        loading={statusChange.isLoading}
-        onPress={() =>
-          void runRequest(
-            setMockStatus({ id, mockStatusRequest: { status } }),
-            t(`editorMocks.statusChanged.${status}`),
-          )
-        }
-      />
-      <Button
-        fill
-        variant={mock.isReserved ? 'primary' : 'secondary'}
-        label={t('editorMocks.schedule')}
-        onPress={() => router.push({ pathname: '/editor/live/new', params: { mockId: id } })}
-      />
+      <Row align="stretch">
+        <Button
+          fill
+          variant={isPublishPrimary ? 'primary' : 'secondary'}
+          label={t(`editorMocks.setStatus.${status}`)}
+          loading={statusChange.isLoading}
+          onPress={() =>
+            void runRequest(
+              setMockStatus({ id, mockStatusRequest: { status } }),
+              t(`editorMocks.statusChanged.${status}`),
+            )
+          }
+        />
+        <Button
+          fill
+          variant={mock.isReserved ? 'primary' : 'secondary'}
+          label={t('editorMocks.schedule')}
+          onPress={() => router.push({ pathname: '/editor/live/new', params: { mockId: id } })}
+        />
+      </Row>
     </ScreenFooter>
   );
 }

@@ -81,7 +81,6 @@ export function MockForm({ defaultValues, isNew, onSave }: MockFormProps): React
       </ScreenContent>
       <ScreenFooter>
         <Button
-          fill
           label={t(isNew ? 'editorMocks.createAndFill' : 'editor.save')}
           loading={formState.isSubmitting}
           onPress={() => void handleSubmit(async (values) => setNextHref(await onSave(values)))()}

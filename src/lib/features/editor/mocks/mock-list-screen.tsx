@@ -57,7 +57,6 @@ export function EditorMockListScreen(): ReactElement {
       </QueryState>
       <ScreenFooter>
         <Button
-          fill
           icon="plus"
           label={t('editorMocks.create')}
           onPress={() => router.push({ pathname: '/editor/mocks/new', params: { examId } })}

@@ -120,7 +120,6 @@ function PatternForm({ exam }: { exam: EditorExam }): ReactElement {
       </ScreenContent>
       <ScreenFooter>
         <Button
-          fill
           label={t('editor.save')}
           disabled={!form.formState.isDirty}
           loading={update.isLoading}
