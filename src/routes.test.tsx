@@ -22,6 +22,7 @@ test.each([
   ['/live', 'No live exam is scheduled'],
   ['/live/unknown', 'This is no longer available.'],
   ['/paywall', 'Unlimited mocks and live exams'],
+  ['/reports', 'No reports yet'],
   ['/settings', 'Free plan'],
   ['/settings/exams', 'Staff Selection Commission'],
   ['/settings/about', 'They are not previous-year papers.'],
@@ -55,6 +56,12 @@ test('a mock leads from the player through the result to the solutions', async (
 
 test.each([
   ['/editor', 'Question bank'],
+  ['/editor/questions', 'Stem 1'],
+  ['/editor/questions/new', 'Save draft'],
+  ['/editor/questions/q1', 'Version 1 · q1'],
+  ['/editor/reports', 'All reports are cleared'],
+  ['/editor/reports/q1', 'How takers answered'],
+  ['/editor/reports/q1/fix', 'Option A'],
   ['/editor/patterns', '2026 · 1 question · 60 min'],
   ['/editor/patterns/ssc-cgl', 'Year and source'],
   ['/editor/mocks', 'Published'],

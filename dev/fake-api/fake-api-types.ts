@@ -2,8 +2,10 @@ import type {
   Analysis,
   AnswerInput,
   Attempt,
+  EditorQuestion,
   ErrorCode,
   Profile,
+  Report,
 } from '@/src/lib/api/generated-endpoints';
 
 export interface FakeAttempt extends Omit<Attempt, 'answers' | 'serverTime'> {
@@ -31,6 +33,8 @@ export interface FakeState {
   userIdsByReceipt: Map<string, string>;
   attempts: Map<string, FakeAttempt>;
   liveExams: Map<string, FakeLiveExam>;
+  questions: Map<string, EditorQuestion>;
+  reports: Report[];
   analysis: Analysis;
   bookmarkTimesByQuestionId: Map<string, string>;
 }

@@ -2,9 +2,11 @@ import { FakeApiError, type FakeState, type Routes } from './fake-api-types';
 import { accountRoutes } from './routes/account-routes';
 import { attemptRoutes } from './routes/attempt-routes';
 import { authRoutes } from './routes/auth-routes';
+import { createFakeQuestions, editorQuestionRoutes } from './routes/editor-question-routes';
 import { editorTestRoutes } from './routes/editor-test-routes';
 import { liveRoutes } from './routes/live-routes';
 import { mockRoutes } from './routes/mock-routes';
+import { reportRoutes } from './routes/report-routes';
 import { resultRoutes } from './routes/result-routes';
 import { studyRoutes } from './routes/study-routes';
 import { EMPTY_ANALYSIS } from './study-fixtures';
@@ -12,9 +14,11 @@ import { EMPTY_ANALYSIS } from './study-fixtures';
 const routes: Routes = {
   ...accountRoutes,
   ...authRoutes,
+  ...editorQuestionRoutes,
   ...editorTestRoutes,
   ...mockRoutes,
   ...attemptRoutes,
+  ...reportRoutes,
   ...resultRoutes,
   ...liveRoutes,
   ...studyRoutes,
@@ -62,6 +66,8 @@ export class FakeApi {
     userIdsByReceipt: new Map(),
     attempts: new Map(),
     liveExams: new Map(),
+    questions: createFakeQuestions(),
+    reports: [],
     analysis: EMPTY_ANALYSIS,
     bookmarkTimesByQuestionId: new Map(),
   };

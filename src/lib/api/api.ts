@@ -10,6 +10,8 @@ export const TAG_TYPES = [
   'Bookmarks',
   /** Exams, mocks and questions, which editors change. */
   'Content',
+  /** The user's own reports. */
+  'Reports',
 ] as const;
 
 const PERSISTED = { persistence: 'revalidated' } as const;
@@ -52,6 +54,8 @@ export const api = generatedApi.enhanceEndpoints({
     getResult: { providesTags: ['Attempts'] },
     listSolutions: { providesTags: ['Content'] },
 
+    createReport: { invalidatesTags: ['Reports'] },
+
     getEditorOverview: READS_CONTENT,
     getCatalog: READS_CONTENT,
     listEditorExams: READS_CONTENT,
@@ -62,7 +66,7 @@ export const api = generatedApi.enhanceEndpoints({
     listEditorMocks: READS_CONTENT,
     getEditorMock: READS_CONTENT,
     getEditorLiveExam: READS_CONTENT,
-    getReportQueue: READS_CONTENT,
+    getReportQueue: { providesTags: ['Content', 'Reports'] },
     getReportedQuestion: READS_CONTENT,
     dryRunImport: { ...READS_CONTENT, extraOptions: SPREADSHEET_OPTIONS },
     createImportCatalogEntries: { ...CHANGES_CONTENT, extraOptions: SPREADSHEET_OPTIONS },
@@ -84,6 +88,6 @@ export const api = generatedApi.enhanceEndpoints({
     scheduleLiveExam: CHANGES_CONTENT,
     rescheduleLiveExam: CHANGES_CONTENT,
     cancelLiveExam: CHANGES_CONTENT,
-    resolveReports: CHANGES_CONTENT,
+    resolveReports: { invalidatesTags: ['Content', 'Reports'] },
   },
 });

@@ -1,5 +1,6 @@
 import {
   api,
+  type CountQuestionsApiArg,
   type EditorLiveExamPage,
   type ListMockCandidatesApiArg,
   type QuestionPage,
@@ -9,6 +10,14 @@ import { infiniteQueryOptions, type Cursor } from './paging';
 /** The infinite queries of the Editor area. */
 const editorPagedApi = api.injectEndpoints({
   endpoints: (build) => ({
+    searchQuestionPages: build.infiniteQuery<QuestionPage, CountQuestionsApiArg, Cursor>({
+      infiniteQueryOptions,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/editor/questions',
+        params: { ...queryArg, cursor: pageParam ?? undefined },
+      }),
+      providesTags: ['Content'],
+    }),
     listMockCandidatePages: build.infiniteQuery<QuestionPage, ListMockCandidatesApiArg, Cursor>({
       infiniteQueryOptions,
       query: ({ queryArg: { id, sectionId, ...params }, pageParam }) => ({
@@ -28,5 +37,8 @@ const editorPagedApi = api.injectEndpoints({
   }),
 });
 
-export const { useListMockCandidatePagesInfiniteQuery, useListEditorLiveExamPagesInfiniteQuery } =
-  editorPagedApi;
+export const {
+  useSearchQuestionPagesInfiniteQuery,
+  useListMockCandidatePagesInfiniteQuery,
+  useListEditorLiveExamPagesInfiniteQuery,
+} = editorPagedApi;

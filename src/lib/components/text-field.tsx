@@ -8,6 +8,8 @@ import { Text } from './text';
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
+  /** Keeps `label` as the accessible name only, for a cell of a grid. */
+  isLabelHidden?: boolean;
   hint?: string;
   error?: string;
   /** Shows the character count against `maxLength`. */
@@ -16,6 +18,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
+  isLabelHidden = false,
   hint,
   error,
   showCounter = false,
@@ -30,9 +33,11 @@ export function TextField({
   const message = error ?? hint;
   return (
     <Column gap="xs">
-      <Text variant="small" bold>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="small" bold>
+          {label}
+        </Text>
+      )}
       <TextInput
         aria-label={label}
         keyboardAppearance={scheme}

@@ -17,6 +17,7 @@ import { QuestionLanguageControl } from '../questions/question-language-control'
 import { QuestionView } from '../questions/question-view';
 import { SolutionCard } from '../questions/solution-card';
 import { useQuestionLanguage } from '../questions/use-question-language';
+import { ReportButton } from '../reports/report-button';
 
 const PREVIEW_LINE_COUNT = 3;
 
@@ -45,6 +46,7 @@ export function BookmarkCard({ question, onRemove }: BookmarkCardProps): ReactEl
             {`${question.topicTitle[uiLanguage]} · ${t(`common.levels.${question.level}`)}`}
           </Text>
         </Column>
+        {isExpanded && <ReportButton questionId={question.id} color="textMuted" />}
         <IconButton
           icon="bookmark-remove-outline"
           color="textMuted"

@@ -12,6 +12,7 @@ import { SwipeArea } from '@/src/lib/components/swipe-area';
 import { navigateBack, TopBar } from '@/src/lib/components/top-bar';
 import { SubmissionGate } from '../attempt/submission-gate';
 import { BookmarkToggle } from '../bookmarks/bookmark-toggle';
+import { ReportButton } from '../reports/report-button';
 import { SolutionJumpSheet } from './solution-jump-sheet';
 import { SolutionPane } from './solution-pane';
 
@@ -52,6 +53,7 @@ function Solutions({ attemptId }: { attemptId: string }): ReactElement {
       header={
         <TopBar title={t('results.solutions')}>
           {solution && <BookmarkToggle solution={solution} />}
+          {solution && <ReportButton questionId={solution.question.id} />}
         </TopBar>
       }
     >

@@ -39,16 +39,22 @@ export function SettingsScreen(): ReactElement {
           </ListGroup>
         )}
 
-        {profile?.isEditor && (
-          <ListGroup>
+        <ListGroup>
+          <ListRow
+            icon="alert-circle-outline"
+            title={t('reports.title')}
+            subtitle={t('reports.settingsSubtitle')}
+            onPress={() => router.push('/reports')}
+          />
+          {profile?.isEditor && (
             <ListRow
               icon="pencil-ruler"
               title={t('editor.title')}
               subtitle={t('editor.settingsSubtitle')}
               onPress={() => router.push('/editor')}
             />
-          </ListGroup>
-        )}
+          )}
+        </ListGroup>
 
         <SectionHeader title={t('settings.preferences')} />
         <ListGroup>

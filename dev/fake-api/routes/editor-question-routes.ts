@@ -1,0 +1,149 @@
+import type {
+  BulkStatusRequest,
+  Catalog,
+  CreateQuestionRequest,
+  EditorQuestion,
+  QuestionCount,
+  QuestionDefect,
+  QuestionPage,
+  QuestionStatus,
+  QuestionStatusRequest,
+  StatusChange,
+  UpdateQuestionRequest,
+} from '@/src/lib/api/generated-endpoints';
+import { FakeApiError, type FakeState, type RouteContext, type Routes } from '../fake-api-types';
+import { TIMED_PAPER } from '../fixtures';
+
+const PAGE_SIZE = 5;
+const PUBLISHED_COUNT = 2;
+
+const QUESTION_FIELDS = {
+  subjectId: 'maths',
+  chapterId: 'percentage',
+  chapterTitle: { en: 'Percentage', hi: 'प्रतिशत' },
+  topicId: 'percentage-change',
+  topicTitle: { en: 'Percentage change', hi: 'प्रतिशत परिवर्तन' },
+  level: 'easy',
+  status: 'draft',
+  correctIndex: 0,
+  solution: { en: 'Solution', hi: 'हल' },
+  isReserved: false,
+  isComplete: true,
+  externalId: null,
+  revision: 1,
+  version: 1,
+  groupSize: 1,
+  defects: [],
+  mocks: [],
+  updatedAt: '2027-01-05T10:00:00.000Z',
+  updatedByName: null,
+} satisfies Partial<EditorQuestion>;
+
+/** The questions of `TIMED_PAPER` by id. q1 and q2 are published, and the others are drafts. */
+export function createFakeQuestions(): Map<string, EditorQuestion> {
+  return new Map(
+    TIMED_PAPER.questions.map((question, index) => [
+      question.id,
+      { ...QUESTION_FIELDS, ...question, status: index < PUBLISHED_COUNT ? 'published' : 'draft' },
+    ]),
+  );
+}
+
+export function getFakeQuestion(state: FakeState, id: string): EditorQuestion {
+  const question = state.questions.get(id);
+  if (!question) throw new FakeApiError(404, 'not_found');
+  return question;
+}
+
+/** Applies `changes` and raises the revision. Only an empty English solution counts as a defect. */
+export function changeFakeQuestion(
+  state: FakeState,
+  id: string,
+  changes: Partial<EditorQuestion>,
+): EditorQuestion {
+  const stored = getFakeQuestion(state, id);
+  if ((changes.revision ?? stored.revision) !== stored.revision) {
+    throw new FakeApiError(409, 'edit_conflict');
+  }
+  const question = { ...stored, ...changes, revision: stored.revision + 1 };
+  const defects: QuestionDefect[] =
+    question.solution.en === '' ? [{ path: 'solution.en', code: 'missing_text' }] : [];
+  state.questions.set(id, { ...question, defects, isComplete: defects.length === 0 });
+  return getFakeQuestion(state, id);
+}
+
+function searchQuestions(state: FakeState, query: URLSearchParams): EditorQuestion[] {
+  return [...state.questions.values()].filter(
+    (question) =>
+      Object.values(question.stem).some((text) => text.includes(query.get('search') ?? '')) &&
+      (['status', 'level', 'chapterId'] as const).every(
+        (name) => !query.has(name) || query.get(name) === question[name],
+      ),
+  );
+}
+
+function changeStatuses(state: FakeState, ids: string[], status: QuestionStatus): StatusChange {
+  const allowedIds = ids.filter(
+    (id) => status !== 'published' || getFakeQuestion(state, id).isComplete,
+  );
+  for (const id of allowedIds) changeFakeQuestion(state, id, { status });
+  return {
+    changedCount: allowedIds.length,
+    incompleteCount: ids.length - allowedIds.length,
+    replacedCount: 0,
+    shortMocks: [],
+  };
+}
+
+export const editorQuestionRoutes: Routes = {
+  'GET /editor/catalog': ({ state }): Catalog => {
+    const { subjectId, chapterId, chapterTitle, topicId, topicTitle } = QUESTION_FIELDS;
+    const questionCount = state.questions.size;
+    const topics = [{ id: topicId, title: topicTitle, questionCount }];
+    const chapters = [{ id: chapterId, title: chapterTitle, questionCount, topics }];
+    return {
+      subjects: [{ id: subjectId, title: { en: 'Maths', hi: 'गणित' }, questionCount, chapters }],
+    };
+  },
+  'GET /editor/questions': ({ state, query }): QuestionPage => {
+    const questions = searchQuestions(state, query);
+    const endIndex = Number(query.get('cursor')) + PAGE_SIZE;
+    return {
+      items: questions.slice(endIndex - PAGE_SIZE, endIndex),
+      nextCursor: endIndex < questions.length ? String(endIndex) : null,
+    };
+  },
+  'GET /editor/questions/count': ({ state, query }): QuestionCount => ({
+    matchCount: searchQuestions(state, query).length,
+    isBulkAllowed: true,
+  }),
+  'GET /editor/questions/:id': ({ state, id }): EditorQuestion => getFakeQuestion(state, id),
+  'POST /editor/questions': ({
+    state,
+    body,
+  }: RouteContext<CreateQuestionRequest>): EditorQuestion => {
+    const id = `q-${body.clientId}`;
+    state.questions.set(id, { ...QUESTION_FIELDS, ...body, id });
+    return changeFakeQuestion(state, id, {});
+  },
+  'PUT /editor/questions/:id': ({
+    state,
+    id,
+    body,
+  }: RouteContext<UpdateQuestionRequest>): EditorQuestion => changeFakeQuestion(state, id, body),
+  'PUT /editor/questions/:id/status': ({
+    state,
+    id,
+    body,
+  }: RouteContext<QuestionStatusRequest>): StatusChange => changeStatuses(state, [id], body.status),
+  'POST /editor/questions/status': ({
+    state,
+    body,
+  }: RouteContext<BulkStatusRequest>): StatusChange => {
+    const query = new URLSearchParams(
+      Object.entries(body.filter ?? {}).map(([name, value]) => [name, String(value)]),
+    );
+    const ids = body.questionIds ?? searchQuestions(state, query).map(({ id }) => id);
+    return changeStatuses(state, ids, body.status);
+  },
+};

@@ -1,0 +1,1 @@
+export { QuestionScreen as default } from '@/src/lib/features/editor/questions/question-screen';

@@ -1,0 +1,1 @@
+export { QuestionListScreen as default } from '@/src/lib/features/editor/questions/question-list-screen';

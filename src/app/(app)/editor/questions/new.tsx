@@ -1,0 +1,1 @@
+export { NewQuestionScreen as default } from '@/src/lib/features/editor/questions/new-question-screen';

@@ -1,0 +1,1 @@
+export { FixQuestionScreen as default } from '@/src/lib/features/editor/reports/fix-question-screen';

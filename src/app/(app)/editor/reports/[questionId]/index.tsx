@@ -1,0 +1,1 @@
+export { ReportedQuestionScreen as default } from '@/src/lib/features/editor/reports/reported-question-screen';

@@ -1,0 +1,1 @@
+export { ReportQueueScreen as default } from '@/src/lib/features/editor/reports/report-queue-screen';

@@ -1,0 +1,1 @@
+export { MyReportsScreen as default } from '@/src/lib/features/reports/my-reports-screen';

@@ -1,0 +1,115 @@
+import { screen } from 'expo-router/testing-library';
+import { changeFakeQuestion, getFakeQuestion } from '@/dev/fake-api/routes/editor-question-routes';
+import { advanceTime, launchApp, press, typeText } from '@/dev/testing/test-app';
+
+const EDITOR = { isEditor: true };
+
+async function launchDraft() {
+  const app = await launchApp('/editor/questions', EDITOR);
+  await press(/Stem 3/);
+  return app;
+}
+
+async function choose(label: string, choice: string) {
+  await press(`${label}: Choose`);
+  await press(choice, 'radio');
+}
+
+test('a new question is saved as a draft and opens for publishing', async () => {
+  const app = await launchApp('/editor/questions/new', EDITOR);
+  await choose('Subject', 'Maths');
+  await choose('Chapter', 'Percentage');
+  await choose('Topic', 'Percentage change');
+  await typeText('Question, English', 'Typed before the language was chosen');
+  await press('हिंदी', 'radio');
+  await typeText('Question, हिंदी', 'नया प्रश्न');
+  await press('Option C: Correct', 'radio');
+  await press('Save draft');
+  expect(await screen.findByRole('button', { name: 'Publish' })).toBeOnTheScreen();
+  const question = [...app.api.state.questions.values()].at(-1);
+  expect(question).toMatchObject({ sourceLang: 'hi', correctIndex: 2, status: 'draft' });
+  expect(question?.stem).toEqual({ hi: 'नया प्रश्न' });
+});
+
+test('a new question needs a subject and a correct option', async () => {
+  await launchApp('/editor/questions/new', EDITOR);
+  await press('Save draft');
+  expect(screen.getByText('Choose one.')).toBeOnTheScreen();
+  expect(screen.getByText('Mark the correct option.')).toBeOnTheScreen();
+});
+
+test('the preview shows unsaved text', async () => {
+  await launchDraft();
+  await press('Add a passage');
+  await typeText('Passage, English', 'Read this first.');
+  await press('Preview');
+  expect(screen.getByText('Read this first.')).toBeOnTheScreen();
+});
+
+test('a table cell typed in one language is saved in both', async () => {
+  const app = await launchDraft();
+  await press('Add a table');
+  await press('Remove the last column');
+  await typeText('Row 2, column 2', '450');
+  await press('Save');
+  expect(getFakeQuestion(app.api.state, 'q3').stimulus?.table?.[1]).toEqual([
+    { hi: '', en: '' },
+    { hi: '450', en: '450' },
+  ]);
+});
+
+test('a conflict keeps the typed text, and Save mine overwrites', async () => {
+  const app = await launchDraft();
+  await typeText('Question, English', 'My stem');
+  changeFakeQuestion(app.api.state, 'q3', { stem: { en: 'Their stem', hi: 'कथन' } });
+  await press('Save');
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('My stem')).toBeOnTheScreen();
+  await press('See theirs');
+  expect(screen.getByText('Their stem')).toBeOnTheScreen();
+  await press('Close');
+  await press('Save');
+  expect(getFakeQuestion(app.api.state, 'q3').stem.en).toBe('Their stem');
+  await press('Save mine');
+  expect(getFakeQuestion(app.api.state, 'q3').stem.en).toBe('My stem');
+});
+
+test('saving, publishing and saving again causes no conflict', async () => {
+  const app = await launchDraft();
+  await typeText('Question, English', 'First edit');
+  await press('Save');
+  await press('Publish');
+  await press('Publish');
+  await typeText('Question, English', 'Second edit');
+  await press('Save');
+  expect(getFakeQuestion(app.api.state, 'q3')).toMatchObject({
+    status: 'published',
+    stem: { en: 'Second edit' },
+  });
+});
+
+test('Publish marks the missing text of an incomplete question', async () => {
+  await launchDraft();
+  await typeText('Solution, English', '');
+  await press('Save');
+  await advanceTime();
+  await press('Publish');
+  expect(screen.getByText('Needed to publish.')).toBeOnTheScreen();
+});
+
+test('a failed save keeps the typed text', async () => {
+  const app = await launchDraft();
+  await typeText('Question, English', 'My stem');
+  app.api.failure = 'unreachable';
+  await press('Save');
+  expect(screen.getByText(/could not be reached/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('My stem')).toBeOnTheScreen();
+});
+
+test('leaving with changes asks first', async () => {
+  await launchDraft();
+  await typeText('Question, English', 'My stem');
+  await press('Back');
+  await press('Discard');
+  expect(await screen.findByText('Stem 3')).toBeOnTheScreen();
+});

@@ -1,0 +1,148 @@
+import { useState, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { EditorQuestion } from '@/src/lib/api/api';
+import { Banner } from '@/src/lib/components/banner';
+import { Button } from '@/src/lib/components/button';
+import { Card } from '@/src/lib/components/card';
+import { ConfirmationDialog } from '@/src/lib/components/dialog';
+import { DiscardGuard } from '@/src/lib/components/discard-guard';
+import { Row } from '@/src/lib/components/layout';
+import { ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
+import { Sheet } from '@/src/lib/components/sheet';
+import { Heading, Text } from '@/src/lib/components/text';
+import { BilingualField } from './bilingual-field';
+import { ClassificationFields } from './classification-fields';
+import { OptionFields } from './option-fields';
+import { type QuestionControl, createQuestionInput } from './question-form-values';
+import { type PreviewQuestion, QuestionPreview } from './question-preview';
+import { StimulusFields } from './stimulus-fields';
+import { type SaveQuestion, useQuestionForm } from './use-question-form';
+
+export const FORM_SKELETON_HEIGHTS = [72, 280, 300];
+
+interface QuestionFormProps {
+  /** The latest stored question; undefined for a new one. */
+  question?: EditorQuestion;
+  saveLabel: string;
+  onSave: SaveQuestion;
+  /** Once set, the form stops guarding its input and navigates to `href`. */
+  exit?: { method: 'replace' | 'dismissTo'; href: string };
+  renderHeader?: (hasChanges: boolean) => ReactNode;
+  renderExtraFields?: (control: QuestionControl) => ReactNode;
+  /** Offered in place of Save while nothing is changed. A defect is shown instead of calling it. */
+  onPublish?: () => void;
+}
+
+export function QuestionForm({
+  question,
+  saveLabel,
+  onSave,
+  exit,
+  renderHeader,
+  renderExtraFields,
+  onPublish,
+}: QuestionFormProps): ReactElement {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const [preview, setPreview] = useState<PreviewQuestion>();
+  const { form, isOutdated, isConflictVisible, dismissConflict, save, showDefects } =
+    useQuestionForm(question, onSave, () => scrollRef.current?.scrollTo({ y: 0 }));
+  const { control, formState } = form;
+
+  // Navigates after the render in which `DiscardGuard` stops blocking.
+  const { method: exitMethod, href: exitHref } = exit ?? {};
+  useEffect(() => {
+    if (exitMethod && exitHref) router[exitMethod](exitHref);
+  }, [exitMethod, exitHref]);
+
+  const showPreview = (): void => {
+    const input = createQuestionInput(form.getValues());
+    setPreview({ ...input, stimulus: { ...input.stimulus, figure: question?.stimulus?.figure } });
+  };
+
+  return (
+    <>
+      {isOutdated && (
+        <Banner
+          inset
+          tone="warning"
+          message={t('editor.conflict.title')}
+          action={{ label: t('editorQuestions.seeTheirs'), onPress: () => setPreview(question) }}
+        />
+      )}
+      <ScreenContent ref={scrollRef}>
+        {renderHeader?.(formState.isDirty)}
+        <ClassificationFields form={form} />
+        <StimulusFields control={control} question={question} />
+        <Card>
+          <Heading variant="body">{t('editorQuestions.stem')}</Heading>
+          <BilingualField
+            control={control}
+            name="stem"
+            title={t('editorQuestions.stem')}
+            maxLength={5000}
+          />
+        </Card>
+        <OptionFields control={control} />
+        <Card>
+          <Heading variant="body">{t('questions.solution')}</Heading>
+          <BilingualField
+            control={control}
+            name="solution"
+            title={t('questions.solution')}
+            maxLength={10_000}
+          />
+        </Card>
+        {renderExtraFields?.(control)}
+      </ScreenContent>
+      <ScreenFooter>
+        <Row align="stretch">
+          <Button
+            fill
+            variant="secondary"
+            label={t('editorQuestions.preview')}
+            onPress={showPreview}
+          />
+          {onPublish && !formState.isDirty ? (
+            <Button
+              fill
+              label={t('editorQuestions.change.published.action')}
+              onPress={question?.isComplete ? onPublish : showDefects}
+            />
+          ) : (
+            <Button
+              fill
+              label={saveLabel}
+              loading={formState.isSubmitting}
+              onPress={() => void save()}
+            />
+          )}
+        </Row>
+      </ScreenFooter>
+      {preview && (
+        <Sheet visible title={t('editorQuestions.preview')} onClose={() => setPreview(undefined)}>
+          <QuestionPreview
+            question={preview}
+            heading={
+              <Text variant="small" color="textMuted">
+                {t('editorQuestions.previewHint')}
+              </Text>
+            }
+          />
+        </Sheet>
+      )}
+      <ConfirmationDialog
+        visible={isConflictVisible}
+        title={t('editor.conflict.title')}
+        message={t('editor.conflict.message')}
+        confirmLabel={t('editor.conflict.confirm')}
+        cancelLabel={t('editor.discard.cancel')}
+        onConfirm={() => void save({ overwrite: true })}
+        onClose={dismissConflict}
+      />
+      <DiscardGuard hasChanges={formState.isDirty && !exit} />
+    </>
+  );
+}
