@@ -49,15 +49,16 @@ export class SimulatedUser {
     const keys = await listAnswerKeys(this.simulation.database, id);
     const picks = keys
       .filter(() => !this.random.bool(SKIP_PROBABILITY))
-      .map((key) => ({ ...key, isCorrect: this.random.bool(accuracy) }));
-    const answers = picks.map(({ questionId, correctIndex, isCorrect }, index) => ({
+      .map((key) => ({ ...key, difficulty: getDifficulty(key.questionId) }))
+      .map((key) => ({ ...key, isCorrect: this.random.bool(accuracy ** key.difficulty) }));
+    const answers = picks.map(({ questionId, correctIndex, isCorrect, difficulty }, index) => ({
       questionId,
       chosenIndex:
         ((correctIndex ?? 0) + (isCorrect ? 0 : this.random.integer(1, 3))) % OPTION_COUNT,
       markedForReview: false,
       clientSeq: index + 1,
       answeredAt: this.simulation.clock.now(),
-      timeSpentMs: Math.round(MEAN_ANSWER_TIME_MS * this.random.real(0.2, 1.8)),
+      timeSpentMs: Math.round(MEAN_ANSWER_TIME_MS * difficulty * this.random.real(0.2, 1.8)),
     }));
     await this.send('PUT', `/attempts/${id}/answers`, { answers });
     return {
@@ -85,4 +86,10 @@ export class SimulatedUser {
     if (statusCode >= 300) throw new Error(`${method} ${url} returned ${statusCode}: ${body}`);
     return body;
   }
+}
+
+/** A factor around 1 that is equal within a chapter, so simulated users have weak topics. */
+function getDifficulty(questionId: string): number {
+  const [chapterPrefix] = questionId.split('-');
+  return createSeededRandom(chapterPrefix).real(0.3, 1.9);
 }

@@ -4,13 +4,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { TrendPoint } from '@/src/lib/api/api';
 import { Badge } from '@/src/lib/components/badge';
-import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
-import { Illustration } from '@/src/lib/components/illustration';
-import { Column, Row } from '@/src/lib/components/layout';
+import { Row } from '@/src/lib/components/layout';
 import { ListRow } from '@/src/lib/components/list';
 import { ValueWithSuffix } from '@/src/lib/components/statistic';
-import { Heading, Text } from '@/src/lib/components/text';
+import { PromptCard } from '@/src/lib/components/prompt-card';
+import { Heading } from '@/src/lib/components/text';
 import { formatDate, formatNumber, formatPercent } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { spacing } from '@/src/lib/theme/tokens';
@@ -72,22 +71,12 @@ function ChangeBadge({ from, to }: { from: number; to: number }): ReactElement {
 function EmptyTrendCard(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Row gap="md">
-        <Illustration name="chart" width={96} />
-        <Column fill>
-          <Heading>{t('analysis.noTrendTitle')}</Heading>
-          <Text variant="small" color="textMuted">
-            {t('analysis.noTrendMessage')}
-          </Text>
-        </Column>
-      </Row>
-      <Button
-        variant="secondary"
-        label={t('analysis.takeMock')}
-        onPress={() => router.navigate('/mocks')}
-      />
-    </Card>
+    <PromptCard
+      illustration="chart"
+      title={t('analysis.noTrendTitle')}
+      message={t('analysis.noTrendMessage')}
+      action={{ label: t('analysis.takeMock'), onPress: () => router.navigate('/mocks') }}
+    />
   );
 }
 

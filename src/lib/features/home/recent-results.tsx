@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useListResultsQuery } from '@/src/lib/api/api';
 import { Banner } from '@/src/lib/components/banner';
 import { Button } from '@/src/lib/components/button';
-import { Card } from '@/src/lib/components/card';
-import { EmptyState } from '@/src/lib/components/empty-state';
 import { ListGroup, SectionHeader } from '@/src/lib/components/list';
+import { PromptCard } from '@/src/lib/components/prompt-card';
 import { Skeleton } from '@/src/lib/components/skeleton';
 import { getErrorMessage } from '@/src/lib/i18n/error-message';
 import { ResultRow } from '../results/result-row';
@@ -30,14 +29,12 @@ export function RecentResults(): ReactElement {
   }
   if (data.items.length === 0) {
     return (
-      <Card>
-        <EmptyState
-          illustration="answerSheet"
-          title={t('home.emptyTitle')}
-          message={t('home.emptyMessage')}
-          action={{ label: t('home.takeFirstMock'), onPress: () => router.navigate('/mocks') }}
-        />
-      </Card>
+      <PromptCard
+        illustration="answerSheet"
+        title={t('home.emptyTitle')}
+        message={t('home.emptyMessage')}
+        action={{ label: t('home.takeFirstMock'), onPress: () => router.navigate('/mocks') }}
+      />
     );
   }
   return (
