@@ -49,7 +49,7 @@ test('settings', async ({ page, signIn, t, capture }) => {
   await openRow(t('settings.licenses.title'));
   await expect(page.getByText('OFL-1.1')).toBeVisible();
   await capture('settings-licenses');
-  await openRow('@babel/runtime');
+  await openRow('@gorhom/portal');
   await expect(page.getByText(/Permission is hereby granted/)).toBeVisible();
   await capture('settings-license');
 });

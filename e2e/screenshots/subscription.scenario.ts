@@ -37,7 +37,7 @@ test('paywall with activation codes', async ({ page, signIn, t, capture }) => {
   await capture('paywall-success');
 
   await page.goto('/paywall');
-  await expect(page.getByText(t('subscription.extendHint'))).toBeVisible();
+  await expect(page.getByText(t('subscription.successTitle'))).toBeVisible();
   await capture('paywall-subscribed');
 });
 

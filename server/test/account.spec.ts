@@ -2,10 +2,12 @@ import { computeSha256 } from '../src/common/hash.js';
 import { MINUTE_MS } from '../src/common/time.js';
 import { runDueWork } from '../src/jobs/run-due-work.js';
 import { issueActivationCodes } from '../src/subscription/activation-codes.js';
-import { createChapter, createLiveExam, createMock } from './support/factories.js';
+import { useEditor } from './support/editor.js';
+import { createChapter, createLiveExam, createMock, createTitle } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
+const editor = useEditor(server);
 
 /** Returns one `{ user, attempt }` per entry of `outcomesList`, with the clock at ranking time. */
 async function takeLiveExam(outcomesList) {
@@ -38,6 +40,7 @@ async function useEveryFeature(user) {
   await user.takeTest('practice', chapter.id, 'cw', { level: 'easy' });
   await user.takeTest('daily', (await user.get('/daily-test')).date, 'c');
   await user.call('PUT', `/bookmarks/${result.keys[0].questionId}`);
+  await user.call('POST', '/reports', { questionId: result.keys[0].questionId, reason: 'other' });
   await user.get('/analysis');
   const plan = { id: 'monthly', durationDays: 30, priceInr: 99 };
   const [receipt] = await issueActivationCodes(server.database, plan, 1, server.clock.now());
@@ -51,7 +54,13 @@ describe('account deletion', () => {
     await server.runDueWork();
     await useEveryFeature(user);
     expect(await server.findTablesContaining(user.userId)).toEqual(
-      expect.arrayContaining(['answer_history', 'bookmarks', 'daily_tests', 'redemptions']),
+      expect.arrayContaining([
+        'answer_history',
+        'bookmarks',
+        'daily_tests',
+        'redemptions',
+        'reports',
+      ]),
     );
 
     await user.call('DELETE', '/account');
@@ -59,6 +68,23 @@ describe('account deletion', () => {
     for (const text of [user.userId, user.email, computeSha256(user.email), attempt.id]) {
       expect(await server.findTablesContaining(text)).toEqual([]);
     }
+  });
+
+  it("leaves an editor's work without the editor's id", async () => {
+    const mock = await createMock(server);
+    const questionId = mock.chapter.questions[0].id;
+    await editor.editQuestion(questionId, { level: 'hard', solution: createTitle('New') });
+    await editor.editPattern(mock.exam.id, (pattern) => pattern.year++);
+    expect(await server.findTablesContaining(editor.userId)).toEqual(
+      expect.arrayContaining(['exams', 'questions', 'question_versions']),
+    );
+
+    await editor.call('DELETE', '/account');
+
+    expect(await server.findTablesContaining(editor.userId)).toEqual([]);
+    expect(await server.query('select level from questions where id = $1', [questionId])).toEqual([
+      { level: 'hard' },
+    ]);
   });
 
   it('revokes every session of the user', async () => {

@@ -32,7 +32,6 @@ export function OfficialSourcesScreen(): ReactElement {
 }
 
 export function OfficialSourceRow({ exam, title }: { exam: Exam; title: string }): ReactElement {
-  const { t } = useTranslation();
   const language = useLanguage();
   const openLink = useOpenLink();
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useGetProfileQuery } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
@@ -11,38 +11,44 @@ import { useTheme } from '@/src/lib/theme/theme';
 import { spacing } from '@/src/lib/theme/tokens';
 import type { PaywallReason } from './use-paywall';
 
+/** Below this width, measured in font-scaled dp, the text needs the whole card. */
+const MIN_ILLUSTRATED_WIDTH = 300;
+
 /** States what a subscription gives, with the current one's expiry or the reason for the visit. */
 export function PaywallHero({ reason }: { reason: PaywallReason | undefined }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const entitlement = useGetProfileQuery().data?.entitlement;
-  const date = entitlement?.expiresAt && formatDateWithYear(t, entitlement.expiresAt);
-
-  const getMessage = (): string => {
-    if (date)
-      return entitlement.active
-        ? t('subscription.extendHint')
-        : t('subscription.endedOn', { date });
-    return t(reason ? `subscription.reasons.${reason}` : 'subscription.pitch');
-  };
+  const { width, fontScale } = useWindowDimensions();
+  const { active, expiresAt } = useGetProfileQuery().data?.entitlement ?? {};
+  const message = expiresAt
+    ? t(active ? 'subscription.extendHint' : 'subscription.endedOn', {
+        date: formatDateWithYear(t, expiresAt),
+      })
+    : t(reason ? `subscription.reasons.${reason}` : 'subscription.pitch');
 
   return (
-    <Card style={[styles.card, { backgroundColor: colors.primary, borderColor: colors.primary }]}>
-      <Column fill gap="xs">
+    <Card style={[styles.card, { backgroundColor: colors.primary }]}>
+      <Column fill>
         <Heading variant="title" color="onPrimary">
-          {entitlement?.active
-            ? t('subscription.activeUntil', { date })
-            : t('subscription.headline')}
+          {t(active ? 'subscription.successTitle' : 'subscription.headline')}
         </Heading>
         <Text variant="small" color="onPrimary">
-          {getMessage()}
+          {message}
         </Text>
       </Column>
-      <Illustration name="bubbleGrid" width={88} color="onPrimary" />
+      {width / fontScale >= MIN_ILLUSTRATED_WIDTH && (
+        <Illustration name="bubbleGrid" width={88} color="onPrimary" />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 0,
+  },
 });

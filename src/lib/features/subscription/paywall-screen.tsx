@@ -18,7 +18,7 @@ import { useOpenLink } from '../profile/use-open-link';
 import { ActivationCodeDialog } from './activation-code-dialog';
 import { useGetPlanCatalogQuery } from './billing-api';
 import { PaywallHero } from './paywall-hero';
-import { PlanPicker } from './plan-picker';
+import { PlanPicker, PriceList } from './plan-lists';
 import { PurchaseFooter } from './purchase-footer';
 import { selectIsPurchaseBusy, selectPurchase } from './purchase-slice';
 import { parsePaywallReason, type PaywallReason } from './use-paywall';
@@ -61,12 +61,16 @@ function Offer({
     <>
       <ScreenContent>
         <PaywallHero reason={reason} />
-        <PlanPicker
-          plans={plans}
-          selectedId={plan?.id}
-          disabled={isBusy}
-          onChange={setSelectedId}
-        />
+        {codeInstructions ? (
+          <PriceList plans={plans} />
+        ) : (
+          <PlanPicker
+            plans={plans}
+            selectedId={plan?.id}
+            disabled={isBusy}
+            onChange={setSelectedId}
+          />
+        )}
         <Text variant="small" color="textMuted" align="center">
           {t('subscription.noRenewal')}
         </Text>

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded } from '@/src/lib/api/session-slice';
 
 /** The fields of an error that `getErrorMessage` reads. */
@@ -27,27 +27,29 @@ const BUSY_STATUSES: PurchaseState['status'][] = [
 
 const initialState = { status: 'idle' } as PurchaseState;
 
+/** The payload is the typed code, or null when the user cancelled. */
+export const codePromptClosed = createAction<string | null>('purchase/codePromptClosed');
+
 export const purchaseSlice = createSlice({
   name: 'purchase',
   initialState,
   reducers: {
     purchaseAdvanced: (_state, action: PayloadAction<PurchaseState>) => action.payload,
-    /** The payload is the typed code, or null when the user cancelled. */
-    codePromptClosed: (_state, _action: PayloadAction<string | null>): PurchaseState => ({
-      status: 'purchasing',
-    }),
     /** Clears the outcome of an earlier visit, except a receipt that still awaits validation. */
     paywallOpened: (state) =>
       BUSY_STATUSES.includes(state.status) || state.status === 'validationFailed'
         ? state
         : initialState,
   },
-  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(codePromptClosed, (): PurchaseState => ({ status: 'purchasing' }))
+      .addCase(sessionEnded, () => initialState),
   selectors: {
     selectPurchase: (state) => state,
     selectIsPurchaseBusy: (state) => BUSY_STATUSES.includes(state.status),
   },
 });
 
-export const { purchaseAdvanced, codePromptClosed, paywallOpened } = purchaseSlice.actions;
+export const { purchaseAdvanced, paywallOpened } = purchaseSlice.actions;
 export const { selectPurchase, selectIsPurchaseBusy } = purchaseSlice.selectors;

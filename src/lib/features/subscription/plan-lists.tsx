@@ -2,13 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/src/lib/components/icon';
-import { Column } from '@/src/lib/components/layout';
+import { Column, Row } from '@/src/lib/components/layout';
+import { ListGroup } from '@/src/lib/components/list';
 import { Text } from '@/src/lib/components/text';
 import { Touchable } from '@/src/lib/components/touchable';
 import { formatRupees } from '@/src/lib/i18n/format';
 import type { BillingPlan } from '@/src/lib/services/billing';
 import { useTheme } from '@/src/lib/theme/theme';
 import { radii, spacing } from '@/src/lib/theme/tokens';
+
+/** For activation codes, where the code determines the plan and there is nothing to select. */
+export function PriceList({ plans }: { plans: BillingPlan[] }): ReactElement {
+  return (
+    <ListGroup>
+      {plans.map((plan) => (
+        <Row key={plan.id} accessible style={styles.row}>
+          <PlanTerms plan={plan} />
+        </Row>
+      ))}
+    </ListGroup>
+  );
+}
 
 interface PlanPickerProps {
   plans: BillingPlan[];
@@ -27,18 +41,19 @@ export function PlanPicker({
   const { colors } = useTheme();
   return (
     <Column role="radiogroup" aria-label={t('subscription.plans')} gap="sm">
-      {plans.map(({ id, durationDays, priceInr }) => {
-        const isSelected = id === selectedId;
+      {plans.map((plan) => {
+        const isSelected = plan.id === selectedId;
         return (
           <Touchable
-            key={id}
+            key={plan.id}
             role="radio"
             aria-checked={isSelected}
             haptic="selection"
             disabled={disabled}
-            onPress={() => onChange(id)}
+            onPress={() => onChange(plan.id)}
             style={[
-              styles.plan,
+              styles.row,
+              styles.option,
               isSelected
                 ? { backgroundColor: colors.primaryTint, borderColor: colors.primary }
                 : { backgroundColor: colors.surface, borderColor: colors.border },
@@ -48,15 +63,7 @@ export function PlanPicker({
               name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
               color={isSelected ? 'primary' : 'textMuted'}
             />
-            <Column fill>
-              <Text bold>{t('subscription.dayCount', { count: durationDays })}</Text>
-              <Text variant="small" color="textMuted">
-                {t('subscription.pricePerDay', { price: formatRupees(priceInr / durationDays) })}
-              </Text>
-            </Column>
-            <Text variant="title" bold color={isSelected ? 'primary' : 'text'}>
-              {formatRupees(priceInr)}
-            </Text>
+            <PlanTerms plan={plan} />
           </Touchable>
         );
       })}
@@ -64,14 +71,30 @@ export function PlanPicker({
   );
 }
 
+function PlanTerms({ plan: { durationDays, priceInr } }: { plan: BillingPlan }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Column fill>
+        <Text bold>{t('subscription.dayCount', { count: durationDays })}</Text>
+        <Text variant="small" color="textMuted">
+          {t('subscription.pricePerDay', { price: formatRupees(priceInr / durationDays) })}
+        </Text>
+      </Column>
+      <Text variant="title" bold>
+        {formatRupees(priceInr)}
+      </Text>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  plan: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 1,
   },
+  option: { borderRadius: radii.md, borderWidth: 1 },
 });
