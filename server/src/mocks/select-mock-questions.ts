@@ -96,13 +96,14 @@ class MockSelector {
     return this.remainingUnits.has(unit) && isUnderTypeLimit;
   }
 
-  /** Prefers the level that is furthest behind its weight, then variety, then unused questions. */
+  /** Applies `criteria` in order; each keeps the units of the lowest cost. */
   private findBestUnit(units: SelectionUnit[], sectionQuestions: MockCandidate[]): SelectionUnit {
     const levelOrder = this.orderLevelsByDeficit(sectionQuestions);
     const criteria: ((question: MockCandidate) => number)[] = [
+      (question): number => Number(this.pattern.levelWeights[question.level] === 0),
+      (question): number => this.countSelected('problemTypeId', question),
       (question): number => levelOrder.indexOf(question.level),
       (question): number => this.countSelected('topicId', question),
-      (question): number => this.countSelected('problemTypeId', question),
       (question): number => question.useCount,
     ];
     return criteria.reduce((tiedUnits, getCost) => {
@@ -119,7 +120,7 @@ class MockSelector {
       const actualCount = sumBy(sectionQuestions, (question) => Number(question.level === level));
       const expectedCount = ((sectionQuestions.length + 1) * levelWeights[level]) / totalWeight;
       const surplus = actualCount - expectedCount + this.random.real(0, 1);
-      return { level, surplus: levelWeights[level] === 0 ? Infinity : surplus };
+      return { level, surplus };
     });
     return sortBy(surpluses, ['surplus']).map(({ level }) => level);
   }
