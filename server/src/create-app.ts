@@ -7,6 +7,7 @@ import { AppModule, type AppOptions } from './app.module.js';
 import type { Database } from './database/database.js';
 import { DATABASE } from './database/database.module.js';
 import { ApiErrorFilter } from './http/api-error.filter.js';
+import { removeEmptyBodyContentType } from './http/empty-body.js';
 import { createOverloadHook } from './http/overload.js';
 import { createValidationPipe } from './http/validation.pipe.js';
 
@@ -51,6 +52,7 @@ export async function createApp(
   adapter
     .getInstance()
     .addHook('onRequest', createOverloadHook(app.get<Database>(DATABASE).$client));
+  adapter.getInstance().addHook('onRequest', removeEmptyBodyContentType);
   adapter.getInstance().addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, options.clock.now().toISOString());
     reply.headers(SECURITY_HEADERS);

@@ -154,3 +154,20 @@ describe('account deletion', () => {
     expect(await listRankings(first.attempt)).toEqual([{ rank: 1, isAnonymous: false }]);
   });
 });
+
+describe('a write that overlaps the deletion of its account', () => {
+  it('is answered as unauthenticated', async () => {
+    const [user, mock] = [await server.createUser(), await createMock(server)];
+    const { keys } = await user.takeTest('mock', mock.id, 'c');
+    const connection = await server.database.$client.connect();
+    await connection.query('begin');
+    await connection.query('delete from users where id = $1', [user.userId]);
+
+    const error = user.getError('PUT', `/bookmarks/${keys[0].questionId}`);
+    await server.waitUntilQueryIsBlocked();
+    await connection.query('commit');
+    connection.release();
+
+    expect(await error).toBe('401 unauthenticated');
+  });
+});

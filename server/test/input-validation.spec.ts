@@ -5,7 +5,7 @@ import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 
-const PUBLIC_ROUTES = ['POST /auth/code', 'POST /auth/verify', 'GET /exams'];
+const PUBLIC_ROUTES = ['POST /auth/code', 'POST /auth/verify', 'GET /exams', 'GET /plans'];
 const routes = Object.entries(openApi.paths).flatMap(([path, operations]) =>
   Object.keys(operations).map((method) => [method.toUpperCase(), path]),
 );
@@ -30,7 +30,34 @@ describe('every route', () => {
   );
 });
 
+describe('a request without a body', () => {
+  const headers = { 'content-type': 'application/json' };
+
+  it('submits an attempt although it names a content type', async () => {
+    const [user, mock] = [await server.createUser(), await createMock(server)];
+    const { id } = await user.startAttempt('mock', mock.id);
+
+    const { body } = await user.send('POST', `/attempts/${id}/submit`, '', headers);
+
+    expect(body.state).toBe('submitted');
+  });
+
+  it('signs out although it names a content type', async () => {
+    const user = await server.createUser();
+
+    expect((await user.send('DELETE', '/auth/session', undefined, headers)).status).toBe(204);
+  });
+});
+
 describe('malformed requests', () => {
+  it('refuses a live exam that would end after the year 9999', async () => {
+    const editor = await server.createUser({ isEditor: true });
+    const mock = await createMock(server, { status: 'draft' });
+    const request = { mockTestId: mock.id, startsAt: '9999-12-31T23:30:00Z' };
+
+    expect(await editor.getError('POST', '/editor/live', request)).toBe('400 invalid_request');
+  });
+
   it.each([
     ['broken JSON', '{"email":', 'application/json', '400 invalid_request'],
     ['an empty JSON body', '', 'application/json', '400 invalid_request'],

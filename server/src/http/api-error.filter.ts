@@ -6,7 +6,11 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { describeError, isTransientDatabaseError } from '../database/database-errors.js';
+import {
+  describeError,
+  isDeletedUserError,
+  isTransientDatabaseError,
+} from '../database/database-errors.js';
 import { ApiError, ERROR_STATUSES, type ErrorCode } from './api-error.js';
 
 const FRAMEWORK_ERROR_CODES: Record<number, ErrorCode | undefined> = {
@@ -34,6 +38,9 @@ export class ApiErrorFilter implements ExceptionFilter {
     if (exception instanceof HttpException) {
       const code = FRAMEWORK_ERROR_CODES[exception.getStatus()];
       if (code) return new ApiError(code, exception.message);
+    }
+    if (isDeletedUserError(exception)) {
+      return new ApiError('unauthenticated', 'The account was deleted during the request');
     }
     this.logger.error(describeError(exception));
     return isTransientDatabaseError(exception)

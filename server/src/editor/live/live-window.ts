@@ -9,6 +9,9 @@ import { getEntryCloseTime } from '../../live/live-schedule.js';
 import type { EditContext } from '../edit-runner.js';
 import type { LiveWindowRequest } from './live-scheduling.schemas.js';
 
+/** Keeps both times within the range that PostgreSQL accepts and a page cursor can express. */
+const MAX_LEAD_DAYS = 3650;
+
 export function getPatternDuration({ timingGroups }: ExamPattern): {
   durationMin: number;
   isDurationFixed: boolean;
@@ -32,6 +35,9 @@ export function resolveLiveWindow(
     throw new ApiError('invalid_request', `${path} ${message}`, { details: [{ path, code }] });
   };
   if (startsAt <= now) reject('startsAt', 'in_past', `must be after ${now.toISOString()}`);
+  if (startsAt > addMs(now, MAX_LEAD_DAYS * DAY_MS)) {
+    reject('startsAt', 'too_big', `must be within ${MAX_LEAD_DAYS} days`);
+  }
   if (isDurationFixed && endsAt.getTime() !== defaultEndsAt.getTime()) {
     reject('endsAt', 'duration_fixed', `must be ${durationMin} minutes after startsAt`);
   }
