@@ -157,3 +157,13 @@ describe('paper', () => {
     expect(JSON.parse(gunzipSync(rawBody).toString())).toEqual(await user.get(url));
   });
 });
+
+describe('a published mock without questions', () => {
+  it('is not listed', async () => {
+    const [user, mock] = [await server.createUser(), await createMock(server)];
+
+    await server.query('delete from mock_questions where mock_id = $1', [mock.id]);
+
+    expect((await user.get('/mocks')).items.map(({ id }) => id)).not.toContain(mock.id);
+  });
+});

@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { Clock } from '../common/clock.js';
 import type { Database, Executor } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
 import { liveExams } from '../database/schema/live.js';
 import { ApiError } from '../http/api-error.js';
 import { freezeLiveExam } from '../live/freeze-live-exam.js';
+import { matchUnfrozenOpenExams } from '../live/live-exams.repository.js';
 
 export interface EditContext {
   transaction: Executor;
@@ -49,10 +50,9 @@ export function requireRevision(storedRevision: number, revision: number): void 
 
 /** An edit made after `startsAt` must not reach the paper, even if the scheduled job is late. */
 export async function freezeOpenedExams(transaction: Executor, now: Date): Promise<void> {
-  const { id, stage, startsAt, snapshots } = liveExams;
   const openedExams = await transaction
-    .select({ id })
+    .select({ id: liveExams.id })
     .from(liveExams)
-    .where(and(eq(stage, 'scheduled'), lte(startsAt, now), isNull(snapshots)));
+    .where(matchUnfrozenOpenExams(now));
   for (const liveExam of openedExams) await freezeLiveExam(transaction, liveExam.id);
 }

@@ -13,6 +13,11 @@ export interface TestOutline {
   sections: OutlineSection[];
 }
 
+export interface TestVariant {
+  sectionChoices: SectionChoices;
+  outline: TestOutline;
+}
+
 /** Returns every combination of section choices; the first is the default. */
 export function listSectionChoices(pattern: ExamPattern): SectionChoices[] {
   return pattern.choices.reduce<SectionChoices[]>(
@@ -77,6 +82,17 @@ export function createOutline(
       timingGroupIndex: usedGroupIndexes.indexOf(section.timingGroupIndex),
     })),
   };
+}
+
+/** Returns the outline of a mock for each combination of choices; the first is the default. */
+export function listVariants(
+  pattern: ExamPattern,
+  sectionCounts: Record<string, number>,
+): TestVariant[] {
+  return listSectionChoices(pattern).map((sectionChoices) => ({
+    sectionChoices,
+    outline: createOutline(pattern, sectionChoices, sectionCounts),
+  }));
 }
 
 export function selectSections(

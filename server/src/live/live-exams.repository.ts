@@ -1,4 +1,16 @@
-import { and, count, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  lte,
+  ne,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { LockStrength } from 'drizzle-orm/pg-core';
 import type { Executor } from '../database/database.js';
 import { attempts, type Attempt } from '../database/schema/attempts.js';
@@ -10,15 +22,25 @@ import {
   type LiveExam,
 } from '../database/schema/live.js';
 import type { ExamPattern } from '../exams/exam-pattern.js';
+import type { TestVariant } from '../exams/test-outline.js';
 import { requireFound } from '../http/api-error.js';
 import { sectionCountsColumn } from '../mocks/mocks.repository.js';
 
 const MAX_LISTED_COUNT = 100;
 
+const frozenVariantsColumn = sql<TestVariant[] | null>`(
+  select json_agg(
+    json_build_object('sectionChoices', frozen -> 'sectionChoices', 'outline', outline)
+    order by variant_index)
+  from jsonb_array_elements(live_exams.snapshots) with ordinality as variant(frozen, variant_index)
+  join test_snapshots on test_snapshots.id = (frozen ->> 'snapshotId')::uuid)`;
+
 export interface UserLiveExam extends LiveExam {
   mock: MockTest;
   pattern: ExamPattern;
   sectionCounts: Record<string, number>;
+  /** Null until the exam opens. */
+  frozenVariants: TestVariant[] | null;
   isRegistered: boolean;
   attempt: Pick<Attempt, 'id' | 'state' | 'deadline'> | null;
   ranking: { rank: number; percentile: number } | null;
@@ -39,6 +61,11 @@ export async function lockLiveExam(
     .where(eq(liveExams.id, liveExamId))
     .for(strength);
   return requireFound(liveExam, 'live exam', liveExamId);
+}
+
+export function matchUnfrozenOpenExams(now: Date): SQL | undefined {
+  const { stage, startsAt, snapshots } = liveExams;
+  return and(eq(stage, 'scheduled'), lte(startsAt, now), isNull(snapshots));
 }
 
 /** Locks one exam that matches `condition` and that no other replica is processing. */
@@ -76,6 +103,7 @@ export function listUserLiveExams(
       mock: mockTests,
       pattern: exams.pattern,
       sectionCounts: sectionCountsColumn,
+      frozenVariants: frozenVariantsColumn,
       isRegistered: sql<boolean>`${liveRegistrations.userId} is not null`,
       attempt: { id: attempts.id, state: attempts.state, deadline: attempts.deadline },
       ranking: { rank: liveRankings.rank, percentile: liveRankings.percentile },

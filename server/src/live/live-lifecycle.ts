@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { addMs } from '../common/time.js';
 import type { Executor } from '../database/database.js';
 import { attempts } from '../database/schema/attempts.js';
@@ -9,6 +9,7 @@ import { storeCorrectedSnapshot } from './correct-snapshot.js';
 import { freezeLiveExam } from './freeze-live-exam.js';
 import {
   claimLiveExam,
+  matchUnfrozenOpenExams,
   releaseReservedQuestions,
   updateLiveExam,
 } from './live-exams.repository.js';
@@ -18,39 +19,36 @@ import { insertRankings, listScoreFrequencies, matchLiveAttempts } from './ranki
 
 type Transition = (transaction: Executor, liveExam: LiveExam) => Promise<unknown>;
 
-/** Freezes, closes and ranks the exams that are due. Each transition commits exactly once. */
+/**
+ * Freezes, closes and ranks the exams that are due. Each transition commits exactly once. An exam
+ * that fails does not block the others: the first error is thrown after all have been tried.
+ */
 export async function advanceLiveExams(executor: Executor, now: Date): Promise<void> {
-  const { stage, startsAt, endsAt, snapshots } = liveExams;
-  await applyTransition(
-    executor,
-    and(eq(stage, 'scheduled'), lte(startsAt, now), isNull(snapshots)),
-    (transaction, liveExam) => freezeLiveExam(transaction, liveExam.id),
-  );
-  await applyTransition(
-    executor,
-    and(eq(stage, 'scheduled'), lt(endsAt, addMs(now, -ANSWER_GRACE_MS))),
-    closeLiveExam,
-  );
-  await applyTransition(
-    executor,
-    and(eq(stage, 'closed'), lte(endsAt, addMs(now, -RANKING_DELAY_MS))),
-    rankLiveExam,
-  );
+  const errors: unknown[] = [];
+  for (const [isDue, transition] of listTransitions(now)) {
+    const dueExams = await executor.select({ id: liveExams.id }).from(liveExams).where(isDue);
+    for (const { id } of dueExams) {
+      await executor
+        .transaction(async (transaction) => {
+          const liveExam = await claimLiveExam(transaction, and(eq(liveExams.id, id), isDue));
+          if (liveExam) await transition(transaction, liveExam);
+        })
+        .catch((error: unknown) => errors.push(error));
+    }
+  }
+  if (errors.length > 0) throw errors[0];
 }
 
-async function applyTransition(
-  executor: Executor,
-  isDue: SQL | undefined,
-  transition: Transition,
-): Promise<void> {
-  let hasClaimed = true;
-  while (hasClaimed) {
-    hasClaimed = await executor.transaction(async (transaction) => {
-      const liveExam = await claimLiveExam(transaction, isDue);
-      if (liveExam) await transition(transaction, liveExam);
-      return liveExam !== undefined;
-    });
-  }
+function listTransitions(now: Date): [isDue: SQL | undefined, transition: Transition][] {
+  const { stage, endsAt } = liveExams;
+  return [
+    [
+      matchUnfrozenOpenExams(now),
+      (transaction, { id }): Promise<unknown> => freezeLiveExam(transaction, id),
+    ],
+    [and(eq(stage, 'scheduled'), lt(endsAt, addMs(now, -ANSWER_GRACE_MS))), closeLiveExam],
+    [and(eq(stage, 'closed'), lte(endsAt, addMs(now, -RANKING_DELAY_MS))), rankLiveExam],
+  ];
 }
 
 async function closeLiveExam(transaction: Executor, liveExam: LiveExam): Promise<void> {

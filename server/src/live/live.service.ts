@@ -4,8 +4,10 @@ import { Clock } from '../common/clock.js';
 import { MINUTE_MS } from '../common/time.js';
 import type { Database } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
+import { createOutlineView } from '../exams/outline-view.js';
+import { listVariants, type TestVariant } from '../exams/test-outline.js';
 import { requireFound } from '../http/api-error.js';
-import { createDefaultOutlineView, createTestFormat } from '../mocks/test-format.js';
+import { createTestFormat } from '../mocks/test-format.js';
 import { describeAccess, GRANTED_ACCESS } from '../profile/quota.js';
 import { getAccount, type Account } from '../profile/users.repository.js';
 import { listUserLiveExams, lockLiveExam, type UserLiveExam } from './live-exams.repository.js';
@@ -39,7 +41,7 @@ export class LiveService {
     const row = requireFound(rows.at(0), 'live exam', liveExamId);
     return {
       ...(await this.createView(row, account)),
-      format: createTestFormat(row.pattern, row.sectionCounts),
+      format: createTestFormat(row.pattern, listLiveVariants(row)),
     };
   }
 
@@ -60,7 +62,7 @@ export class LiveService {
     const { mock, attempt, startsAt, endsAt } = row;
     return {
       ...row,
-      ...createDefaultOutlineView(row.pattern, row.sectionCounts),
+      ...createOutlineView(listLiveVariants(row)[0].outline),
       ...(row.isRegistered ? GRANTED_ACCESS : describeAccess(account, 'freeLiveUsed', true, now)),
       examId: mock.examId,
       title: mock.title,
@@ -76,4 +78,9 @@ export class LiveService {
       percentile: row.ranking?.percentile ?? null,
     };
   }
+}
+
+/** Once the exam has opened, its frozen paper counts, whatever the pattern and the mock now hold. */
+function listLiveVariants({ frozenVariants, pattern, sectionCounts }: UserLiveExam): TestVariant[] {
+  return frozenVariants ?? listVariants(pattern, sectionCounts);
 }

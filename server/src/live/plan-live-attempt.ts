@@ -46,6 +46,9 @@ export function createLivePlan(
     snapshots,
     request.sectionChoices,
   );
+  if (timingGroups.length === 0) {
+    throw new ApiError('no_questions', `The paper of live exam ${id} has no question`);
+  }
   // The last group ends with the exam, whatever its own duration.
   const earlierGroupEnds = computeTimingGroupEnds(startsAt, timingGroups.slice(0, -1));
   return {

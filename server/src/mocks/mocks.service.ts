@@ -8,6 +8,8 @@ import { mockTests } from '../database/schema/content.js';
 import type { ExamPattern } from '../exams/exam-pattern.js';
 import { listExams } from '../exams/exams.repository.js';
 import { convertToScore } from '../exams/marks.js';
+import { createOutlineView } from '../exams/outline-view.js';
+import { listVariants, type TestVariant } from '../exams/test-outline.js';
 import { requireFound } from '../http/api-error.js';
 import { describeAccess, GRANTED_ACCESS } from '../profile/quota.js';
 import { getAccount } from '../profile/users.repository.js';
@@ -17,12 +19,11 @@ import {
   listLatestMockAttempts,
   listMocks,
   type LatestMockAttempt,
-  type MockWithCounts,
 } from './mocks.repository.js';
 import type { MockDetail, MockList, MockSummary } from './mocks.schemas.js';
-import { createDefaultOutlineView, createTestFormat } from './test-format.js';
+import { createTestFormat } from './test-format.js';
 
-type UserMock = MockSummary & MockWithCounts & { pattern: ExamPattern };
+type UserMock = MockSummary & { pattern: ExamPattern; variants: TestVariant[] };
 
 @Injectable()
 export class MocksService {
@@ -32,13 +33,15 @@ export class MocksService {
   ) {}
 
   async listMocks(userId: string): Promise<MockList> {
-    return { items: await this.loadUserMocks(userId) };
+    const mocks = await this.loadUserMocks(userId);
+    // Withdrawals or a pattern edit can leave a published mock without a question.
+    return { items: mocks.filter((mock) => mock.questionCount > 0 || mock.openAttemptId !== null) };
   }
 
   async getMock(userId: string, mockId: string): Promise<MockDetail> {
     const mocks = await this.loadUserMocks(userId, eq(mockTests.id, mockId));
     const mock = requireFound(mocks.at(0), 'mock', mockId);
-    return { ...mock, format: createTestFormat(mock.pattern, mock.sectionCounts) };
+    return { ...mock, format: createTestFormat(mock.pattern, mock.variants) };
   }
 
   private async loadUserMocks(userId: string, condition?: SQL): Promise<UserMock[]> {
@@ -54,15 +57,17 @@ export class MocksService {
 
     return mocks.map((mock) => {
       const { pattern } = examsById[mock.examId];
+      const variants = listVariants(pattern, mock.sectionCounts);
       const latest = latestAttempts.find((attempt) => attempt.mockId === mock.id);
       const openAttemptId = latest?.scoreUnits === null ? latest.id : null;
       return {
         ...mock,
-        ...createDefaultOutlineView(pattern, mock.sectionCounts),
+        ...createOutlineView(variants[0].outline),
         ...(openAttemptId
           ? GRANTED_ACCESS
           : describeAccess(account, 'freeMocksUsed', mock.isFree, now)),
         pattern,
+        variants,
         openAttemptId,
         lastResult: createLastResult(latest),
       };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { bilingualTextSchema } from '../common/localized-text.js';
 import type { ExamPattern } from '../exams/exam-pattern.js';
-import { createOutlineView, outlineViewSchema, type OutlineView } from '../exams/outline-view.js';
-import { createOutline, listSectionChoices, resolveSectionChoices } from '../exams/test-outline.js';
+import { createOutlineView, outlineViewSchema } from '../exams/outline-view.js';
+import type { TestVariant } from '../exams/test-outline.js';
 
 const choiceOptionSchema = z.object({ id: z.string(), title: bilingualTextSchema });
 
@@ -27,24 +27,14 @@ export const testFormatSchema = z
   .meta({ id: 'TestFormat' });
 export type TestFormat = z.infer<typeof testFormatSchema>;
 
-export function createTestFormat(
-  pattern: ExamPattern,
-  sectionCounts: Record<string, number>,
-): TestFormat {
+export function createTestFormat(pattern: ExamPattern, variants: TestVariant[]): TestFormat {
   return {
     patternYear: pattern.year,
     notes: pattern.notes,
     choices: pattern.choices,
-    variants: listSectionChoices(pattern).map((sectionChoices) => ({
-      ...createOutlineView(createOutline(pattern, sectionChoices, sectionCounts)),
+    variants: variants.map(({ sectionChoices, outline }) => ({
+      ...createOutlineView(outline),
       sectionChoices,
     })),
   };
-}
-
-export function createDefaultOutlineView(
-  pattern: ExamPattern,
-  sectionCounts: Record<string, number>,
-): OutlineView {
-  return createOutlineView(createOutline(pattern, resolveSectionChoices(pattern), sectionCounts));
 }

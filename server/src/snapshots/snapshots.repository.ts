@@ -56,7 +56,7 @@ export async function storeSnapshot(
     .insert(testSnapshots)
     .values({ id, title, outline, marksScale, maxScoreUnits })
     .onConflictDoNothing();
-  if (rowCount === 1) {
+  if (rowCount === 1 && rows.length > 0) {
     await transaction
       .insert(snapshotQuestions)
       .values(rows.map((row) => ({ ...row, snapshotId: id })));

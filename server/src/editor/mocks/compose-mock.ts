@@ -94,7 +94,7 @@ export async function saveComposition(
   await updateMock(transaction, mock.id, audit);
 }
 
-/** Selects what `kept` lacks of `section`. A question of the exam's other mocks is the last resort. */
+/** Selects what `kept` lacks of `section`. A candidate with `isRepeat` is the last resort. */
 async function selectAdditions(
   { transaction, now }: EditContext,
   mock: EditorMockRow,

@@ -46,7 +46,7 @@ export interface MockSlot extends Omit<MockCandidate, 'useCount'> {
 }
 
 export interface RankedCandidate extends MockCandidate {
-  /** Whether another mock of the same exam holds the question. */
+  /** Whether another mock of the exam holds it; for a reserved mock, whether any test has shown it. */
   isRepeat: boolean;
 }
 
@@ -111,6 +111,7 @@ export async function storeMockSlots(
   mock: EditorMockRow,
   slots: Pick<MockSlot, 'id' | 'sectionId'>[],
 ): Promise<void> {
+  const isFrozen = await lockAndCheckFrozen(transaction, mock.id);
   await transaction.delete(mockQuestions).where(eq(mockQuestions.mockId, mock.id));
   const rows = slots.map(({ id, sectionId }, position) => ({
     mockId: mock.id,
@@ -120,7 +121,7 @@ export async function storeMockSlots(
   }));
   if (rows.length > 0) await transaction.insert(mockQuestions).values(rows);
   // A question removed from a frozen mock is still in the paper, so it stays reserved until the close.
-  if (!mock.isFrozen) {
+  if (!isFrozen) {
     const slotIds = slots.map((slot) => slot.id);
     await transaction
       .update(questions)
@@ -128,6 +129,16 @@ export async function storeMockSlots(
       .where(and(eq(questions.reservedMockId, mock.id), notInArray(questions.id, slotIds)));
   }
   if (mock.isReserved) await reserveMockQuestions(transaction, mock.id);
+}
+
+/** Delays the freeze of the mock's live exam until the commit, and returns whether it is frozen. */
+async function lockAndCheckFrozen(transaction: Executor, mockId: string): Promise<boolean> {
+  const rows = await transaction
+    .select({ snapshots: liveExams.snapshots })
+    .from(liveExams)
+    .where(and(eq(liveExams.mockTestId, mockId), eq(liveExams.stage, 'scheduled')))
+    .for('no key update');
+  return rows.some((row) => row.snapshots !== null);
 }
 
 /** A question that another mock has reserved passes to this one when that mock releases it. */
@@ -142,17 +153,15 @@ export function matchMockQuestions(mockId: string): SQL {
   return sql`${questions.id} in (select question_id from mock_questions where mock_id = ${mockId})`;
 }
 
-/** Counts the questions that are open to practice, in a published mock, or in an earlier test. */
+/** Counts the questions that the mock has not reserved, or that a published mock or a test holds. */
 export function countExposedQuestions(executor: Executor, mockId: string): Promise<number> {
+  const isNotReserved = sql`${questions.reservedMockId} is distinct from ${mockId}`;
   const isInPublishedMock = sql`exists (
     select from mock_questions join mock_tests on mock_tests.id = mock_id
     where question_id = questions.id and mock_tests.status = 'published')`;
   return executor.$count(
     questions,
-    and(
-      matchMockQuestions(mockId),
-      or(isNull(questions.reservedMockId), isInPublishedMock, isInSnapshot),
-    ),
+    and(matchMockQuestions(mockId), or(isNotReserved, isInPublishedMock, isInSnapshot)),
   );
 }
 
@@ -176,6 +185,9 @@ export function listCandidates(
   sources: QuestionSource[],
   seed: string,
 ): Promise<RankedCandidate[]> {
+  const isInExamMock = sql`exists (
+    select from mock_questions join mock_tests on mock_tests.id = mock_id
+    where question_id = questions.id and exam_id = ${mock.examId})`;
   const isSampled = sql`${questions.id} in (
     select id from (
       select id, dense_rank() over (
@@ -185,13 +197,8 @@ export function listCandidates(
   return executor
     .select({
       ...slotColumns,
-      // A reserved mock takes only unused questions, and prefers those that nobody has seen.
-      useCount: mock.isReserved
-        ? sql<number>`(${isInSnapshot})::int`
-        : sql<number>`(select count(*)::int from mock_questions where question_id = questions.id)`,
-      isRepeat: sql<boolean>`exists (
-        select from mock_questions join mock_tests on mock_tests.id = mock_id
-        where question_id = questions.id and exam_id = ${mock.examId})`,
+      useCount: sql<number>`(select count(*)::int from mock_questions where question_id = questions.id)`,
+      isRepeat: sql<boolean>`${mock.isReserved ? isInSnapshot : isInExamMock}`,
     })
     .from(questions)
     .innerJoin(topics, eq(topics.id, questions.topicId))
