@@ -28,7 +28,7 @@ test('the question form', async ({ page, signIn, t, capture }) => {
   const { items } = await callApi<QuestionPage>(
     editor,
     'GET',
-    '/editor/questions?search=table&chapterId=data-interpretation',
+    '/editor/questions?chapterId=tables',
   );
   const path = `/editor/questions/${items[0]?.id}`;
   await page.goto(path);

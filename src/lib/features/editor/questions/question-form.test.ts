@@ -74,6 +74,19 @@ test('a conflict keeps the typed text, and Save mine overwrites', async () => {
   expect(getFakeQuestion(app.api.state, 'q3').stem.en).toBe('My stem');
 });
 
+test('a conflict is shown only once the new revision has arrived', async () => {
+  const app = await launchDraft();
+  await typeText('Question, English', 'My stem');
+  changeFakeQuestion(app.api.state, 'q3', { level: 'hard' });
+  app.api.latencyMs = 5000;
+  await press('Save');
+  await advanceTime(5000);
+  expect(screen.queryByText('Save mine')).toBeNull();
+  await advanceTime(5000);
+  await press('Save mine');
+  expect(getFakeQuestion(app.api.state, 'q3').stem.en).toBe('My stem');
+});
+
 test('saving, publishing and saving again causes no conflict', async () => {
   const app = await launchDraft();
   await typeText('Question, English', 'First edit');

@@ -1,8 +1,7 @@
 import { useState, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { EditorQuestion } from '@/src/lib/api/api';
 import { Banner } from '@/src/lib/components/banner';
 import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
@@ -18,15 +17,12 @@ import { OptionFields } from './option-fields';
 import { type QuestionControl, createQuestionInput } from './question-form-values';
 import { type PreviewQuestion, QuestionPreview } from './question-preview';
 import { StimulusFields } from './stimulus-fields';
-import { type SaveQuestion, useQuestionForm } from './use-question-form';
+import { type QuestionFormOptions, useQuestionForm } from './use-question-form';
 
 export const FORM_SKELETON_HEIGHTS = [72, 280, 300];
 
-interface QuestionFormProps {
-  /** The latest stored question; undefined for a new one. */
-  question?: EditorQuestion;
+interface QuestionFormProps extends QuestionFormOptions {
   saveLabel: string;
-  onSave: SaveQuestion;
   /** Once set, the form stops guarding its input and navigates to `href`. */
   exit?: { method: 'replace' | 'dismissTo'; href: string };
   renderHeader?: (hasChanges: boolean) => ReactNode;
@@ -35,10 +31,12 @@ interface QuestionFormProps {
   onPublish?: () => void;
 }
 
+/** A new question starts with its classification, and a stored one with its text. */
 export function QuestionForm({
   question,
   saveLabel,
   onSave,
+  refetch,
   exit,
   renderHeader,
   renderExtraFields,
@@ -48,7 +46,9 @@ export function QuestionForm({
   const scrollRef = useRef<ScrollView>(null);
   const [preview, setPreview] = useState<PreviewQuestion>();
   const { form, isOutdated, isConflictVisible, dismissConflict, save, showDefects } =
-    useQuestionForm(question, onSave, () => scrollRef.current?.scrollTo({ y: 0 }));
+    useQuestionForm({ question, onSave, refetch }, () =>
+      question ? scrollRef.current?.scrollToEnd() : scrollRef.current?.scrollTo({ y: 0 }),
+    );
   const { control, formState } = form;
 
   // Navigates after the render in which `DiscardGuard` stops blocking.
@@ -74,7 +74,7 @@ export function QuestionForm({
       )}
       <ScreenContent ref={scrollRef}>
         {renderHeader?.(formState.isDirty)}
-        <ClassificationFields form={form} />
+        {!question && <ClassificationFields form={form} />}
         <StimulusFields control={control} question={question} />
         <Card>
           <Heading variant="body">{t('editorQuestions.stem')}</Heading>
@@ -96,6 +96,7 @@ export function QuestionForm({
           />
         </Card>
         {renderExtraFields?.(control)}
+        {question && <ClassificationFields form={form} />}
       </ScreenContent>
       <ScreenFooter>
         <Row align="stretch">

@@ -48,6 +48,7 @@ export function QuestionScreen(): ReactElement {
             question={question}
             saveLabel={t('editor.save')}
             onSave={saveQuestion}
+            refetch={questionQuery.refetch}
             onPublish={
               question.status === 'published' ? undefined : () => setPendingStatus('published')
             }

@@ -18,6 +18,14 @@ export type SaveQuestion = (
   editorNote: string,
 ) => Promise<EditorQuestion | undefined>;
 
+export interface QuestionFormOptions {
+  /** The latest stored question; undefined for a new one. */
+  question?: EditorQuestion;
+  onSave: SaveQuestion;
+  /** Reloads `question`. A conflict is shown only afterwards, so that an overwrite can succeed. */
+  refetch?: () => Promise<unknown>;
+}
+
 export interface QuestionFormState {
   form: UseFormReturn<QuestionFormValues>;
   /** True when the server has a newer revision than the one that the typed changes started from. */
@@ -31,8 +39,7 @@ export interface QuestionFormState {
 
 /** Holds the form of `question`, or of a new question, and never replaces unsaved input. */
 export function useQuestionForm(
-  question: EditorQuestion | undefined,
-  onSave: SaveQuestion,
+  { question, onSave, refetch }: QuestionFormOptions,
   onUnclassified: () => void,
 ): QuestionFormState {
   const { t } = useTranslation();
@@ -69,6 +76,7 @@ export function useQuestionForm(
       form.reset(createFormValues(savedQuestion));
     } catch (error) {
       if (getErrorCode(error) === 'edit_conflict') {
+        await refetch?.();
         setIsConflictVisible(true);
         return;
       }

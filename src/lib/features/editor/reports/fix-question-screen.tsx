@@ -50,6 +50,7 @@ export function FixQuestionScreen(): ReactElement {
             question={question}
             saveLabel={t(hasOpenReports ? 'editorReports.fix.confirm' : 'editor.save')}
             onSave={saveFix}
+            refetch={reportedQuery.refetch}
             exit={
               resolution.isSuccess || update.isSuccess
                 ? { method: 'dismissTo', href: '/editor/reports' }
