@@ -62,6 +62,7 @@ export function TableField({
                 <TextField
                   key={columnIndex}
                   isLabelHidden
+                  multiline={rowIndex === 0}
                   label={t('editorQuestions.table.cell', {
                     row: rowIndex + 1,
                     column: columnIndex + 1,
