@@ -9,11 +9,12 @@ export const browserFileService: FileService = {
     return file && { name: file.name, content: file };
   },
 
-  shareFile: async ({ name, mimeType, bytes }) => {
+  shareFile: ({ name, mimeType, bytes }) => {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
     link.download = name;
     link.click();
     URL.revokeObjectURL(link.href);
+    return Promise.resolve();
   },
 };

@@ -4,7 +4,9 @@ import type {
   Attempt,
   EditorQuestion,
   ErrorCode,
+  ImportReport,
   Profile,
+  QuestionImport,
   Report,
 } from '@/src/lib/api/generated-endpoints';
 
@@ -31,6 +33,8 @@ export interface FakeState {
   userIdsByToken: Map<string, string>;
   codesByEmail: Map<string, string>;
   userIdsByReceipt: Map<string, string>;
+  importReport?: ImportReport;
+  importProgress?: Partial<QuestionImport>;
   attempts: Map<string, FakeAttempt>;
   liveExams: Map<string, FakeLiveExam>;
   questions: Map<string, EditorQuestion>;

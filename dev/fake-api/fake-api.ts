@@ -4,6 +4,7 @@ import { attemptRoutes } from './routes/attempt-routes';
 import { authRoutes } from './routes/auth-routes';
 import { createFakeQuestions, editorQuestionRoutes } from './routes/editor-question-routes';
 import { editorTestRoutes } from './routes/editor-test-routes';
+import { importRoutes } from './routes/import-routes';
 import { liveRoutes } from './routes/live-routes';
 import { mockRoutes } from './routes/mock-routes';
 import { reportRoutes } from './routes/report-routes';
@@ -16,6 +17,7 @@ const routes: Routes = {
   ...authRoutes,
   ...editorQuestionRoutes,
   ...editorTestRoutes,
+  ...importRoutes,
   ...mockRoutes,
   ...attemptRoutes,
   ...reportRoutes,
@@ -111,7 +113,8 @@ export class FakeApi {
     if (!match) {
       return this.createErrorResponse(new FakeApiError(404, 'not_found'));
     }
-    const body: unknown = bodyText ? JSON.parse(bodyText) : undefined;
+    const isJson = request.headers.get('Content-Type') === 'application/json';
+    const body: unknown = isJson && bodyText ? JSON.parse(bodyText) : undefined;
     const token = request.headers.get('Authorization')?.replace('Bearer ', '') ?? '';
     this.requests.push({ route: match.route, body });
     try {

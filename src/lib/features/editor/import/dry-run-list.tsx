@@ -6,6 +6,7 @@ import { Card } from '@/src/lib/components/card';
 import { Chip } from '@/src/lib/components/chip';
 import { Icon } from '@/src/lib/components/icon';
 import { Column, Row } from '@/src/lib/components/layout';
+import { SectionHeader } from '@/src/lib/components/list';
 import { screenContentStyle } from '@/src/lib/components/screen';
 import { Text } from '@/src/lib/components/text';
 import { formatNumber } from '@/src/lib/i18n/format';
@@ -42,6 +43,8 @@ export function DryRunList({
   const [selectedKey, setSelectedKey] = useState<ReportTab['key']>();
   const tabs = getReportTabs(report);
   const tab = tabs.find(({ key }) => key === selectedKey) ?? tabs[0];
+  const getTabLabel = ({ key, totalCount }: ReportTab): string =>
+    t(`editorImport.tabs.${key}`, { number: formatNumber(totalCount) });
   const unlistedCount = tab ? tab.totalCount - tab.items.length : 0;
   return (
     <FlatList
@@ -51,14 +54,15 @@ export function DryRunList({
       ListHeaderComponent={
         <Column gap="md">
           {children}
-          {tab && (
+          {tab && tabs.length === 1 && <SectionHeader title={getTabLabel(tab)} />}
+          {tab && tabs.length > 1 && (
             <Row wrap role="radiogroup" aria-label={t('editorImport.tabs.label')}>
-              {tabs.map(({ key, totalCount }) => (
+              {tabs.map((item) => (
                 <Chip
-                  key={key}
-                  label={t(`editorImport.tabs.${key}`, { number: formatNumber(totalCount) })}
-                  selected={key === tab.key}
-                  onPress={() => setSelectedKey(key)}
+                  key={item.key}
+                  label={getTabLabel(item)}
+                  selected={item === tab}
+                  onPress={() => setSelectedKey(item.key)}
                 />
               ))}
             </Row>

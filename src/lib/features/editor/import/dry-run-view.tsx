@@ -39,34 +39,43 @@ export function DryRunView({
   // The report for the previous options stays visible, but cannot be committed.
   const isOutdated = isChecking || reportQuery.currentData === undefined;
   return (
-    <QueryState
-      query={{ ...reportQuery, currentData: reportQuery.data }}
-      skeletonHeights={[140, 36, 96, 96]}
-    >
-      {(report) => (
-        <>
-          <DryRunList report={report}>
-            <FileCard fileName={fileName} report={report} isChecking={isChecking} />
-            {hasCommitFailed && <Banner tone="danger" message={t('editorImport.commitFailed')} />}
-            <ImportDefaultsCard report={report} options={options} onChange={setOptions} />
-            <UnknownEntriesCard
-              importId={importId}
-              report={report}
-              options={options}
-              disabled={isOutdated}
-            />
-            {report.ignoredColumns.length > 0 && (
-              <Banner
-                message={t('editorImport.ignoredColumns', {
-                  columns: report.ignoredColumns.join(', '),
-                })}
-              />
-            )}
-          </DryRunList>
-          <DryRunFooter report={report} disabled={isOutdated} onCommit={() => onCommit(options)} />
-        </>
+    <>
+      {reportQuery.isLoading && (
+        <Banner inset icon="file-search-outline" message={t('editorImport.checking')} />
       )}
-    </QueryState>
+      <QueryState
+        query={{ ...reportQuery, currentData: reportQuery.data }}
+        skeletonHeights={[140, 36, 96, 96]}
+      >
+        {(report) => (
+          <>
+            <DryRunList report={report}>
+              <FileCard fileName={fileName} report={report} isChecking={isChecking} />
+              {hasCommitFailed && <Banner tone="danger" message={t('editorImport.commitFailed')} />}
+              <ImportDefaultsCard report={report} options={options} onChange={setOptions} />
+              <UnknownEntriesCard
+                importId={importId}
+                report={report}
+                options={options}
+                disabled={isOutdated}
+              />
+              {report.ignoredColumns.length > 0 && (
+                <Banner
+                  message={t('editorImport.ignoredColumns', {
+                    columns: report.ignoredColumns.join(', '),
+                  })}
+                />
+              )}
+            </DryRunList>
+            <DryRunFooter
+              report={report}
+              disabled={isOutdated}
+              onCommit={() => onCommit(options)}
+            />
+          </>
+        )}
+      </QueryState>
+    </>
   );
 }
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   useCountQuestionsQuery,
   useGetCatalogQuery,
-  type CatalogSubject,
   type CountQuestionsApiArg,
 } from '@/src/lib/api/api';
 import { Banner } from '@/src/lib/components/banner';
@@ -14,11 +13,8 @@ import { SelectField } from '@/src/lib/components/select-field';
 import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { formatNumber } from '@/src/lib/i18n/format';
-import { useLanguage } from '@/src/lib/i18n/use-language';
-import { getCatalogChoices, getLevelChoices } from './catalog-choices';
+import { LEVELS, QUESTION_STATUSES, useQuestionChoices } from '../questions/question-choices';
 import { DownloadButtons } from './download-buttons';
-
-const STATUSES = ['draft', 'published', 'withdrawn'] as const;
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,44 +22,48 @@ export function ExportScreen(): ReactElement {
   return (
     <Screen header={<TopBar title={t('editorExport.title')} />}>
       <QueryState query={catalogQuery} skeletonHeights={[72, 72, 72]}>
-        {({ subjects }) => <ExportForm subjects={subjects} />}
+        {() => <ExportForm />}
       </QueryState>
     </Screen>
   );
 }
 
-function ExportForm({ subjects }: { subjects: CatalogSubject[] }): ReactElement {
+function ExportForm(): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const [filter, setFilter] = useState<CountQuestionsApiArg>({});
   const matchCount = useCountQuestionsQuery(filter).data?.matchCount;
-  const subject = subjects.find(({ id }) => id === filter.subjectId);
+  const choices = useQuestionChoices(filter.subjectId);
   return (
     <>
       <ScreenContent>
         <FilterField
-          label={t('editorImport.subject')}
-          choices={getCatalogChoices(subjects, language)}
+          label={t('editorQuestions.fields.subjectId')}
+          choices={choices.subjectId}
           value={filter.subjectId}
           onChange={(subjectId) => setFilter({ ...filter, subjectId, chapterId: undefined })}
         />
-        {subject && (
+        {filter.subjectId !== undefined && (
           <FilterField
-            label={t('editorImport.chapter')}
-            choices={getCatalogChoices(subject.chapters, language)}
+            label={t('editorQuestions.fields.chapterId')}
+            choices={choices.chapterId}
             value={filter.chapterId}
             onChange={(chapterId) => setFilter({ ...filter, chapterId })}
           />
         )}
         <FilterField
-          label={t('editorImport.level')}
-          choices={getLevelChoices(t)}
+          label={t('editorQuestions.fields.level')}
+          choices={choices.level}
           value={filter.level}
-          onChange={(level) => setFilter({ ...filter, level })}
+          onChange={(level) =>
+            setFilter({ ...filter, level: LEVELS.find((known) => known === level) })
+          }
         />
         <FilterField
-          label={t('editorExport.status')}
-          choices={STATUSES.map((value) => ({ value, label: t(`editorExport.statuses.${value}`) }))}
+          label={t('editorQuestions.fields.status')}
+          choices={QUESTION_STATUSES.map((value) => ({
+            value,
+            label: t(`editorQuestions.status.${value}`),
+          }))}
           value={filter.status}
           onChange={(status) => setFilter({ ...filter, status })}
         />

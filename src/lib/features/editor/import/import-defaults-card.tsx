@@ -5,8 +5,7 @@ import { Card } from '@/src/lib/components/card';
 import { QueryState } from '@/src/lib/components/query-state';
 import { SelectField } from '@/src/lib/components/select-field';
 import { Heading, Text } from '@/src/lib/components/text';
-import { useLanguage } from '@/src/lib/i18n/use-language';
-import { getCatalogChoices, getLevelChoices } from './catalog-choices';
+import { LEVELS, useQuestionChoices } from '../questions/question-choices';
 
 interface ImportDefaultsCardProps {
   report: ImportReport;
@@ -21,9 +20,9 @@ export function ImportDefaultsCard({
   onChange,
 }: ImportDefaultsCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const language = useLanguage();
   const catalogQuery = useGetCatalogQuery();
   const [subjectId, setSubjectId] = useState<string>();
+  const choices = useQuestionChoices(subjectId);
   const hasChapterFields = report.needsDefaultChapter || subjectId !== undefined;
   const hasLevelField = report.needsDefaultLevel || options.defaultLevel !== undefined;
   if (!hasChapterFields && !hasLevelField) return null;
@@ -35,42 +34,41 @@ export function ImportDefaultsCard({
       </Text>
       {hasChapterFields && (
         <QueryState query={catalogQuery} skeletonHeights={[72]}>
-          {({ subjects }) => {
-            const subject = subjects.find(({ id }) => id === subjectId);
-            return (
-              <>
+          {() => (
+            <>
+              <SelectField
+                label={t('editorQuestions.fields.subjectId')}
+                placeholder={t('editor.choose')}
+                choices={choices.subjectId}
+                value={subjectId}
+                onChange={(newSubjectId) => {
+                  setSubjectId(newSubjectId);
+                  if (newSubjectId !== subjectId)
+                    onChange({ ...options, defaultChapterId: undefined });
+                }}
+              />
+              {subjectId !== undefined && (
                 <SelectField
-                  label={t('editorImport.subject')}
+                  label={t('editorQuestions.fields.chapterId')}
                   placeholder={t('editor.choose')}
-                  choices={getCatalogChoices(subjects, language)}
-                  value={subjectId}
-                  onChange={(newSubjectId) => {
-                    setSubjectId(newSubjectId);
-                    if (newSubjectId !== subjectId)
-                      onChange({ ...options, defaultChapterId: undefined });
-                  }}
+                  choices={choices.chapterId}
+                  value={options.defaultChapterId}
+                  onChange={(defaultChapterId) => onChange({ ...options, defaultChapterId })}
                 />
-                {subject && (
-                  <SelectField
-                    label={t('editorImport.chapter')}
-                    placeholder={t('editor.choose')}
-                    choices={getCatalogChoices(subject.chapters, language)}
-                    value={options.defaultChapterId}
-                    onChange={(defaultChapterId) => onChange({ ...options, defaultChapterId })}
-                  />
-                )}
-              </>
-            );
-          }}
+              )}
+            </>
+          )}
         </QueryState>
       )}
       {hasLevelField && (
         <SelectField
-          label={t('editorImport.level')}
+          label={t('editorQuestions.fields.level')}
           placeholder={t('editor.choose')}
-          choices={getLevelChoices(t)}
+          choices={choices.level}
           value={options.defaultLevel}
-          onChange={(defaultLevel) => onChange({ ...options, defaultLevel })}
+          onChange={(level) =>
+            onChange({ ...options, defaultLevel: LEVELS.find((known) => known === level) })
+          }
         />
       )}
     </Card>

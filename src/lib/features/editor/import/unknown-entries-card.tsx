@@ -12,9 +12,8 @@ import { Column, Divider } from '@/src/lib/components/layout';
 import { QueryState } from '@/src/lib/components/query-state';
 import { SelectField } from '@/src/lib/components/select-field';
 import { Heading, Text } from '@/src/lib/components/text';
-import { useLanguage } from '@/src/lib/i18n/use-language';
 import { useEditorRequest } from '../use-editor-request';
-import { getCatalogChoices } from './catalog-choices';
+import { useQuestionChoices } from '../questions/question-choices';
 
 const ENTRY_PAGE_SIZE = 8;
 
@@ -33,17 +32,17 @@ export function UnknownEntriesCard({
   disabled,
 }: UnknownEntriesCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const language = useLanguage();
   const runRequest = useEditorRequest();
   const catalogQuery = useGetCatalogQuery();
   const [createEntries, { isLoading }] = useCreateImportCatalogEntriesMutation();
   const [subjectId, setSubjectId] = useState<string>();
   const [visibleCount, setVisibleCount] = useState(ENTRY_PAGE_SIZE);
+  const choices = useQuestionChoices();
   const needsSubject = report.unknownChapters.some((chapter) => chapter.subjectId === undefined);
   const entries = [
     ...report.unknownChapters.map((chapter) => ({
       ...chapter,
-      kindText: t('editorImport.chapter'),
+      kindText: t('editorQuestions.fields.chapterId'),
     })),
     ...report.unknownTopics.map((topic) => ({
       ...topic,
@@ -76,11 +75,11 @@ export function UnknownEntriesCard({
       )}
       {needsSubject && (
         <QueryState query={catalogQuery} skeletonHeights={[72]}>
-          {({ subjects }) => (
+          {() => (
             <SelectField
               label={t('editorImport.unknown.subject')}
               placeholder={t('editor.choose')}
-              choices={getCatalogChoices(subjects, language)}
+              choices={choices.subjectId}
               value={subjectId}
               onChange={setSubjectId}
             />

@@ -1,0 +1,30 @@
+import { screen } from 'expo-router/testing-library';
+import { launchApp, press, pressAndroidBack, typeText } from '@/dev/testing/test-app';
+
+async function typeEnglishTitle() {
+  const app = await launchApp('/editor/catalog', { isEditor: true });
+  await press('Add a chapter');
+  await typeText('Title in English', 'Matrices');
+  return app;
+}
+
+test('a chapter needs both titles', async () => {
+  await typeEnglishTitle();
+  await press('Save');
+  expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
+});
+
+test('a failed save keeps the typed titles', async () => {
+  const app = await typeEnglishTitle();
+  await typeText('Title in Hindi', 'आव्यूह');
+  app.api.failure = 'unreachable';
+  await press('Save');
+  expect(screen.getByText(/^Kasauti could not be reached/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('आव्यूह')).toBeOnTheScreen();
+});
+
+test('Android Back does not discard a typed title', async () => {
+  await typeEnglishTitle();
+  await pressAndroidBack();
+  expect(screen.getByDisplayValue('Matrices')).toBeOnTheScreen();
+});
