@@ -214,3 +214,19 @@ describe('withdrawal', () => {
     expect(await editor.listMockQuestionIds(mockId)).toEqual([ids[1]]);
   });
 });
+
+describe('the problem types of a replacement', () => {
+  it('excludes a type that the section already holds twice', async () => {
+    const mock = await createMock(server, { spareCount: 1 });
+    const ids = mock.chapter.questions.map(({ id }) => id);
+    await server.query(`update questions set problem_type_id = 'ratio' where id = any($1)`, [
+      [ids[1], ids[2], ids[10]],
+    ]);
+    const other = await editor.createQuestion(mock.chapter, { level: 'medium' });
+    await editor.setQuestionStatus(other.id, 'published');
+
+    await editor.setQuestionStatus(ids[0], 'withdrawn');
+
+    expect((await editor.listMockQuestionIds(mock.id))[0]).toBe(other.id);
+  });
+});

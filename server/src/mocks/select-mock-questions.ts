@@ -22,19 +22,24 @@ export interface MockCandidate {
   useCount: number;
 }
 
+type CountedQuestion = Pick<MockCandidate, 'topicId' | 'problemTypeId'>;
+
 /** A single question, or the questions of a group, which are selected together. */
 type SelectionUnit = MockCandidate[];
 
 /**
  * Selects the questions of one mock from `candidates`, following the pattern's topic mix and level
  * weights, and returns their ids by section id. A section runs short when its sources are exhausted.
+ * `heldQuestions` are already in the mock, and count toward its use of each topic and problem type.
  */
 export function selectMockQuestions(
   pattern: ExamPattern,
   candidates: MockCandidate[],
   seed: string,
+  heldQuestions: CountedQuestion[] = [],
 ): Record<string, string[]> {
   const selector = new MockSelector(pattern, candidates, createSeededRandom(seed));
+  selector.recordUses(heldQuestions);
   return Object.fromEntries(
     pattern.sections.map((section) => [section.id, selector.selectSection(section)]),
   );
@@ -70,6 +75,15 @@ class MockSelector {
     return ordered.flat().map((question) => question.id);
   }
 
+  recordUses(questions: CountedQuestion[]): void {
+    for (const question of questions) {
+      for (const field of ['topicId', 'problemTypeId'] as const) {
+        const key = question[field];
+        if (key) this.selectedCounts[field].set(key, this.countSelected(field, question) + 1);
+      }
+    }
+  }
+
   /** Appends units that hold up to `questionCount` questions to `sectionUnits`. */
   private selectUnits(
     sources: QuestionSource[],
@@ -84,7 +98,8 @@ class MockSelector {
       const usable = pool.filter((unit) => unit.length <= missingCount && this.isUsable(unit));
       if (usable.length === 0) return;
       const unit = this.findBestUnit(usable, sectionUnits.flat());
-      this.markSelected(unit);
+      this.remainingUnits.delete(unit);
+      this.recordUses(unit);
       sectionUnits.push(unit);
       missingCount -= unit.length;
     }
@@ -125,17 +140,7 @@ class MockSelector {
     return sortBy(surpluses, ['surplus']).map(({ level }) => level);
   }
 
-  private markSelected(unit: SelectionUnit): void {
-    this.remainingUnits.delete(unit);
-    for (const field of ['topicId', 'problemTypeId'] as const) {
-      const [question] = unit;
-      const key = question[field];
-      if (key)
-        this.selectedCounts[field].set(key, this.countSelected(field, question) + unit.length);
-    }
-  }
-
-  private countSelected(field: 'topicId' | 'problemTypeId', question: MockCandidate): number {
+  private countSelected(field: 'topicId' | 'problemTypeId', question: CountedQuestion): number {
     return this.selectedCounts[field].get(question[field] ?? '') ?? 0;
   }
 }

@@ -113,12 +113,13 @@ async function selectAdditions(
       (candidate) =>
         !usedUnitIds.has(getUnitId(candidate)) && (allowsRepeats || !candidate.isRepeat),
     );
+    const held = [...kept, ...added];
     const remainder = {
       ...section,
-      questionCount: section.questionCount - kept.length - added.length,
-      sources: subtractFromSources(section.sources, [...kept, ...added]),
+      questionCount: section.questionCount - held.length,
+      sources: subtractFromSources(section.sources, held),
     };
-    const ids = selectMockQuestions({ ...mock.pattern, sections: [remainder] }, pool, seed);
+    const ids = selectMockQuestions({ ...mock.pattern, sections: [remainder] }, pool, seed, held);
     added.push(...ids[section.id].map((id) => ({ ...candidatesById[id], sectionId: section.id })));
   }
   return added;
