@@ -113,11 +113,15 @@ function startAttempt({
 function saveAnswers(context: RouteContext<SaveAnswersRequest>): AnswersSaved {
   const { body, nowMs } = context;
   const attempt = getOwnAttempt(context);
+  const { questions } = getPaper(attempt.kind);
+  if (body.answers.some(({ questionId }) => !questions.some(({ id }) => id === questionId))) {
+    throw new FakeApiError(400, 'question_not_in_attempt');
+  }
   let discardedCount = 0;
   for (const answer of body.answers) {
     if (answer.clientSeq <= (attempt.answers.get(answer.questionId)?.clientSeq ?? -1)) continue;
     // In the fixtures, each section is its own timing group.
-    const question = getPaper(attempt.kind).questions.find(({ id }) => id === answer.questionId);
+    const question = questions.find(({ id }) => id === answer.questionId);
     const groupEnd = attempt.timingGroupEnds[question?.sectionIndex ?? 0];
     const isLate =
       groupEnd !== undefined &&
@@ -135,6 +139,9 @@ function finishTimingGroup(context: RouteContext<FinishTimingGroupRequest>): Att
   const { timingGroupIndex, finishedAt } = context.body;
   const attempt = getOwnAttempt(context);
   const endsMs = attempt.timingGroupEnds.map((end) => Date.parse(end));
+  if ((endsMs[timingGroupIndex - 1] ?? 0) > context.nowMs) {
+    throw new FakeApiError(409, 'timing_group_locked');
+  }
   const unusedMs = Math.max(0, (endsMs[timingGroupIndex] ?? 0) - Date.parse(finishedAt));
   Object.assign(
     attempt,

@@ -62,7 +62,9 @@ function recordVisit(state: AttemptsState, timeMs: number, change?: AnswerChange
     chosenIndex: previous?.chosenIndex ?? null,
     markedForReview: previous?.markedForReview ?? false,
     ...change,
-    clientSeq: lastClientSeq + 1,
+    // The time spent alone advances by one step, so that viewing a question does not outrank a
+    // choice that another device made for it.
+    clientSeq: (change ? lastClientSeq : (previous?.clientSeq ?? -1)) + 1,
     // A visit can end after its timing group. It keeps the earlier `answeredAt`, because a later
     // one would make the server discard a choice that was made in time.
     answeredAt: change
@@ -204,6 +206,14 @@ export const attemptsSlice = createSlice({
     finishAcknowledged: (state, action: AttemptAction) => {
       state.byId[action.payload.attemptId]?.progress.pendingFinishes.shift();
     },
+    /** The server's schedule replaces the one that the rejected early finish had shifted. */
+    finishRejected: (state, action: PayloadAction<Attempt>) => {
+      const local = state.byId[action.payload.id];
+      if (local) {
+        Object.assign(local.progress, { pendingFinishes: [], timingGroupEndsMs: [] });
+        mergeServerAttempt(local, action.payload);
+      }
+    },
     attemptRemoved: (state, action: AttemptAction) => {
       delete state.byId[action.payload.attemptId];
     },
@@ -244,6 +254,7 @@ export const {
   attemptSubmitted,
   answersAcknowledged,
   finishAcknowledged,
+  finishRejected,
   attemptRemoved,
   syncFailureChanged,
 } = attemptsSlice.actions;

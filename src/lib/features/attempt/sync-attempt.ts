@@ -1,4 +1,9 @@
-import { api, type AnswerInput, type Attempt } from '@/src/lib/api/api';
+import {
+  api,
+  type AnswerInput,
+  type Attempt,
+  type FinishTimingGroupRequest,
+} from '@/src/lib/api/api';
 import { getResponseKeyPrefix } from '@/src/lib/api/base-query';
 import { selectUserId } from '@/src/lib/api/session-slice';
 import { getErrorCode } from '@/src/lib/i18n/error-message';
@@ -8,6 +13,7 @@ import {
   attemptRefreshed,
   attemptRemoved,
   finishAcknowledged,
+  finishRejected,
   selectLocalAttempt,
 } from './attempts-slice';
 import {
@@ -18,6 +24,12 @@ import {
 } from './local-attempt';
 
 const UNTRACKED = { track: false };
+/** Refusals of a request's content. Any other error, such as a proxy's 403, is retried. */
+const REJECTION_CODES = ['invalid_request', 'question_not_in_attempt', 'timing_group_locked'];
+
+function isRejection(error: unknown): boolean {
+  return REJECTION_CODES.includes(getErrorCode(error) ?? '');
+}
 
 function createAnswerInput(answer: LocalAnswer): AnswerInput {
   const { questionId, chosenIndex, markedForReview, clientSeq, answeredAt, timeSpentMs } = answer;
@@ -42,6 +54,41 @@ function removeAttempt(attemptId: string): AppThunk {
   };
 }
 
+/** Splits a rejected batch, so that only the answers that cause the rejection are discarded. */
+function sendAnswers(attemptId: string, answers: LocalAnswer[]): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const args = { id: attemptId, saveAnswersRequest: { answers: answers.map(createAnswerInput) } };
+    try {
+      const { discardedCount } = await dispatch(
+        api.endpoints.saveAnswers.initiate(args, UNTRACKED),
+      ).unwrap();
+      dispatch(answersAcknowledged({ attemptId, answers, discardedCount }));
+    } catch (error) {
+      if (!isRejection(error)) throw error;
+      if (answers.length === 1) {
+        dispatch(answersAcknowledged({ attemptId, answers, discardedCount: 1 }));
+        return;
+      }
+      const middleIndex = Math.ceil(answers.length / 2);
+      await dispatch(sendAnswers(attemptId, answers.slice(0, middleIndex)));
+      await dispatch(sendAnswers(attemptId, answers.slice(middleIndex)));
+    }
+  };
+}
+
+function sendFinish(attemptId: string, finish: FinishTimingGroupRequest): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const args = { id: attemptId, finishTimingGroupRequest: finish };
+    try {
+      await dispatch(api.endpoints.finishTimingGroup.initiate(args, UNTRACKED)).unwrap();
+      dispatch(finishAcknowledged({ attemptId }));
+    } catch (error) {
+      if (!isRejection(error)) throw error;
+      dispatch(finishRejected(await dispatch(fetchAttempt(attemptId))));
+    }
+  };
+}
+
 /** The order matters: the server accepts no answer after a submit. */
 function sendNextRequest(attempt: LocalAttempt): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { serverClock }) => {
@@ -52,19 +99,12 @@ function sendNextRequest(attempt: LocalAttempt): AppThunk<Promise<void>> {
       isFinishedOnServer,
     } = attempt.progress;
     const answers = getPendingAnswers(attempt);
-    const { saveAnswers, finishTimingGroup, submitAttempt } = api.endpoints;
+    const { submitAttempt } = api.endpoints;
 
     if (answers.length > 0) {
-      const saveAnswersRequest = { answers: answers.map(createAnswerInput) };
-      const { discardedCount } = await dispatch(
-        saveAnswers.initiate({ id, saveAnswersRequest }, UNTRACKED),
-      ).unwrap();
-      dispatch(answersAcknowledged({ attemptId: id, answers, discardedCount }));
+      await dispatch(sendAnswers(id, answers));
     } else if (pendingFinish) {
-      await dispatch(
-        finishTimingGroup.initiate({ id, finishTimingGroupRequest: pendingFinish }, UNTRACKED),
-      ).unwrap();
-      dispatch(finishAcknowledged({ attemptId: id }));
+      await dispatch(sendFinish(id, pendingFinish));
     } else if (submittedAt !== null) {
       await dispatch(submitAttempt.initiate({ id, body: { submittedAt } }, UNTRACKED)).unwrap();
       dispatch(removeAttempt(id));

@@ -1,6 +1,10 @@
 import { createAction, isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { getBackoffDelayMs } from '@/src/lib/api/backoff';
-import { connectivityChanged, foregroundChanged } from '@/src/lib/api/device-slice';
+import {
+  connectivityChanged,
+  foregroundChanged,
+  selectIsForeground,
+} from '@/src/lib/api/device-slice';
 import { selectIsSessionExpired, selectSession, sessionStarted } from '@/src/lib/api/session-slice';
 import type { StoreDependencies } from '@/src/lib/api/store-dependencies';
 import { getRetryAfterMs } from '@/src/lib/i18n/error-message';
@@ -49,17 +53,23 @@ const isWakeAction = isAnyOf(
   attemptRefreshed,
 );
 
+/**
+ * Updates of the time spent are not input: they wait for the next request. Otherwise every
+ * participant of a live exam would send one at the moment that a timing group ends.
+ */
+function hasUnsentInput({ answers, progress }: LocalAttempt): boolean {
+  return (
+    countPendingChoices(Object.values(answers)) > 0 ||
+    progress.pendingFinishes.length > 0 ||
+    progress.submittedAt !== null
+  );
+}
+
 /** Returns the server time from which `attempt` has a request to send. */
 function getDueTimeMs(attempt: LocalAttempt, nowMs: number): number {
   const { header, progress } = attempt;
   const deadlineMs = getDeadlineMs(progress);
-  // Updates of the time spent wait for the next request. Otherwise every participant of a live
-  // exam would send one at the moment that a timing group ends.
-  const hasQueuedRequest =
-    countPendingChoices(Object.values(attempt.answers)) > 0 ||
-    progress.pendingFinishes.length > 0 ||
-    progress.submittedAt !== null ||
-    progress.isFinishedOnServer;
+  const hasQueuedRequest = hasUnsentInput(attempt) || progress.isFinishedOnServer;
   return hasQueuedRequest && nowMs < deadlineMs ? nowMs : deadlineMs + header.finalSyncDelayMs;
 }
 
@@ -77,8 +87,13 @@ async function runSyncLoop(
       ? Object.values(selectLocalAttempts(state))
       : [];
   };
+  // No timer fires while the app is in the background, so a delay there lasts until it returns.
+  const mustSendNow = (attempt: LocalAttempt): boolean =>
+    !selectIsForeground(listenerApi.getState()) && hasUnsentInput(attempt);
   const listDueAttempts = (nowMs: number): LocalAttempt[] =>
-    listSyncableAttempts().filter((attempt) => getDueTimeMs(attempt, nowMs) <= nowMs);
+    listSyncableAttempts().filter(
+      (attempt) => mustSendNow(attempt) || getDueTimeMs(attempt, nowMs) <= nowMs,
+    );
 
   for (;;) {
     const nowMs = extra.serverClock.getTimeMs();
@@ -96,11 +111,11 @@ async function runSyncLoop(
     const hasFinishedAttempt = dueAttempts.some(({ progress }) =>
       isAttemptFinished(progress, nowMs),
     );
-    const batchDelayMs = hasFinishedAttempt ? FINAL_REQUEST_DELAY_MS : SAVE_DELAY_MS;
-    await take(
-      isUrgentAction,
-      failureCount > 0 ? retryAfterMs + getBackoffDelayMs(failureCount) : batchDelayMs,
-    );
+    if (failureCount > 0) {
+      await take(isUrgentAction, retryAfterMs + getBackoffDelayMs(failureCount));
+    } else if (!dueAttempts.some(mustSendNow)) {
+      await take(isUrgentAction, hasFinishedAttempt ? FINAL_REQUEST_DELAY_MS : SAVE_DELAY_MS);
+    }
 
     const results = await Promise.allSettled(
       listDueAttempts(extra.serverClock.getTimeMs()).map(({ header }) =>
