@@ -38,7 +38,7 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'hi'] }],
     ['expo-notifications', { icon: getImagePath('notification-icon.png'), color: BRAND_COLOR }],

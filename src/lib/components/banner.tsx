@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { useTheme } from '../theme/theme';
 import { radii, spacing, tones, type Tone } from '../theme/tokens';
 import { Button } from './button';
@@ -33,10 +34,14 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <Row
-      role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isAlert ? 'alert' : 'status'}
+      aria-live={isAlert ? undefined : 'polite'}
+      // View flattening would move the message out of the live region.
+      collapsable={false}
       style={[styles.banner, inset && styles.inset, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={20} color={foreground} />

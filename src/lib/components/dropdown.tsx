@@ -5,6 +5,7 @@ import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/tokens';
 import type { Choice } from './choice-sheet';
 import { Icon } from './icon';
+import { ModalScope } from './overlay';
 import { Text } from './text';
 
 interface DropdownProps<Value> {
@@ -58,10 +59,12 @@ export function Dropdown<Value extends string>({
               borderColor: colors.border,
             }}
           >
+            <ModalScope />
             <ScrollView>
               {choices.map((choice) => (
                 <DropdownMenu.Item
                   key={choice.value}
+                  accessibilityState={{ selected: choice.value === value }}
                   android_ripple={ripple}
                   onPress={() => onChange(choice.value)}
                   style={styles.item}

@@ -1,4 +1,5 @@
 import {
+  Component,
   createContext,
   use,
   useEffect,
@@ -7,6 +8,7 @@ import {
   type Dispatch,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
   type SetStateAction,
 } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
@@ -22,12 +24,43 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [overlayCount, setOverlayCount] = useState(0);
   return (
     <OverlayCountContext value={setOverlayCount}>
-      <View aria-hidden={overlayCount > 0} style={styles.fill}>
+      {/* A flattened view would re-parent every native screen whenever aria-hidden changes. */}
+      <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.fill}>
         {children}
       </View>
       <PortalHost />
     </OverlayCountContext>
   );
+}
+
+/** Hides the screens from screen readers while it is mounted. */
+export function ModalScope(): null {
+  const setOverlayCount = use(OverlayCountContext);
+  useEffect(() => {
+    setOverlayCount?.((count) => count + 1);
+    return () => setOverlayCount?.((count) => count - 1);
+  }, [setOverlayCount]);
+  return null;
+}
+
+/** Reports an exception of `children`, which a portal renders outside the router's error boundary. */
+class PortalErrorBoundary extends Component<
+  PropsWithChildren<{ onError: (error: Error) => void }>,
+  { hasError: boolean }
+> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    this.props.onError(error);
+  }
+
+  override render(): ReactNode {
+    return this.state.hasError ? null : this.props.children;
+  }
 }
 
 /**
@@ -41,15 +74,13 @@ export function Overlay({
   children,
 }: PropsWithChildren<{ onClose?: () => void }>): ReactElement {
   const id = useId();
-  const setOverlayCount = use(OverlayCountContext);
+  const [error, setError] = useState<Error>();
   useBackHandler(true, () => onClose?.());
+  useEffect(() => Keyboard.dismiss(), []);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    setOverlayCount?.((count) => count + 1);
-    return () => setOverlayCount?.((count) => count - 1);
-  }, [setOverlayCount]);
-
+  if (error) {
+    throw error;
+  }
   return (
     <Portal name={id}>
       <Animated.View
@@ -58,8 +89,11 @@ export function Overlay({
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >
+        <ModalScope />
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>
+            <PortalErrorBoundary onError={setError}>{children}</PortalErrorBoundary>
+          </View>
         </KeyboardAvoidingView>
       </Animated.View>
     </Portal>

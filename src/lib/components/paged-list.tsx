@@ -26,6 +26,7 @@ export function PagedList<Item>({
   return (
     <FlatList
       contentContainerStyle={screenContentStyle}
+      keyboardShouldPersistTaps="handled"
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListFooterComponent={

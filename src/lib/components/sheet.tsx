@@ -14,6 +14,8 @@ import { Row } from './layout';
 import { Overlay } from './overlay';
 import { Heading } from './text';
 
+const DRAG_ACTIVATION_RANGE: [number, number] = [-8, 8];
+
 interface SheetProps {
   visible: boolean;
   title: string;
@@ -45,6 +47,8 @@ export function Sheet({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
+        // Without a vertical threshold, the drag takes horizontal scrolling from a table on Android.
+        activeOffsetY={DRAG_ACTIVATION_RANGE}
         enablePanDownToClose={dismissible}
         topInset={insets.top + spacing.xl}
         onClose={onClose}

@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme';
@@ -41,6 +41,9 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
     return () => clearTimeout(timeoutId);
   }, [snackbar]);
 
+  // In edge-to-edge mode the keyboard covers the window and does not resize it.
+  const keyboardHeight = Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+
   return (
     <SnackbarContext value={setSnackbar}>
       {children}
@@ -50,7 +53,10 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
           entering={FadeIn.duration(FADE_DURATION_MS)}
           style={[
             styles.snackbar,
-            { bottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: colors.text },
+            {
+              bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET,
+              backgroundColor: colors.text,
+            },
           ]}
         >
           <Text variant="small" color="surface" style={styles.message}>

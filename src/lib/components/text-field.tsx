@@ -69,7 +69,6 @@ export function TextField({
             variant="small"
             color={error ? 'danger' : 'textMuted'}
             role={error ? 'alert' : undefined}
-            aria-live="polite"
             style={styles.message}
           >
             {message}

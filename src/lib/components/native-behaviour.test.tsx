@@ -1,0 +1,71 @@
+import { AccessibilityInfo, Dimensions } from 'react-native';
+import { render } from '@testing-library/react-native';
+import { Slot } from 'expo-router';
+import { renderRouter, screen } from 'expo-router/testing-library';
+import { advanceTime, TestApp } from '@/dev/testing/test-app';
+import { AppProviders } from '../features/shell/app-providers';
+import { CrashScreen } from '../features/shell/error-screens';
+import { ThemeProvider } from '../theme/theme';
+import { Banner } from './banner';
+import { Dialog } from './dialog';
+import { Text } from './text';
+import { TextField } from './text-field';
+
+const HINDI_SAMPLE = 'कृष्ण, र्कीं, ट्टू, श्रृंखला';
+
+function BrokenComponent() {
+  throw new Error('Rendering failed.');
+}
+
+test.each([
+  [1, 24],
+  [2, undefined],
+])('at font scale %d, the line height of body text is %s', (fontScale, expectedLineHeight) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+  const { getByText } = render(
+    <ThemeProvider preference="light">
+      <Text>{HINDI_SAMPLE}</Text>
+    </ThemeProvider>,
+  );
+
+  expect(Object.assign({}, ...getByText(HINDI_SAMPLE).props.style).lineHeight).toBe(
+    expectedLineHeight,
+  );
+});
+
+test.each([
+  ['a field', <TextField label="Email" error="It failed." />],
+  ['a banner', <Banner tone="danger" message="It failed." />],
+])('a screen reader announces the error of %s', (_name, element) => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  render(element);
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['It failed.']]);
+});
+
+test.each([
+  ['a screen', BrokenComponent],
+  [
+    'a dialog',
+    () => (
+      <Dialog visible title="Dialog">
+        <BrokenComponent />
+      </Dialog>
+    ),
+  ],
+])('an exception in %s leads to the crash screen', async (_name, index) => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const app = new TestApp();
+  await app.start();
+
+  renderRouter(
+    { _layout: { default: () => <Slot />, ErrorBoundary: CrashScreen }, index },
+    { wrapper: ({ children }) => <AppProviders runtime={app.runtime}>{children}</AppProviders> },
+  );
+  await advanceTime();
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
