@@ -1,7 +1,7 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { SvgXml } from 'react-native-svg';
+import { SvgAst } from 'react-native-svg';
 import type { Stimulus } from '@/src/lib/api/api';
 import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
@@ -9,6 +9,7 @@ import { Text } from '@/src/lib/components/text';
 import type { Language } from '@/src/lib/i18n/language';
 import { useTheme } from '@/src/lib/theme/theme';
 import { fontFamilies, spacing } from '@/src/lib/theme/tokens';
+import { parseFigure } from './parse-figure';
 import { getLocalizedText } from './question-language';
 
 const COLLAPSIBLE_PASSAGE_LENGTH = 320;
@@ -119,6 +120,7 @@ function getAspectRatio(svg: string): number {
 
 function Figure({ svg, description }: { svg: string; description: string }): ReactElement {
   const { colors } = useTheme();
+  const ast = useMemo(() => parseFigure(svg), [svg]);
   return (
     <Card style={styles.figureCard}>
       <View
@@ -127,14 +129,19 @@ function Figure({ svg, description }: { svg: string; description: string }): Rea
         aria-label={description}
         style={[styles.figure, { aspectRatio: getAspectRatio(svg) }]}
       >
-        <SvgXml
-          xml={svg}
-          width="100%"
-          height="100%"
-          color={colors.text}
-          fontFamily={fontFamilies.regular}
-          fallback={<Text>{description}</Text>}
-        />
+        {ast ? (
+          <SvgAst
+            ast={ast}
+            override={{
+              width: '100%',
+              height: '100%',
+              color: colors.text,
+              fontFamily: fontFamilies.regular,
+            }}
+          />
+        ) : (
+          <Text>{description}</Text>
+        )}
       </View>
     </Card>
   );
