@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { Platform } from 'react-native';
 import { registerRootComponent } from 'expo';
 import { createRootComponent } from '@/src/create-root-component';
+import { createNativeReminderService } from '@/src/lib/services/native-reminder-service';
 import { createNativeServices } from '@/src/lib/services/native-services';
 import { getDevApiBaseUrl } from './api-base-url';
 import { browserFileService } from './browser-file-service';
@@ -13,7 +14,7 @@ registerRootComponent(
   createRootComponent({
     ...createNativeServices(getDevApiBaseUrl()),
     ...(Platform.OS === 'web' && { DateTimePicker: FakeDateTimePicker, files: browserFileService }),
-    reminders: new FakeReminderService(),
+    reminders: Platform.OS === 'web' ? new FakeReminderService() : createNativeReminderService(),
     createBilling: (context) => createFakeBilling(context, getDevBillingControls()),
   }),
 );
