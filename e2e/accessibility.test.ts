@@ -33,3 +33,29 @@ test('the screens of a mock have no serious accessibility finding', async ({ pag
   await expect(page.getByRole('heading', { name: 'Q 1' })).toBeVisible();
   await expectAccessible(page);
 });
+
+for (const path of [
+  '/settings',
+  '/settings/delete-account',
+  '/paywall',
+  '/reports',
+  '/editor',
+  '/editor/questions',
+  '/editor/questions/polity-001',
+  '/editor/import',
+  '/editor/catalog',
+  '/editor/mocks',
+  '/editor/mocks/new',
+  '/editor/mocks/ssc-cgl-mock-1',
+  '/editor/live',
+  '/editor/live/new?mockId=rrb-ntpc-mock-6',
+  '/editor/patterns/ssc-cgl',
+]) {
+  test(`${path} has no serious accessibility finding`, async ({ page, signIn }) => {
+    await signIn({ isEditor: true });
+    await page.goto(path);
+    await expect(getButton(page, 'Back').last()).toBeVisible();
+    await expect(page.getByLabel('Loading')).toHaveCount(0);
+    await expectAccessible(page);
+  });
+}

@@ -4,6 +4,7 @@ import { createInstance, type TFunction } from 'i18next';
 import type { Language } from '@/src/lib/i18n/language';
 import { en, hi } from '@/src/lib/i18n/messages';
 import { SCREENSHOT_DIRECTORY } from '../../scripts/output-directories';
+import { doubleTextSize } from './large-text';
 import { createUser, type TestUser, type UserValues } from './backend';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
@@ -17,7 +18,7 @@ interface AppFixtures {
   t: TFunction;
   /** Creates a user who has completed Onboarding. The next page load is signed in as that user. */
   signIn: (values?: UserValues) => Promise<TestUser>;
-  /** Saves the screen in light and dark; with `narrow`, also at 320 dp width. */
+  /** Saves the screen in light and dark; with `narrow`, also at 320 dp width and with large text. */
   capture: (name: string, options?: { narrow?: boolean }) => Promise<void>;
 }
 
@@ -81,6 +82,9 @@ export const test = base.extend<AppOptions & AppFixtures>({
         await page.setViewportSize(NARROW_VIEWPORT);
         await saveScreenshot('narrow');
         await page.setViewportSize(viewport);
+        const largeText = await page.evaluateHandle(doubleTextSize);
+        await saveScreenshot('large-text');
+        await largeText.evaluate((restore) => restore());
       }
     }),
 });
