@@ -2,7 +2,7 @@ import type { DailyTest } from '@/src/lib/api/generated-endpoints';
 import { callApi, completeAttempt } from '../support/backend';
 import { expect, test } from '../support/fixtures';
 import { answerQuestions, CGL_MOCK_ID, getButton } from '../support/player';
-import { DEMO_EMAIL, EASY_PERCENTAGE_SET, interruptApi } from '../support/study';
+import { DEMO_EMAIL, EASY_PERCENTAGE_SET } from '../support/study';
 
 test('practice', async ({ page, signIn, t, capture }) => {
   await signIn({ email: DEMO_EMAIL });
@@ -118,7 +118,7 @@ test('bookmarks and history', async ({ page, signIn, t, capture }) => {
   await getButton(page, t('bookmarks.undo')).click();
   await restored;
 
-  await interruptApi(page, 'fail');
+  await page.route(`${process.env.E2E_API_URL}/**`, (route) => route.abort());
   await page.reload();
   await expect(page.getByRole('status').getByText(t('common.offlineCached'))).toBeVisible();
   await page.getByText(t('bookmarks.showSolution')).first().click();

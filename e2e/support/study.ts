@@ -13,10 +13,3 @@ export const EASY_PERCENTAGE_SET: StartAttemptRequest = {
 export function getTab(page: Page, name: string): Locator {
   return page.getByRole('tab', { name, exact: true });
 }
-
-/** Makes every API request hang or fail until `page.unrouteAll()`. */
-export async function interruptApi(page: Page, mode: 'hang' | 'fail'): Promise<void> {
-  await page.route(`${process.env.E2E_API_URL}/**`, (route) =>
-    mode === 'fail' ? route.abort() : undefined,
-  );
-}

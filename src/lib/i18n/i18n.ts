@@ -1,7 +1,8 @@
 import { getLocales } from 'expo-localization';
 import { createInstance, type i18n } from 'i18next';
 import type { Language } from './language';
-import { en, hi } from './messages';
+import en from '@/locales/en.json';
+import hi from '@/locales/hi.json';
 
 export function getDeviceLanguage(): Language {
   return getLocales()[0].languageCode === 'hi' ? 'hi' : 'en';

@@ -1,4 +1,5 @@
-import { en, hi } from './messages';
+import en from '@/locales/en.json';
+import hi from '@/locales/hi.json';
 
 function flattenMessages(messages, prefix = '') {
   return Object.entries(messages).flatMap(([key, value]) =>
