@@ -196,6 +196,19 @@ test('after a reinstall, answers continue above the highest clientSeq of the ser
   expect(getServerAttempt(app).answers.get('q1')).toMatchObject({ chosenIndex: 3, clientSeq: 4 });
 });
 
+test('returning to the app shows a choice that another device made meanwhile', async () => {
+  const app = await launchMock();
+  act(() => app.device.setForeground(false));
+  const savedAt = new Date().toISOString();
+  const answer = { questionId: 'q1', chosenIndex: 3, clientSeq: 9, timeSpentMs: 0, savedAt };
+  getServerAttempt(app).answers.set('q1', answer);
+
+  act(() => app.device.setForeground(true));
+  await advanceTime();
+
+  expect(screen.getByRole('radio', { name: 'D. Option 4' })).toBeChecked();
+});
+
 test('a start that is retried after a lost response repeats its clientId', async () => {
   const app = await launchApp(`/mock/${MOCK_ID}`);
   app.api.failure = 'lostResponse';

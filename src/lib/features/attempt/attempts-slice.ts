@@ -89,7 +89,15 @@ function mergeServerAttempt(local: LocalAttempt, attempt: Attempt): void {
     Math.min(Date.parse(end), progress.timingGroupEndsMs[index] ?? Infinity),
   );
   for (const { savedAt, ...answer } of attempt.answers) {
-    if (answer.clientSeq > (answers[answer.questionId]?.clientSeq ?? -1)) {
+    const localAnswer = answers[answer.questionId];
+    if (answer.clientSeq <= (localAnswer?.clientSeq ?? -1)) continue;
+    if (
+      localAnswer?.pendingChange === 'choice' &&
+      Date.parse(localAnswer.answeredAt) > Date.parse(savedAt)
+    ) {
+      // The unsent choice is the later one, and the server would ignore its lower clientSeq.
+      localAnswer.clientSeq = answer.clientSeq + 1;
+    } else {
       answers[answer.questionId] = { ...answer, answeredAt: savedAt, pendingChange: null };
     }
   }

@@ -6,6 +6,7 @@ import { api } from '@/src/lib/api/api';
 import {
   answerChanged,
   attemptOpened,
+  attemptRefreshed,
   attemptSubmitted,
   selectAttemptProgress,
   selectDiscardedCount,
@@ -13,6 +14,7 @@ import {
   visitEnded,
   visitStarted,
 } from './attempts-slice';
+import { fetchAttempt } from './sync-attempt';
 
 const MINUTE_MS = 60_000;
 
@@ -73,6 +75,26 @@ test('viewing a question does not erase the choice of another device', async () 
   await jest.advanceTimersByTimeAsync(3000);
 
   expect(getServerChoices(app)).toEqual({ q1: 'A', q2: 'B', q3: 'D' });
+});
+
+test.each([
+  ['replaces an earlier', -1000, 'A'],
+  ['yields to a later', 1000, 'D'],
+])('an unsent choice %s choice of another device', async (_name, offsetMs, expectedLetter) => {
+  const { app, store, attemptId, choose } = await startAttempt();
+  const savedAt = new Date(Date.now() + offsetMs).toISOString();
+  getServerAttempt(app).answers.set('q1', {
+    questionId: 'q1',
+    chosenIndex: 3,
+    clientSeq: 9,
+    savedAt,
+  });
+
+  choose('q1', 0);
+  store.dispatch(attemptRefreshed(await store.dispatch(fetchAttempt(attemptId))));
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(getServerChoices(app)).toEqual({ q1: expectedLetter });
 });
 
 test('a rejected answer is counted as discarded and blocks neither its batch nor the submit', async () => {

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useGetPaperQuery } from '@/src/lib/api/api';
+import { selectIsForeground } from '@/src/lib/api/device-slice';
 import { useAutomaticRetry } from '@/src/lib/api/use-automatic-retry';
 import { ErrorState } from '@/src/lib/components/query-state';
 import { Screen } from '@/src/lib/components/screen';
@@ -29,6 +30,7 @@ export function PlayerScreen(): ReactElement {
   const paperQuery = useGetPaperQuery(attemptId, { refetchOnFocus: false });
   // All participants of a live exam request its paper within seconds, while the timer runs.
   useAutomaticRetry(paperQuery, header?.kind === 'live');
+  const isForeground = useAppSelector(selectIsForeground);
   const [loadError, setLoadError] = useState<unknown>();
   const [retryCount, setRetryCount] = useState(0);
   const [wasLoaded, setWasLoaded] = useState(false);
@@ -38,6 +40,9 @@ export function PlayerScreen(): ReactElement {
 
   // The server's copy has the answers from before a reinstall, or from another device.
   useEffect(() => {
+    if (!isForeground) {
+      return;
+    }
     let isMounted = true;
     dispatch(fetchAttempt(attemptId)).then((attempt) => {
       if (isMounted)
@@ -46,7 +51,7 @@ export function PlayerScreen(): ReactElement {
     return () => {
       isMounted = false;
     };
-  }, [attemptId, dispatch, language, retryCount]);
+  }, [attemptId, dispatch, isForeground, language, retryCount]);
 
   // The sync loop removes an attempt from the device once it is finished.
   if (openGroupIndex === null || (wasLoaded && !header)) {
