@@ -1,8 +1,8 @@
 import { AccessibilityInfo, Dimensions } from 'react-native';
 import { render } from '@testing-library/react-native';
-import { Slot } from 'expo-router';
-import { renderRouter, screen } from 'expo-router/testing-library';
-import { advanceTime, TestApp } from '@/dev/testing/test-app';
+import { router, Slot } from 'expo-router';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { advanceTime, launchApp, press, pressAndroidBack, TestApp } from '@/dev/testing/test-app';
 import { AppProviders } from '../features/shell/app-providers';
 import { CrashScreen } from '../features/shell/error-screens';
 import { ThemeProvider } from '../theme/theme';
@@ -68,4 +68,16 @@ test.each([
 
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+test('a dialog is hidden while a link shows another screen, and returns after Back', async () => {
+  await launchApp('/mock/ssc-cgl-mock-1');
+  await press('Start');
+
+  act(() => router.push('/bookmarks'));
+  await advanceTime();
+  expect(screen.queryByText('Start now')).toBeNull();
+  await pressAndroidBack();
+
+  expect(screen.getByText('Start now')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import {
   useEffect,
   useId,
   useState,
+  useSyncExternalStore,
   type Dispatch,
   type PropsWithChildren,
   type ReactElement,
@@ -13,6 +14,7 @@ import {
 } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal, PortalHost } from '@rn-primitives/portal';
+import { NavigationContext } from 'expo-router/react-navigation';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useBackHandler } from '../hooks/use-back-handler';
 import { FADE_DURATION_MS } from '../theme/tokens';
@@ -63,6 +65,22 @@ class PortalErrorBoundary extends Component<
   }
 }
 
+/** Unlike `useIsFocused`, this also works inside a portal, where it returns true. */
+function useIsScreenFocused(): boolean {
+  const navigation = use(NavigationContext);
+  return useSyncExternalStore(
+    (onChange) => {
+      const removeFocusListener = navigation?.addListener('focus', onChange);
+      const removeBlurListener = navigation?.addListener('blur', onChange);
+      return () => {
+        removeFocusListener?.();
+        removeBlurListener?.();
+      };
+    },
+    () => navigation?.isFocused() ?? true,
+  );
+}
+
 /**
  * A full-screen modal layer that avoids the keyboard and closes on Android Back.
  *
@@ -72,14 +90,19 @@ class PortalErrorBoundary extends Component<
 export function Overlay({
   onClose,
   children,
-}: PropsWithChildren<{ onClose?: () => void }>): ReactElement {
+}: PropsWithChildren<{ onClose?: () => void }>): ReactElement | null {
   const id = useId();
   const [error, setError] = useState<Error>();
-  useBackHandler(true, () => onClose?.());
+  const isScreenFocused = useIsScreenFocused();
+  useBackHandler(isScreenFocused, () => onClose?.());
   useEffect(() => Keyboard.dismiss(), []);
 
   if (error) {
     throw error;
+  }
+  // A reminder or a link can open another screen, which the overlay must not cover.
+  if (!isScreenFocused) {
+    return null;
   }
   return (
     <Portal name={id}>
