@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { MockSummary } from '@/src/lib/api/api';
 import { Badge } from '@/src/lib/components/badge';
+import { Column } from '@/src/lib/components/layout';
 import { ListRow } from '@/src/lib/components/list';
 import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { formatNumber } from '@/src/lib/i18n/format';
@@ -22,16 +23,21 @@ export function MockRow({ mock }: { mock: MockSummary }): ReactElement {
   );
 }
 
-function MockStatus({ mock }: { mock: MockSummary }): ReactElement | null {
+function MockStatus({ mock }: { mock: MockSummary }): ReactElement {
   const { t } = useTranslation();
   if (mock.openAttemptId) {
     return <Badge tone="primary" icon="play" label={t('mocks.inProgress')} />;
   }
-  if (mock.lastResult) {
-    const { score, maxScore } = mock.lastResult;
-    return <ValueWithSuffix value={formatNumber(score)} suffix={`/ ${formatNumber(maxScore)}`} />;
-  }
-  return mock.isLocked ? (
-    <Badge tone="warning" icon="lock-outline" label={t('mocks.locked')} />
-  ) : null;
+  const { lastResult, isLocked } = mock;
+  return (
+    <Column align="flex-end">
+      {lastResult && (
+        <ValueWithSuffix
+          value={formatNumber(lastResult.score)}
+          suffix={`/ ${formatNumber(lastResult.maxScore)}`}
+        />
+      )}
+      {isLocked && <Badge tone="warning" icon="lock-outline" label={t('mocks.locked')} />}
+    </Column>
+  );
 }
