@@ -104,16 +104,17 @@ async function selectAdditions(
 ): Promise<MockSlot[]> {
   if (kept.length >= section.questionCount) return [];
   const seed = `${mock.id} ${section.id} ${now.getTime()}`;
-  const candidates = await listCandidates(transaction, mock, section.sources, seed);
+  const candidates = await listCandidates(transaction, mock, section, seed);
   const candidatesById = keyBy(candidates, (candidate) => candidate.id);
   const added: MockSlot[] = [];
   for (const allowsRepeats of [false, true]) {
+    const held = [...kept, ...added];
+    if (held.length === section.questionCount) break;
     const usedUnitIds = new Set([...excluded, ...added].map(getUnitId));
     const pool = candidates.filter(
       (candidate) =>
         !usedUnitIds.has(getUnitId(candidate)) && (allowsRepeats || !candidate.isRepeat),
     );
-    const held = [...kept, ...added];
     const remainder = {
       ...section,
       questionCount: section.questionCount - held.length,

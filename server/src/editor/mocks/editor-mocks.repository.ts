@@ -19,7 +19,7 @@ import {
   topics,
 } from '../../database/schema/content.js';
 import { liveExams } from '../../database/schema/live.js';
-import type { QuestionSource } from '../../exams/exam-pattern.js';
+import type { PatternSection, QuestionSource } from '../../exams/exam-pattern.js';
 import { requireFound } from '../../http/api-error.js';
 import { scheduledHolderColumn } from '../../live/live-exams.repository.js';
 import {
@@ -31,8 +31,8 @@ import type { MockCandidate } from '../../mocks/select-mock-questions.js';
 import { isAvailable } from '../../questions/questions.repository.js';
 import { selectEditorName } from '../editor.schemas.js';
 
-/** Bounds the memory and time of a selection from a large bank. */
-const MAX_CANDIDATE_UNITS_PER_TOPIC = 200;
+/** How many units of each topic are sampled beyond the section's size, for level and variety. */
+const SPARE_UNITS_PER_TOPIC = 30;
 
 export interface EditorMockRow extends MockWithPattern, MockWithCounts {
   examShortName: string;
@@ -178,11 +178,11 @@ export function matchCandidates(mock: EditorMockRow, sources: QuestionSource[]):
     and not exists (select from mock_questions where question_id = questions.id and ${isBlockingMock})`;
 }
 
-/** Returns a sample, fixed by `seed`, of the questions of `sources` that may enter `mock`. */
+/** Returns a sample, fixed by `seed`, of the section's questions that may enter `mock`. */
 export function listCandidates(
   executor: Executor,
   mock: EditorMockRow,
-  sources: QuestionSource[],
+  { sources, questionCount }: PatternSection,
   seed: string,
 ): Promise<RankedCandidate[]> {
   const isInExamMock = sql`exists (
@@ -193,7 +193,7 @@ export function listCandidates(
       select id, dense_rank() over (
         partition by topic_id order by hashtext(coalesce(group_id, id) || ${seed})) as unit_rank
       from questions where ${matchCandidates(mock, sources)}
-    ) ranked where unit_rank <= ${MAX_CANDIDATE_UNITS_PER_TOPIC})`;
+    ) ranked where unit_rank <= ${questionCount + SPARE_UNITS_PER_TOPIC})`;
   return executor
     .select({
       ...slotColumns,
