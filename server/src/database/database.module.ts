@@ -1,4 +1,4 @@
-import { Global, Inject, Module, type OnApplicationShutdown } from '@nestjs/common';
+import { Global, Inject, Logger, Module, type OnApplicationShutdown } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import type { ServerConfig } from '../config/server-config.js';
 import { openDatabase, type Database } from './database.js';
@@ -16,7 +16,11 @@ export function InjectDatabase(): ParameterDecorator {
       provide: DATABASE,
       inject: [ConfigService],
       useFactory: (config: ConfigService<ServerConfig, true>): Database =>
-        openDatabase(config.get('DATABASE_URL'), config.get('DATABASE_POOL_SIZE')),
+        openDatabase(
+          config.get('DATABASE_URL'),
+          config.get('DATABASE_POOL_SIZE'),
+          new Logger('Database'),
+        ),
     },
   ],
   exports: [DATABASE],

@@ -1,4 +1,3 @@
-import { Logger } from '@nestjs/common';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
@@ -15,7 +14,12 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database or an open transaction. Every repository function takes one first. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
-export function openDatabase(databaseUrl: string, poolSize?: number): Database {
+/** `logger` is a parameter so that worker threads and commands do not load NestJS (about 0.4 s). */
+export function openDatabase(
+  databaseUrl: string,
+  poolSize?: number,
+  logger: Pick<Console, 'warn'> = console,
+): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
@@ -23,7 +27,7 @@ export function openDatabase(databaseUrl: string, poolSize?: number): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without these listeners, a connection that PostgreSQL closes would terminate the process.
-  const logError = (error: Error): void => new Logger('Database').warn(error.message);
+  const logError = (error: Error): void => logger.warn(error.message);
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
   return drizzle({ client: pool, casing: 'snake_case' });

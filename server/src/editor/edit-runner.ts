@@ -1,12 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
 import { Clock } from '../common/clock.js';
 import type { Database, Executor } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
-import { liveExams } from '../database/schema/live.js';
 import { ApiError } from '../http/api-error.js';
-import { freezeLiveExam } from '../live/freeze-live-exam.js';
-import { matchUnfrozenOpenExams } from '../live/live-exams.repository.js';
+import { freezeOpenedExams, lockEdits } from './edit-guards.js';
 
 export interface EditContext {
   transaction: Executor;
@@ -37,22 +34,8 @@ export class EditRunner {
   }
 }
 
-/** Waits for the running edit, on any replica, and blocks others until the transaction ends. */
-export async function lockEdits(transaction: Executor): Promise<void> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('editor'))`);
-}
-
 export function requireRevision(storedRevision: number, revision: number): void {
   if (storedRevision !== revision) {
     throw new ApiError('edit_conflict', `revision is ${revision}, but ${storedRevision} is stored`);
   }
-}
-
-/** An edit made after `startsAt` must not reach the paper, even if the scheduled job is late. */
-export async function freezeOpenedExams(transaction: Executor, now: Date): Promise<void> {
-  const openedExams = await transaction
-    .select({ id: liveExams.id })
-    .from(liveExams)
-    .where(matchUnfrozenOpenExams(now));
-  for (const liveExam of openedExams) await freezeLiveExam(transaction, liveExam.id);
 }

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import type { Executor } from '../database/database.js';
 import { topics } from '../database/schema/content.js';
-import { freezeOpenedExams, lockEdits } from '../editor/edit-runner.js';
+import { freezeOpenedExams, lockEdits } from '../editor/edit-guards.js';
 import { writeQuestions, type QuestionDraft } from '../editor/questions/write-questions.js';
 import { planImport } from './plan/plan-import.js';
 import type { ImportOptions, ImportReport } from './question-import.schemas.js';

@@ -141,9 +141,9 @@ function mergeDraft(
     figure = stored?.content.stimulus?.figure,
   } = draft.content.stimulus ?? {};
   const stimulus = passage || table || figure ? { passage, table, figure } : undefined;
-  // The JSON round trip removes undefined values, as jsonb does, so that contents compare equal.
-  const contentJson = JSON.stringify({ ...draft.content, stimulus });
-  const content = JSON.parse(contentJson) as QuestionContent;
+  const merged = { ...draft.content, stimulus };
+  // The JSON round trip removes undefined values, as jsonb does, for the comparison with `stored`.
+  const content = stored ? (JSON.parse(JSON.stringify(merged)) as QuestionContent) : merged;
   return { id, externalId, groupId, topicId: draft.topicId, level: draft.level, content };
 }
 

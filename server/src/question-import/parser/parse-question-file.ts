@@ -8,7 +8,6 @@ import { formatStimulusCells, getDefectColumn } from './content-cells.js';
 import { Header } from './header.js';
 import { detectLanguage, parseQuestion, type ParsedQuestion } from './parse-question.js';
 import { readCsv } from './read-csv.js';
-import { readXlsx } from './read-xlsx.js';
 import { hasText, HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow } from './sheet.js';
 import { SourceRow } from './source-row.js';
 
@@ -52,7 +51,10 @@ async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE)
     throw new UnreadableFileError({ code: 'unsupported_format' });
-  return signature === ZIP_SIGNATURE ? readXlsx(bytes) : [readCsv(bytes)];
+  if (signature !== ZIP_SIGNATURE) return [readCsv(bytes)];
+  // The workbook library is large, so a CSV import does not load it.
+  const { readXlsx } = await import('./read-xlsx.js');
+  return readXlsx(bytes);
 }
 
 function findTables(sheets: Sheet[], log: IssueLog): QuestionTable[] {

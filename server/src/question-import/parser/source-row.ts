@@ -30,7 +30,8 @@ export class SourceRow {
     private readonly log: IssueLog,
   ) {
     for (const [index, column] of header.columnsByIndex) {
-      let text = cleanText(sheetRow.texts[index] ?? '');
+      if (!sheetRow.texts[index]) continue;
+      let text = cleanText(sheetRow.texts[index]);
       if (text.startsWith(LITERAL_PREFIX)) {
         text = text.slice(LITERAL_PREFIX.length).trim();
         this.literalColumns.push(column);
