@@ -3,7 +3,10 @@ import { FlatList, type FlatListProps } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useRefresh } from '../hooks/use-refresh';
 import { Button } from './button';
-import { screenContentStyle } from './screen';
+import { screenListProps } from './screen';
+
+/** The visible screen and three on each side. FlatList's default of 21 mounts over 100 cards. */
+const MOUNTED_SCREEN_COUNT = 7;
 
 /** The fields of an RTK Query infinite query hook result that `PagedList` reads. */
 export interface PagedQueryResult {
@@ -25,8 +28,10 @@ export function PagedList<Item>({
   };
   return (
     <FlatList
-      contentContainerStyle={screenContentStyle}
+      testID="paged-list"
+      {...screenListProps}
       keyboardShouldPersistTaps="handled"
+      windowSize={MOUNTED_SCREEN_COUNT}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListFooterComponent={

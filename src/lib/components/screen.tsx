@@ -48,7 +48,7 @@ interface ScreenContentProps extends ScrollViewProps {
   onRefresh?: () => unknown;
 }
 
-/** The scrolling body of a `Screen`. A FlatList takes `screenContentStyle` instead. */
+/** The scrolling body of a `Screen`. A FlatList takes `screenListProps` instead. */
 export function ScreenContent({
   onRefresh,
   contentContainerStyle,
@@ -60,7 +60,7 @@ export function ScreenContent({
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[screenContentStyle, contentContainerStyle]}
+      contentContainerStyle={[styles.content, styles.contentGap, contentContainerStyle]}
       refreshControl={
         onRefresh && (
           <RefreshControl
@@ -92,16 +92,32 @@ export function ScreenFooter({
   );
 }
 
+function ListSeparator(): ReactElement {
+  return <View style={styles.listSeparator} />;
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: {
     flexGrow: 1,
-    gap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  contentGap: { gap: spacing.md },
+  listSeparator: { height: spacing.md },
+  listHeader: { marginBottom: spacing.md },
+  listFooter: { marginTop: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
 });
 
-export const screenContentStyle = styles.content;
+/**
+ * The spacing of `ScreenContent`, for a FlatList. It uses no `gap`: when the scroll offset falls
+ * between two cells, FlatList finds no visible cell and mounts every row from index 0.
+ */
+export const screenListProps = {
+  contentContainerStyle: styles.content,
+  ItemSeparatorComponent: ListSeparator,
+  ListHeaderComponentStyle: styles.listHeader,
+  ListFooterComponentStyle: styles.listFooter,
+};

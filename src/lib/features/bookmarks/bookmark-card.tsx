@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import type { SolvedQuestion } from '@/src/lib/api/api';
+import type { Bookmark } from '@/src/lib/api/api';
 import { Banner } from '@/src/lib/components/banner';
 import { Button, IconButton } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
@@ -22,12 +22,16 @@ import { ReportButton } from '../reports/report-button';
 const PREVIEW_LINE_COUNT = 3;
 
 interface BookmarkCardProps {
-  question: SolvedQuestion;
-  onRemove: () => void;
+  bookmark: Bookmark;
+  onRemove: (bookmark: Bookmark) => void;
 }
 
 /** A preview of the stem that expands to the full question and its solution. */
-export function BookmarkCard({ question, onRemove }: BookmarkCardProps): ReactElement {
+export const BookmarkCard = memo(function BookmarkCard({
+  bookmark,
+  onRemove,
+}: BookmarkCardProps): ReactElement {
+  const { question } = bookmark;
   const { t } = useTranslation();
   const uiLanguage = useLanguage();
   const [language, setLanguage] = useQuestionLanguage(question.id, uiLanguage);
@@ -51,7 +55,7 @@ export function BookmarkCard({ question, onRemove }: BookmarkCardProps): ReactEl
           icon="bookmark-remove-outline"
           color="textMuted"
           label={t('bookmarks.remove')}
-          onPress={onRemove}
+          onPress={() => onRemove(bookmark)}
         />
       </Row>
       {isExpanded ? (
@@ -99,7 +103,7 @@ export function BookmarkCard({ question, onRemove }: BookmarkCardProps): ReactEl
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },

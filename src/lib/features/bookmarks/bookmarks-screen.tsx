@@ -52,9 +52,7 @@ export function BookmarksScreen(): ReactElement {
             query={filteredQuery}
             data={items}
             keyExtractor={({ question }) => question.id}
-            renderItem={({ item }) => (
-              <BookmarkCard question={item.question} onRemove={() => removeWithUndo(item)} />
-            )}
+            renderItem={({ item }) => <BookmarkCard bookmark={item} onRemove={removeWithUndo} />}
             ListEmptyComponent={
               <EmptyState
                 illustration="bookmark"

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, type Bookmark } from '@/src/lib/api/api';
 import { pagedApi } from '@/src/lib/api/paged-endpoints';
@@ -62,26 +62,32 @@ export function useBookmarkActions(): BookmarkActions {
   // Requests are serialized, so that an undo cannot reach the server before its removal.
   const lastRequest = useRef<Promise<unknown>>(Promise.resolve());
 
-  const changeBookmark = (change: BookmarkChange): void => {
-    const revertPatches = dispatch(patchCachedResponses(change));
-    lastRequest.current = lastRequest.current
-      .then(() => dispatch(sendChange(change)))
-      .catch((error: unknown) => {
-        revertPatches();
-        showSnackbar({ message: t('bookmarks.failed', { reason: getErrorMessage(t, error) }) });
-      });
-  };
+  const changeBookmark = useCallback(
+    (change: BookmarkChange): void => {
+      const revertPatches = dispatch(patchCachedResponses(change));
+      lastRequest.current = lastRequest.current
+        .then(() => dispatch(sendChange(change)))
+        .catch((error: unknown) => {
+          revertPatches();
+          showSnackbar({ message: t('bookmarks.failed', { reason: getErrorMessage(t, error) }) });
+        });
+    },
+    [dispatch, showSnackbar, t],
+  );
 
-  const removeWithUndo = ({ question, createdAt }: Bookmark): void => {
-    changeBookmark({ questionId: question.id, isBookmarked: false });
-    showSnackbar({
-      message: t('bookmarks.removed'),
-      action: {
-        label: t('bookmarks.undo'),
-        onPress: () => changeBookmark({ questionId: question.id, isBookmarked: true, createdAt }),
-      },
-    });
-  };
+  const removeWithUndo = useCallback(
+    ({ question, createdAt }: Bookmark): void => {
+      changeBookmark({ questionId: question.id, isBookmarked: false });
+      showSnackbar({
+        message: t('bookmarks.removed'),
+        action: {
+          label: t('bookmarks.undo'),
+          onPress: () => changeBookmark({ questionId: question.id, isBookmarked: true, createdAt }),
+        },
+      });
+    },
+    [changeBookmark, showSnackbar, t],
+  );
 
   return { changeBookmark, removeWithUndo };
 }

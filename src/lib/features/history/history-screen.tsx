@@ -12,7 +12,7 @@ import { QueryState } from '@/src/lib/components/query-state';
 import { Screen } from '@/src/lib/components/screen';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useServerTime } from '@/src/lib/hooks/use-server-time';
-import { formatRelativeDate, MINUTE_MS, type Timestamp } from '@/src/lib/i18n/format';
+import { formatRelativeDate, getIstDayStartMs, MINUTE_MS } from '@/src/lib/i18n/format';
 import { ResultRow } from '../results/result-row';
 
 const kindIcons: Record<AttemptKind, IconName> = {
@@ -23,16 +23,16 @@ const kindIcons: Record<AttemptKind, IconName> = {
   retry: 'restore',
 };
 
-function groupByDate(
-  results: ResultSummary[],
-  formatDate: (timestamp: Timestamp) => string,
-): [date: string, results: ResultSummary[]][] {
-  const resultsByDate = new Map<string, ResultSummary[]>();
+/** A list item is a whole day, so FlatList's default of 10 items could be 100 rows. */
+const DAYS_PER_RENDER = 3;
+
+function groupByDay(results: ResultSummary[]): [dayStartMs: number, results: ResultSummary[]][] {
+  const resultsByDay = new Map<number, ResultSummary[]>();
   for (const result of results) {
-    const date = formatDate(result.submittedAt);
-    resultsByDate.set(date, [...(resultsByDate.get(date) ?? []), result]);
+    const dayStartMs = getIstDayStartMs(result.submittedAt);
+    resultsByDay.set(dayStartMs, [...(resultsByDay.get(dayStartMs) ?? []), result]);
   }
-  return [...resultsByDate];
+  return [...resultsByDay];
 }
 
 export function HistoryScreen(): ReactElement {
@@ -45,14 +45,13 @@ export function HistoryScreen(): ReactElement {
         {({ pages }) => (
           <PagedList
             query={resultsQuery}
-            data={groupByDate(
-              pages.flatMap((page) => page.items),
-              (timestamp) => formatRelativeDate(t, timestamp, nowMs),
-            )}
-            keyExtractor={([date]) => date}
-            renderItem={({ item: [date, results] }) => (
+            data={groupByDay(pages.flatMap((page) => page.items))}
+            initialNumToRender={DAYS_PER_RENDER}
+            maxToRenderPerBatch={DAYS_PER_RENDER}
+            keyExtractor={([dayStartMs]) => String(dayStartMs)}
+            renderItem={({ item: [dayStartMs, results] }) => (
               <Column gap="sm">
-                <SectionHeader title={date} />
+                <SectionHeader title={formatRelativeDate(t, dayStartMs, nowMs)} />
                 <ListGroup>
                   {results.map((result) => (
                     <ResultRow

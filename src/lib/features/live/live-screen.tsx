@@ -8,7 +8,7 @@ import { EmptyState } from '@/src/lib/components/empty-state';
 import { Column } from '@/src/lib/components/layout';
 import { SectionHeader } from '@/src/lib/components/list';
 import { QueryState } from '@/src/lib/components/query-state';
-import { screenContentStyle } from '@/src/lib/components/screen';
+import { screenListProps } from '@/src/lib/components/screen';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { TabScreen } from '../shell/tab-screen';
 import { LiveExamCard } from './live-exam-card';
@@ -60,7 +60,7 @@ function LiveExamList({
   return (
     <FlatList
       data={[...running, ...upcoming, ...past]}
-      contentContainerStyle={screenContentStyle}
+      {...screenListProps}
       {...refreshProps}
       ListHeaderComponent={hasOnlyPastExams ? <Card>{emptyState}</Card> : null}
       ListEmptyComponent={emptyState}

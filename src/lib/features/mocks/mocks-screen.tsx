@@ -6,7 +6,7 @@ import { EmptyState } from '@/src/lib/components/empty-state';
 import { Column } from '@/src/lib/components/layout';
 import { ListGroup, SectionHeader } from '@/src/lib/components/list';
 import { QueryState } from '@/src/lib/components/query-state';
-import { screenContentStyle } from '@/src/lib/components/screen';
+import { screenListProps } from '@/src/lib/components/screen';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { useTargetExams } from '../profile/use-target-exams';
 import { TabScreen } from '../shell/tab-screen';
@@ -56,7 +56,7 @@ function MockList({
       data={groups}
       keyExtractor={(group) => String(group.examId)}
       initialNumToRender={3}
-      contentContainerStyle={screenContentStyle}
+      {...screenListProps}
       {...refreshProps}
       renderItem={({ item }) => (
         <Column gap="sm">

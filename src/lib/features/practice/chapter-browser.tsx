@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { PracticeSubject } from '@/src/lib/api/api';
 import { EmptyState } from '@/src/lib/components/empty-state';
-import { screenContentStyle } from '@/src/lib/components/screen';
+import { screenListProps } from '@/src/lib/components/screen';
 import { SearchField } from '@/src/lib/components/search-field';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { spacing } from '@/src/lib/theme/tokens';
@@ -48,7 +48,7 @@ export function ChapterBrowser({
           initialNumToRender={5}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          contentContainerStyle={screenContentStyle}
+          {...screenListProps}
           {...refreshProps}
           renderItem={({ item }) => <ChapterCard chapter={item} />}
           ListEmptyComponent={

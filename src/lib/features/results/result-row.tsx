@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { ResultSummary } from '@/src/lib/api/api';
@@ -17,7 +17,11 @@ interface ResultRowProps {
   hidesDate?: boolean;
 }
 
-export function ResultRow({ result, icon, hidesDate = false }: ResultRowProps): ReactElement {
+export const ResultRow = memo(function ResultRow({
+  result,
+  icon,
+  hidesDate = false,
+}: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const date = useServerTimeSelector((timeMs) => formatRelativeDate(t, result.submittedAt, timeMs));
@@ -36,4 +40,4 @@ export function ResultRow({ result, icon, hidesDate = false }: ResultRowProps): 
       onPress={() => router.push(`/result/${result.id}`)}
     />
   );
-}
+});

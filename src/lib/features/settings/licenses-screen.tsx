@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { ListGroup, ListRow } from '@/src/lib/components/list';
-import { Screen, screenContentStyle } from '@/src/lib/components/screen';
+import { Screen, screenListProps } from '@/src/lib/components/screen';
 import { SearchField } from '@/src/lib/components/search-field';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { spacing } from '@/src/lib/theme/tokens';
@@ -28,7 +28,7 @@ export function LicensesScreen(): ReactElement {
         keyExtractor={({ name }) => name}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={12}
-        contentContainerStyle={[screenContentStyle, styles.list]}
+        {...screenListProps}
         renderItem={({ item: { name, license } }) => (
           <ListGroup>
             <ListRow
@@ -54,5 +54,4 @@ export function LicensesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  list: { gap: spacing.sm },
 });

@@ -14,7 +14,7 @@ import { Button, IconButton } from '@/src/lib/components/button';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { SectionHeader } from '@/src/lib/components/list';
 import { QueryState } from '@/src/lib/components/query-state';
-import { Screen, screenContentStyle, ScreenFooter } from '@/src/lib/components/screen';
+import { Screen, screenListProps, ScreenFooter } from '@/src/lib/components/screen';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { CatalogEntryRow } from './catalog-entry-row';
@@ -73,7 +73,7 @@ function TopicList({ chapter }: { chapter: CatalogChapter }): ReactElement {
     <>
       <FlatList
         data={chapter.topics}
-        contentContainerStyle={screenContentStyle}
+        {...screenListProps}
         ListHeaderComponent={
           chapter.topics.length > 0 ? <SectionHeader title={t('editorCatalog.topics')} /> : null
         }

@@ -11,7 +11,7 @@ import { Button } from '@/src/lib/components/button';
 import { Chip, ChipRow } from '@/src/lib/components/chip';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { QueryState } from '@/src/lib/components/query-state';
-import { Screen, screenContentStyle, ScreenFooter } from '@/src/lib/components/screen';
+import { Screen, screenListProps, ScreenFooter } from '@/src/lib/components/screen';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { useLanguage } from '@/src/lib/i18n/use-language';
@@ -72,7 +72,7 @@ function ChapterList({
       <FlatList
         {...refreshProps}
         data={subject.chapters}
-        contentContainerStyle={screenContentStyle}
+        {...screenListProps}
         renderItem={({ item }) => (
           <CatalogEntryRow entry={item} onPress={() => openChapter(item)} />
         )}

@@ -7,7 +7,7 @@ import { Chip } from '@/src/lib/components/chip';
 import { Icon } from '@/src/lib/components/icon';
 import { Column, Row } from '@/src/lib/components/layout';
 import { SectionHeader } from '@/src/lib/components/list';
-import { screenContentStyle } from '@/src/lib/components/screen';
+import { screenListProps } from '@/src/lib/components/screen';
 import { Text } from '@/src/lib/components/text';
 import { formatNumber } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
@@ -50,7 +50,7 @@ export function DryRunList({
     <FlatList
       tabIndex={0}
       data={tab?.items}
-      contentContainerStyle={screenContentStyle}
+      {...screenListProps}
       ListHeaderComponent={
         <Column gap="md">
           {children}

@@ -13,7 +13,7 @@ import { Chip, ChipRow } from '@/src/lib/components/chip';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { Column, Row } from '@/src/lib/components/layout';
 import { QueryState } from '@/src/lib/components/query-state';
-import { Screen, screenContentStyle, ScreenFooter } from '@/src/lib/components/screen';
+import { Screen, screenListProps, ScreenFooter } from '@/src/lib/components/screen';
 import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
@@ -42,7 +42,7 @@ export function EditorMockListScreen(): ReactElement {
               (first, second) => getAttentionRank(first) - getAttentionRank(second),
             )}
             keyExtractor={(mock) => mock.id}
-            contentContainerStyle={screenContentStyle}
+            {...screenListProps}
             {...refreshProps}
             renderItem={({ item }) => <MockCard mock={item} />}
             ListEmptyComponent={

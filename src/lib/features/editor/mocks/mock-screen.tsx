@@ -10,7 +10,7 @@ import { EmptyState } from '@/src/lib/components/empty-state';
 import { Icon } from '@/src/lib/components/icon';
 import { Column, Row } from '@/src/lib/components/layout';
 import { QueryState } from '@/src/lib/components/query-state';
-import { Screen, screenContentStyle } from '@/src/lib/components/screen';
+import { Screen, screenListProps } from '@/src/lib/components/screen';
 import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
@@ -69,7 +69,7 @@ function MockQuestions({ mock }: { mock: EditorMock }): ReactElement {
         key={section?.id}
         data={section?.questions}
         keyExtractor={(question) => question.id}
-        contentContainerStyle={screenContentStyle}
+        {...screenListProps}
         ListHeaderComponent={<MockOverview mock={mock} />}
         ListEmptyComponent={
           <EmptyState

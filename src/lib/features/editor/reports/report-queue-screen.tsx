@@ -8,7 +8,7 @@ import { Card } from '@/src/lib/components/card';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { Row } from '@/src/lib/components/layout';
 import { QueryState } from '@/src/lib/components/query-state';
-import { Screen, screenContentStyle } from '@/src/lib/components/screen';
+import { Screen, screenListProps } from '@/src/lib/components/screen';
 import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
@@ -26,7 +26,7 @@ export function ReportQueueScreen(): ReactElement {
         {({ items, questionCount }) => (
           <FlatList
             {...refreshProps}
-            contentContainerStyle={screenContentStyle}
+            {...screenListProps}
             data={items}
             keyExtractor={(item) => item.questionId}
             renderItem={({ item }) => <QueueCard item={item} />}
