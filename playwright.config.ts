@@ -40,6 +40,7 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'e2e', testMatch: '*.test.ts' },
+    { name: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
     ...(['en', 'hi'] as const).map((language) => ({
       name: `screenshots-${language}`,
       testMatch: '*.scenario.ts',

@@ -8,6 +8,7 @@ import type { Plan } from '../src/subscription/subscription.schemas.js';
 import type { AdjustableClock } from './adjustable-clock.js';
 import { listAnswerKeys } from './answer-keys.js';
 import type { FakeSmtpServer } from './fake-smtp-server.js';
+import { copyResult, insertTestBookmarks } from './test-history.js';
 import { insertTestLiveExam } from './test-live-exams.js';
 import { signInTestUser } from './test-users.js';
 
@@ -58,6 +59,16 @@ export function createControlServer({
 
   server.get<{ Params: { id: string } }>('/attempts/:id/keys', ({ params }) =>
     listAnswerKeys(database, params.id),
+  );
+
+  server.post<{ Params: { id: string }; Body: { count: number } }>(
+    '/attempts/:id/copies',
+    ({ params, body }) => copyResult(database, params.id, body.count),
+  );
+
+  server.post<{ Params: { id: string }; Body: { count: number } }>(
+    '/users/:id/bookmarks',
+    ({ params, body }) => insertTestBookmarks(database, params.id, body.count, clock.now()),
   );
 
   return server;
