@@ -45,7 +45,7 @@ export function QuestionForm({
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const [preview, setPreview] = useState<PreviewQuestion>();
-  const { form, isOutdated, isConflictVisible, dismissConflict, save, showDefects } =
+  const { form, isOutdated, hasDefects, isConflictVisible, dismissConflict, save, showDefects } =
     useQuestionForm({ question, onSave, refetch }, () =>
       question ? scrollRef.current?.scrollToEnd() : scrollRef.current?.scrollTo({ y: 0 }),
     );
@@ -110,7 +110,7 @@ export function QuestionForm({
             <Button
               fill
               label={t('editorQuestions.change.published.action')}
-              onPress={question?.isComplete ? onPublish : showDefects}
+              onPress={hasDefects ? showDefects : onPublish}
             />
           ) : (
             <Button

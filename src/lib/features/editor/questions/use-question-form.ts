@@ -30,6 +30,8 @@ export interface QuestionFormState {
   form: UseFormReturn<QuestionFormValues>;
   /** True when the server has a newer revision than the one that the typed changes started from. */
   isOutdated: boolean;
+  /** Whether the stored question lacks something that publishing needs. */
+  hasDefects: boolean;
   isConflictVisible: boolean;
   dismissConflict: () => void;
   /** With `overwrite`, replaces the newest revision instead of failing with a conflict. */
@@ -51,6 +53,9 @@ export function useQuestionForm(
   const baseRevision = baseQuestion?.revision ?? 0;
   const latestRevision = Math.max(question?.revision ?? 0, baseRevision);
   if (latestRevision > baseRevision && !isDirty) setBaseQuestion(question);
+
+  // After a save, the response is newer than `question` until its refetch arrives.
+  const defects = (latestRevision > baseRevision ? question : baseQuestion)?.defects ?? [];
 
   const showFieldErrors = (codesByPath: [path: string, code: string][]): void => {
     codesByPath.forEach(([path, code], index) => {
@@ -88,6 +93,7 @@ export function useQuestionForm(
   return {
     form,
     isOutdated: latestRevision > baseRevision && !isSubmitting,
+    hasDefects: defects.length > 0,
     isConflictVisible,
     dismissConflict: () => setIsConflictVisible(false),
     save: (options) => {
@@ -109,7 +115,7 @@ export function useQuestionForm(
     },
     showDefects: () => {
       showSnackbar({ message: t('errors.question_incomplete') });
-      showFieldErrors(question?.defects.map(({ path, code }) => [path, code]) ?? []);
+      showFieldErrors(defects.map(({ path, code }) => [path, code]));
     },
   };
 }
