@@ -50,7 +50,6 @@ export const questionSummarySchema = z
     updatedAt: timestampOutputSchema,
   })
   .meta({ id: 'QuestionSummary' });
-export type QuestionSummary = z.input<typeof questionSummarySchema>;
 
 export const questionPageSchema = z
   .object({
