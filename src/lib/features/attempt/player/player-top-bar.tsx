@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/src/lib/components/button';
@@ -29,7 +29,7 @@ interface PlayerTopBarProps {
   onOpenPalette: () => void;
 }
 
-export function PlayerTopBar({
+export const PlayerTopBar = memo(function PlayerTopBar({
   header,
   groupEndMs,
   onLeave,
@@ -55,7 +55,7 @@ export function PlayerTopBar({
       <IconButton icon="view-grid-outline" label={t('attempt.palette')} onPress={onOpenPalette} />
     </TopBar>
   );
-}
+});
 
 function Timer({ endTimeMs }: { endTimeMs: number }): ReactElement {
   const { t } = useTranslation();

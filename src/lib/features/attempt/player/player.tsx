@@ -57,6 +57,8 @@ export function Player({ header, progress, paper, openGroupIndex }: PlayerProps)
   const showSnackbar = useSnackbar();
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
   const closeOverlay = (): void => setOverlay(null);
+  const openPalette = useCallback(() => setOverlay('palette'), []);
+  const confirmLeaving = useCallback(() => setOverlay('leave'), []);
 
   const attemptId = header.id;
   const layouts = useMemo(() => createSectionLayouts(paper), [paper]);
@@ -70,7 +72,7 @@ export function Player({ header, progress, paper, openGroupIndex }: PlayerProps)
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useVisitTracking(attemptId, questionId);
-  useBackHandler(useIsFocused(), () => setOverlay('leave'));
+  useBackHandler(useIsFocused(), confirmLeaving);
   useGroupChangeEffect(openGroupIndex, () => {
     closeOverlay();
     playHaptic('warning');
@@ -105,7 +107,7 @@ export function Player({ header, progress, paper, openGroupIndex }: PlayerProps)
     if (isLastGroup) return { label: t('attempt.submit'), onPress: () => setOverlay('submit') };
     if (canFinishGroup)
       return { label: t('attempt.finishSection'), onPress: () => setOverlay('finishGroup') };
-    return { label: t('attempt.review'), onPress: () => setOverlay('palette') };
+    return { label: t('attempt.review'), onPress: openPalette };
   };
 
   return (
@@ -114,8 +116,8 @@ export function Player({ header, progress, paper, openGroupIndex }: PlayerProps)
         <PlayerTopBar
           header={header}
           groupEndMs={groupEndMs}
-          onLeave={() => setOverlay('leave')}
-          onOpenPalette={() => setOverlay('palette')}
+          onLeave={confirmLeaving}
+          onOpenPalette={openPalette}
         />
       }
     >

@@ -1,5 +1,5 @@
-import { useCallback, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/src/lib/components/badge';
 import { Row } from '@/src/lib/components/layout';
@@ -37,9 +37,14 @@ export function QuestionPane({
     [onChangeAnswer],
   );
 
+  // Scrolling back is cheaper than mounting the views again for each question.
+  const scrollRef = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [question.id]);
+
   return (
-    // The key resets the scroll position for each question.
-    <ScreenContent key={question.id} contentContainerStyle={styles.content}>
+    <ScreenContent ref={scrollRef} contentContainerStyle={styles.content}>
       <Row wrap justify="space-between" gap="xs">
         <Row>
           <Heading variant="body" style={styles.number}>
