@@ -354,7 +354,8 @@ CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("question_id","
 CREATE INDEX "reports_user_id_created_at_index" ON "reports" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_resolved_by_index" ON "reports" USING btree ("resolved_by");--> statement-breakpoint
 CREATE INDEX "answer_history_attempt_id_index" ON "answer_history" USING btree ("attempt_id");--> statement-breakpoint
-CREATE INDEX "answer_history_user_id_topic_id_index" ON "answer_history" USING btree ("user_id","topic_id");--> statement-breakpoint
+CREATE INDEX "answer_history_topic_totals" ON "answer_history" USING btree ("user_id","topic_id","is_analyzed","is_correct","answered_at","time_spent_ms");--> statement-breakpoint
+CREATE INDEX "answer_history_user_id_question_id_answered_at_index" ON "answer_history" USING btree ("user_id","question_id","answered_at");--> statement-breakpoint
 CREATE INDEX "bookmarks_user_id_created_at_index" ON "bookmarks" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "redemptions_user_id_index" ON "redemptions" USING btree ("user_id");--> statement-breakpoint
 CREATE VIEW "public"."graded_questions" AS (

@@ -11,6 +11,7 @@ import { createOutlineView } from '../exams/outline-view.js';
 import { ApiError } from '../http/api-error.js';
 import { admitParticipants, type LiveEntry } from '../live/admit-participants.js';
 import { recordLevelUnlock } from '../practice/level-progress.repository.js';
+import { recordAnswerHistory } from '../scoring/answer-history.repository.js';
 import { scoreAttempts, scoreDueAttemptsOfUser } from '../scoring/scoring.repository.js';
 import { PaperCache, type EncodedPaper } from '../snapshots/paper-cache.js';
 import { AttemptLoader } from './attempt-loader.js';
@@ -140,6 +141,8 @@ export class AttemptsService {
       if (attempt.kind !== 'live') await scoreAttempts(transaction, eq(attempts.id, attemptId));
       if (attempt.kind === 'practice') await recordLevelUnlock(transaction, attempt);
     });
+    // Recording now spares the next practice set, daily test or analysis that work.
+    await recordAnswerHistory(this.database, userId, now);
     return this.getAttempt(userId, attemptId);
   }
 

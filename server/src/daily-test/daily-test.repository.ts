@@ -74,13 +74,14 @@ export async function selectFreshQuestionIds(
         select id from questions
         where topic_id = topic.id and ${isAvailable}
           and level = any(${sql.param(query.levels)}) and id <> all(${sql.param(query.excludedIds)})
-          and id not in (
-            select question_id from answer_history
-            where user_id = ${query.userId} and answered_at >= ${query.answeredSince}
-          )
         order by ${createShuffledOrder(query.seed)}
-        limit ${query.questionCount}
       ) shuffled
+      -- A scalar subquery is evaluated row by row, so the history is probed only up to the limit.
+      where (
+        select max(answered_at) >= ${query.answeredSince} from answer_history
+        where user_id = ${query.userId} and question_id = shuffled.id
+      ) is not true
+      limit ${query.questionCount}
     ) candidate
     order by candidate.turn, topic.position
     limit ${query.questionCount}`);

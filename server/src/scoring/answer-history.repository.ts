@@ -6,7 +6,7 @@ import { scoreDueAttemptsOfUser } from './scoring.repository.js';
 
 /**
  * Brings a user's `answer_history` up to date; call it before reading that table. Recording on
- * read keeps the 100 inserts per participant out of the close of a live exam.
+ * demand keeps the 100 inserts per participant out of the close of a live exam.
  */
 export async function recordAnswerHistory(
   executor: Executor,

@@ -29,7 +29,19 @@ export const answerHistory = pgTable(
     questionId: text().notNull(),
     topicId: text().notNull(),
   },
-  (table) => [index().on(table.attemptId), index().on(table.userId, table.topicId)],
+  (table) => [
+    index().on(table.attemptId),
+    // Holds every column of the per-topic totals, which then need no table access.
+    index('answer_history_topic_totals').on(
+      table.userId,
+      table.topicId,
+      table.isAnalyzed,
+      table.isCorrect,
+      table.answeredAt,
+      table.timeSpentMs,
+    ),
+    index().on(table.userId, table.questionId, table.answeredAt),
+  ],
 );
 
 export const dailyTests = pgTable(
