@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { BilingualText } from '../../common/localized-text.js';
 import { createKeyset, type PageQuery } from '../../common/pagination.js';
 import type { Executor } from '../../database/database.js';
@@ -18,31 +18,18 @@ export interface EditorLiveExamRow extends LiveExam {
   participantCount: number;
 }
 
-export function listEditorLiveExams(
+export async function listEditorLiveExams(
   executor: Executor,
   query: PageQuery,
   condition?: SQL,
 ): Promise<EditorLiveExamRow[]> {
   const keyset = createKeyset(query, liveExams.startsAt, liveExams.id);
-  const isRegistration = eq(liveRegistrations.liveExamId, liveExams.id);
-  const isParticipant = and(
-    eq(attempts.refId, sql`${liveExams.id}::text`),
-    eq(attempts.kind, 'live'),
-    eq(attempts.isCompared, true),
-  );
-  return executor
+  const rows = await executor
     .select({
       ...getTableColumns(liveExams),
       title: mockTests.title,
       examShortName: exams.shortName,
       updatedByName: selectEditorName(liveExams.updatedBy),
-      registeredCount: executor.$count(liveRegistrations, isRegistration),
-      freeRegistrationCount: executor.$count(
-        liveRegistrations,
-        and(isRegistration, eq(liveRegistrations.usedFreeQuota, true)),
-      ),
-      participantCount: sql<number>`coalesce((${liveExams.rankingSummary} ->> 'participantCount')::int,
-        ${executor.$count(attempts, isParticipant)}::int)`,
     })
     .from(liveExams)
     .innerJoin(mockTests, eq(mockTests.id, liveExams.mockTestId))
@@ -50,6 +37,41 @@ export function listEditorLiveExams(
     .where(and(condition, keyset.where))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit);
+
+  // As correlated subqueries, these counts would scan a large exam's rows once per listed exam.
+  const ids = rows.map((row) => row.id);
+  const registrations = await executor
+    .select({
+      id: liveRegistrations.liveExamId,
+      totalCount: count(),
+      freeCount: sql`count(*) filter (where ${liveRegistrations.usedFreeQuota})`.mapWith(Number),
+    })
+    .from(liveRegistrations)
+    .where(inArray(liveRegistrations.liveExamId, ids))
+    .groupBy(liveRegistrations.liveExamId);
+  const unrankedIds = rows.filter((row) => !row.rankingSummary).map((row) => row.id);
+  const entries = await executor
+    .select({ id: attempts.refId, totalCount: count() })
+    .from(attempts)
+    .where(
+      and(
+        inArray(attempts.refId, unrankedIds),
+        eq(attempts.kind, 'live'),
+        eq(attempts.isCompared, true),
+      ),
+    )
+    .groupBy(attempts.refId);
+
+  return rows.map((row) => {
+    const registration = registrations.find(({ id }) => id === row.id);
+    const entry = entries.find(({ id }) => id === row.id);
+    return {
+      ...row,
+      registeredCount: registration?.totalCount ?? 0,
+      freeRegistrationCount: registration?.freeCount ?? 0,
+      participantCount: row.rankingSummary?.participantCount ?? entry?.totalCount ?? 0,
+    };
+  });
 }
 
 function matchRefundedUsers(liveExamId: string): SQL {
