@@ -1,4 +1,4 @@
-import type { EditorLiveExamPage } from '@/src/lib/api/generated-endpoints';
+import type { EditorLiveExamPage, EditorMock } from '@/src/lib/api/generated-endpoints';
 import { callApi, getOpenAttempt } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { chooseFile, selectChoice } from './support/import';
@@ -69,10 +69,11 @@ test('an editor goes from a spreadsheet to a live exam that an aspirant enters',
   });
 
   await test.step('schedule it', async () => {
+    const mock = await callApi<EditorMock>(editor, 'GET', new URL(page.url()).pathname);
     await getButton(page, 'Schedule live').click();
     await getButton(page, 'Schedule').click();
-    // The seeded bank has too few unused questions for a whole paper.
-    await getButton(page, 'Use them').click();
+    // Whether enough unseen questions remain depends on what the demo users have drawn.
+    if (mock.exposedQuestionCount > 0) await getButton(page, 'Use them').click();
     await expect(
       page.getByRole('group', { name: MOCK_TITLE }).getByText(/7:00 pm – 8:30 pm IST/),
     ).toBeVisible();
