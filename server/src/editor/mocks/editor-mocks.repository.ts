@@ -31,8 +31,8 @@ import type { MockCandidate } from '../../mocks/select-mock-questions.js';
 import { isAvailable } from '../../questions/questions.repository.js';
 import { selectEditorName } from '../editor.schemas.js';
 
-/** How many units of each topic are sampled beyond the section's size, for level and variety. */
-const SPARE_UNITS_PER_TOPIC = 30;
+/** How many units of each topic and level are sampled beyond the section's size, for variety. */
+const SPARE_UNITS_PER_SAMPLE = 10;
 
 export interface EditorMockRow extends MockWithPattern, MockWithCounts {
   examShortName: string;
@@ -191,9 +191,11 @@ export function listCandidates(
   const isSampled = sql`${questions.id} in (
     select id from (
       select id, dense_rank() over (
-        partition by topic_id order by hashtext(coalesce(group_id, id) || ${seed})) as unit_rank
+        -- Each level gets its own sample. A group can span levels and must stay whole.
+        partition by topic_id, case when group_id is null then level end
+        order by hashtext(coalesce(group_id, id) || ${seed})) as unit_rank
       from questions where ${matchCandidates(mock, sources)}
-    ) ranked where unit_rank <= ${questionCount + SPARE_UNITS_PER_TOPIC})`;
+    ) ranked where unit_rank <= ${questionCount + SPARE_UNITS_PER_SAMPLE})`;
   return executor
     .select({
       ...slotColumns,
