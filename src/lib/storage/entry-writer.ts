@@ -7,37 +7,35 @@ const RETRY_DELAY_MS = 3000;
 export type StorageEntries = ReadonlyMap<string, unknown>;
 
 interface EntryWriterOptions {
-  /** The entries that storage already holds. */
-  initialEntries: StorageEntries;
   /** Returns false for a key that must stay in storage although it is no longer an entry. */
   canRemove: (key: string) => boolean;
   freeSpace: () => Promise<void>;
   onFailureChange: (hasFailure: boolean) => void;
 }
 
-/** Mirrors a set of entries to AsyncStorage, writing only the values whose identity changed. */
+/** Mirrors entries to AsyncStorage, and retries a failed write until it succeeds. */
 export class EntryWriter {
-  private entries: StorageEntries;
   /** Changes not yet in storage. An undefined value is a removal. */
   private pendingChanges = new Map<string, unknown>();
   private isWriting = false;
   private hasFailure = false;
   private retryTimeoutId?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly options: EntryWriterOptions) {
-    this.entries = options.initialEntries;
-  }
+  constructor(private readonly options: EntryWriterOptions) {}
 
-  update(entries: StorageEntries): void {
+  /** Writes the values whose identity changed, and removes the keys that `entries` lacks. */
+  writeChanges(previousEntries: StorageEntries, entries: StorageEntries): void {
     let hasChanges = false;
-    for (const key of new Set([...entries.keys(), ...this.entries.keys()])) {
+    for (const key of new Set([...entries.keys(), ...previousEntries.keys()])) {
       const value = entries.get(key);
-      if (value !== this.entries.get(key) && (value !== undefined || this.options.canRemove(key))) {
+      if (
+        value !== previousEntries.get(key) &&
+        (value !== undefined || this.options.canRemove(key))
+      ) {
         this.pendingChanges.set(key, value);
         hasChanges = true;
       }
     }
-    this.entries = entries;
     if (hasChanges) {
       void this.flush();
     }

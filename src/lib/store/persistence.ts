@@ -9,13 +9,30 @@ import type { AppThunk, RootState } from './store-types';
 
 const PREFERENCES_KEY = 'preferences';
 const SESSION_KEY = 'session';
+const PERSISTENT_SLICES = ['preferences', 'session', 'attempts'] as const;
 
-function getStorageEntries(state: RootState): StorageEntries {
+function filterChanged<Value>(
+  values: Record<string, Value>,
+  otherValues: Record<string, Value> = {},
+): Record<string, Value> {
+  return Object.fromEntries(
+    Object.entries(values).filter(([key, value]) => value !== otherValues[key]),
+  );
+}
+
+/** Returns the entries of `state`, without the attempts and answers that `otherState` shares. */
+function getStorageEntries(state: RootState, otherState: RootState): StorageEntries {
   const session = selectSession(state);
+  const otherAttempts =
+    selectUserId(otherState) === session?.userId ? otherState.attempts.byId : {};
+  const byId = filterChanged(state.attempts.byId, otherAttempts);
+  for (const [id, attempt] of Object.entries(byId)) {
+    byId[id] = { ...attempt, answers: filterChanged(attempt.answers, otherAttempts[id]?.answers) };
+  }
   return new Map<string, unknown>([
     [PREFERENCES_KEY, state.preferences],
     [SESSION_KEY, session],
-    ...(session ? getAttemptEntries(session.userId, state.attempts) : []),
+    ...(session ? getAttemptEntries(session.userId, { ...state.attempts, byId }) : []),
   ]);
 }
 
@@ -38,7 +55,6 @@ export function restoreState(): AppThunk<Promise<void>> {
 export function createStateWriter(): AppThunk<() => void> {
   return (dispatch, getState, { readCache }) => {
     const writer = new EntryWriter({
-      initialEntries: getStorageEntries(getState()),
       // Signing out empties the store, but the user's unsent answers stay on the device.
       canRemove: (key) => {
         const userId = selectUserId(getState());
@@ -47,6 +63,17 @@ export function createStateWriter(): AppThunk<() => void> {
       freeSpace: () => readCache.evictUnpinned(),
       onFailureChange: (hasFailure) => dispatch(storageFailureChanged(hasFailure)),
     });
-    return () => writer.update(getStorageEntries(getState()));
+    let lastState = getState();
+    return () => {
+      const previousState = lastState;
+      const state = getState();
+      lastState = state;
+      if (PERSISTENT_SLICES.some((slice) => state[slice] !== previousState[slice])) {
+        writer.writeChanges(
+          getStorageEntries(previousState, state),
+          getStorageEntries(state, previousState),
+        );
+      }
+    };
   };
 }
