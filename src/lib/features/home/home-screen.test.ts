@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { launchMock, submitTest } from '@/dev/testing/player-steps';
+import { MOCK_ID } from '@/dev/fake-api/fixtures';
+import { chooseOption, launchMock, startMock, submitTest } from '@/dev/testing/player-steps';
 import { advanceTime, launchApp, press } from '@/dev/testing/test-app';
 
 test('cached Home shows without a network', async () => {
@@ -31,4 +33,25 @@ test('a submitted mock appears in the recent results and in the quota', async ()
   expect(await screen.findByText('7 / 48')).toBeOnTheScreen();
   expect(screen.getByText('4 of 5 left')).toBeOnTheScreen();
   expect(screen.queryByText('Resume test')).toBeNull();
+});
+
+describe('under the Test Player', () => {
+  const HIDDEN = { includeHiddenElements: true };
+
+  async function resumeMockFromHome() {
+    await launchApp('/');
+    act(() => router.push(`/mock/${MOCK_ID}`));
+    await startMock();
+    act(() => router.dismissAll());
+    await press(/Resume test/);
+  }
+
+  test('the resume card ignores an answer until Home is focused again', async () => {
+    await resumeMockFromHome();
+    await chooseOption('A');
+    expect(screen.getByText(/^0 answered/, HIDDEN)).toBeOnTheScreen();
+
+    act(() => router.dismissAll());
+    expect(await screen.findByText(/^1 answered/)).toBeOnTheScreen();
+  });
 });

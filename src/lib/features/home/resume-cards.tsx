@@ -9,7 +9,7 @@ import { Text } from '@/src/lib/components/text';
 import { useRemainingMs } from '@/src/lib/hooks/use-server-time';
 import { formatTimer } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
-import { useAppSelector } from '@/src/lib/store/hooks';
+import { useFocusedSelector } from '@/src/lib/store/use-focused-selector';
 import { useTheme } from '@/src/lib/theme/theme';
 import { spacing } from '@/src/lib/theme/tokens';
 import { selectLocalAttempts } from '../attempt/attempts-slice';
@@ -28,7 +28,7 @@ interface ResumableAttempt extends Pick<Attempt, 'id' | 'kind' | 'title' | 'leve
 
 /** The unfinished attempts on this device and on the server, nearest deadline first. */
 export function ResumeCards(): ReactElement {
-  const localAttempts = useAppSelector(selectLocalAttempts);
+  const localAttempts = useFocusedSelector(selectLocalAttempts);
   const { data, isFetching, isError } = useListOpenAttemptsQuery();
   // A list that is being replaced, or failed to be, can name an attempt that has just finished.
   const serverAttempts = isFetching || isError ? [] : (data?.items ?? []);

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import type { Level } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
 import { IconTile } from '@/src/lib/components/icon';
@@ -9,7 +8,7 @@ import { Column, Row } from '@/src/lib/components/layout';
 import { ProgressBar } from '@/src/lib/components/progress';
 import { Heading, Text } from '@/src/lib/components/text';
 import { useLanguage } from '@/src/lib/i18n/use-language';
-import { useAppSelector } from '@/src/lib/store/hooks';
+import { useFocusedSelector } from '@/src/lib/store/use-focused-selector';
 import { selectLocalAttempts } from '../attempt/attempts-slice';
 import { useStartAttempt } from '../attempt/use-start-attempt';
 import { getChapterIcon } from './catalog-icons';
@@ -62,13 +61,9 @@ export function ChapterCard({ chapter }: { chapter: SubjectChapter }): ReactElem
   const { levels } = chapter;
   const levelRows =
     width / fontScale < MIN_SINGLE_ROW_WIDTH ? [levels.slice(0, 2), levels.slice(2)] : [levels];
-  const resumableLevels = useAppSelector(
-    (state) =>
-      Object.values(selectLocalAttempts(state))
-        .filter(({ header, progress }) => header.refId === chapter.id && !progress.submittedAt)
-        .map(({ header }) => header.level),
-    shallowEqual,
-  );
+  const resumableLevels = Object.values(useFocusedSelector(selectLocalAttempts))
+    .filter(({ header, progress }) => header.refId === chapter.id && !progress.submittedAt)
+    .map(({ header }) => header.level);
 
   return (
     <Card>
