@@ -5,7 +5,6 @@ import {
   useEffect,
   useId,
   useState,
-  useSyncExternalStore,
   type Dispatch,
   type PropsWithChildren,
   type ReactElement,
@@ -14,9 +13,9 @@ import {
 } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal, PortalHost } from '@rn-primitives/portal';
-import { NavigationContext } from 'expo-router/react-navigation';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useBackHandler } from '../hooks/use-back-handler';
+import { useIsScreenFocused } from '../hooks/use-is-screen-focused';
 import { FADE_DURATION_MS } from '../theme/tokens';
 
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -63,22 +62,6 @@ class PortalErrorBoundary extends Component<
   override render(): ReactNode {
     return this.state.hasError ? null : this.props.children;
   }
-}
-
-/** Unlike `useIsFocused`, this also works inside a portal, where it returns true. */
-function useIsScreenFocused(): boolean {
-  const navigation = use(NavigationContext);
-  return useSyncExternalStore(
-    (onChange) => {
-      const removeFocusListener = navigation?.addListener('focus', onChange);
-      const removeBlurListener = navigation?.addListener('blur', onChange);
-      return () => {
-        removeFocusListener?.();
-        removeBlurListener?.();
-      };
-    },
-    () => navigation?.isFocused() ?? true,
-  );
 }
 
 /**

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { SECOND_MS } from '../i18n/format';
 import { useServerClock } from '../services/server-clock';
+import { useIsScreenFocused } from './use-is-screen-focused';
 
 const POLL_INTERVAL_MS = 250;
 
@@ -9,13 +10,18 @@ function subscribeToTicks(onTick: () => void): () => void {
   return () => clearInterval(intervalId);
 }
 
+function subscribeToNothing(): () => void {
+  return () => undefined;
+}
+
 /**
- * Returns `select(serverTimeMs)` and re-renders the caller only when that value changes.
- * `select` must return a primitive that is constant for about a second or longer.
+ * Returns `select(serverTimeMs)` and re-renders the caller only when that value changes while its
+ * screen is focused. `select` must return a primitive that is constant for a second or longer.
  */
 export function useServerTimeSelector<Value>(select: (serverTimeMs: number) => Value): Value {
   const serverClock = useServerClock();
-  return useSyncExternalStore(subscribeToTicks, () => select(serverClock.getTimeMs()));
+  const subscribe = useIsScreenFocused() ? subscribeToTicks : subscribeToNothing;
+  return useSyncExternalStore(subscribe, () => select(serverClock.getTimeMs()));
 }
 
 /** Returns the server's time rounded down to `resolutionMs`, and re-renders at that interval. */
