@@ -5,16 +5,19 @@ export * from './generated-endpoints';
 export const TAG_TYPES = [
   /** The profile, and everything that depends on the quota or the subscription. */
   'Account',
-  /** Everything that changes when an attempt starts or finishes. */
+  /** Everything that changes when an attempt finishes. */
   'Attempts',
   'Bookmarks',
   /** Exams, mocks and questions, which editors change. */
   'Content',
+  /** Everything that changes when an attempt starts: the quota and the attempts in progress. */
+  'OpenAttempts',
   /** The user's own reports. */
   'Reports',
 ] as const;
 
 const PERSISTED = { persistence: 'revalidated' } as const;
+const TEST_TAGS = ['Account', 'Attempts', 'Content', 'OpenAttempts'] as const;
 const READS_CONTENT = { providesTags: ['Content'] } as const;
 const CHANGES_CONTENT = { invalidatesTags: ['Content'] } as const;
 
@@ -25,27 +28,30 @@ export const SPREADSHEET_OPTIONS = { timeoutMs: 120_000 };
 export const api = generatedApi.enhanceEndpoints({
   addTagTypes: TAG_TYPES,
   endpoints: {
-    getProfile: { providesTags: ['Account'], extraOptions: PERSISTED },
+    getProfile: { providesTags: ['Account', 'OpenAttempts'], extraOptions: PERSISTED },
     updateProfile: { invalidatesTags: ['Account'] },
     validateReceipt: { invalidatesTags: ['Account'] },
 
     listExams: { providesTags: ['Content'], extraOptions: PERSISTED },
-    listMocks: { providesTags: ['Account', 'Attempts', 'Content'], extraOptions: PERSISTED },
-    getMock: { providesTags: ['Account', 'Attempts', 'Content'], extraOptions: PERSISTED },
+    listMocks: { providesTags: TEST_TAGS, extraOptions: PERSISTED },
+    getMock: { providesTags: TEST_TAGS, extraOptions: PERSISTED },
 
-    startAttempt: { invalidatesTags: ['Account', 'Attempts'] },
-    listOpenAttempts: { providesTags: ['Attempts'] },
+    startAttempt: { invalidatesTags: ['OpenAttempts'] },
+    listOpenAttempts: { providesTags: ['Attempts', 'OpenAttempts'] },
     getPaper: { providesTags: ['Content'], extraOptions: { persistence: 'immutable' } },
 
-    listLiveExams: { providesTags: ['Account', 'Attempts', 'Content'], extraOptions: PERSISTED },
-    getLiveExam: { providesTags: ['Account', 'Attempts', 'Content'], extraOptions: PERSISTED },
+    listLiveExams: { providesTags: TEST_TAGS, extraOptions: PERSISTED },
+    getLiveExam: { providesTags: TEST_TAGS, extraOptions: PERSISTED },
     registerForLiveExam: { invalidatesTags: ['Account'] },
 
     getPracticeCatalog: {
       providesTags: ['Account', 'Attempts', 'Content'],
       extraOptions: PERSISTED,
     },
-    getDailyTest: { providesTags: ['Account', 'Attempts'], extraOptions: PERSISTED },
+    getDailyTest: {
+      providesTags: ['Account', 'Attempts', 'OpenAttempts'],
+      extraOptions: PERSISTED,
+    },
     getAnalysis: { providesTags: ['Attempts'], extraOptions: PERSISTED },
     addBookmark: { invalidatesTags: ['Bookmarks'] },
     removeBookmark: { invalidatesTags: ['Bookmarks'] },

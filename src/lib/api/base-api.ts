@@ -5,6 +5,9 @@ import { baseQuery } from './base-query';
 export const baseApi = createApi({
   baseQuery,
   endpoints: () => ({}),
+  // By default an invalidation waits until no request is pending, so one stalled request would
+  // leave every screen stale until its timeout.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: 10,
   refetchOnFocus: true,
   refetchOnReconnect: true,

@@ -1,7 +1,6 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { api } from '../api/api';
-import { cacheRevalidationMiddleware } from '../api/cache-revalidation';
 import { connectivityChanged, foregroundChanged } from '../api/device-slice';
 import type { StoreDependencies } from '../api/store-dependencies';
 import { startSyncLoop } from '../features/attempt/sync-loop';
@@ -13,6 +12,7 @@ import type { Services } from '../services/services';
 import { readJson, writeJson } from '../storage/json-storage';
 import { ReadCache } from '../storage/read-cache';
 import { createStateWriter, restoreState } from './persistence';
+import { startCacheRevalidation, startQueryRetries } from './query-listeners';
 import { rootReducer } from './root-reducer';
 import type { AppDispatch, RootState } from './store-types';
 
@@ -45,7 +45,7 @@ export async function startRuntime(services: Services): Promise<AppRuntime> {
         serializableCheck: false,
       })
         .prepend(listeners.middleware)
-        .concat(api.middleware, cacheRevalidationMiddleware),
+        .concat(api.middleware),
   });
 
   await store.dispatch(restoreState()).catch((error: unknown) => {
@@ -53,6 +53,8 @@ export async function startRuntime(services: Services): Promise<AppRuntime> {
   });
   const stopStateWriter = store.subscribe(store.dispatch(createStateWriter()));
   const stopDeviceListeners = subscribeToDevice(store.dispatch, dependencies);
+  startCacheRevalidation(listeners.startListening);
+  startQueryRetries(listeners.startListening);
   startProfileListeners(listeners.startListening);
   store.dispatch(startReceiptRecovery(listeners.startListening));
   store.dispatch(startSyncLoop(listeners.startListening));
