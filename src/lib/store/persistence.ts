@@ -1,6 +1,10 @@
 import { storageFailureChanged } from '../api/device-slice';
 import { selectSession, selectUserId, sessionStarted, type Session } from '../api/session-slice';
 import { getAttemptEntries, restoreAttempts } from '../features/attempt/attempt-storage';
+import {
+  getBookmarkQueueEntries,
+  restoreBookmarkQueue,
+} from '../features/bookmarks/bookmark-storage';
 import { preferencesChanged, type Preferences } from '../features/profile/preferences-slice';
 import { getDeviceLanguage } from '../i18n/i18n';
 import { EntryWriter, type StorageEntries } from '../storage/entry-writer';
@@ -9,7 +13,7 @@ import type { AppThunk, RootState } from './store-types';
 
 const PREFERENCES_KEY = 'preferences';
 const SESSION_KEY = 'session';
-const PERSISTENT_SLICES = ['preferences', 'session', 'attempts'] as const;
+const PERSISTENT_SLICES = ['preferences', 'session', 'attempts', 'bookmarkQueue'] as const;
 
 function filterChanged<Value>(
   values: Record<string, Value>,
@@ -33,10 +37,11 @@ function getStorageEntries(state: RootState, otherState: RootState): StorageEntr
     [PREFERENCES_KEY, state.preferences],
     [SESSION_KEY, session],
     ...(session ? getAttemptEntries(session.userId, { ...state.attempts, byId }) : []),
+    ...(session ? getBookmarkQueueEntries(session.userId, state.bookmarkQueue) : []),
   ]);
 }
 
-/** Loads the preferences, the session and the session user's attempts from storage. */
+/** Loads the preferences, the session and the session user's unsent changes from storage. */
 export function restoreState(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const [preferences, session] = await Promise.all([
@@ -46,6 +51,7 @@ export function restoreState(): AppThunk<Promise<void>> {
     dispatch(preferencesChanged(preferences ?? { language: getDeviceLanguage() }));
     if (session) {
       await dispatch(restoreAttempts(session.userId));
+      await dispatch(restoreBookmarkQueue(session.userId));
       dispatch(sessionStarted(session));
     }
   };

@@ -3,6 +3,7 @@ import { api } from '../api/api';
 import { deviceSlice } from '../api/device-slice';
 import { sessionSlice } from '../api/session-slice';
 import { attemptsSlice } from '../features/attempt/attempts-slice';
+import { bookmarkQueueSlice } from '../features/bookmarks/bookmark-queue-slice';
 import { preferencesSlice } from '../features/profile/preferences-slice';
 import { purchaseSlice } from '../features/subscription/purchase-slice';
 
@@ -13,4 +14,5 @@ export const rootReducer = combineSlices(
   preferencesSlice,
   purchaseSlice,
   attemptsSlice,
+  bookmarkQueueSlice,
 );

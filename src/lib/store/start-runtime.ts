@@ -4,6 +4,7 @@ import { api } from '../api/api';
 import { connectivityChanged, foregroundChanged } from '../api/device-slice';
 import type { StoreDependencies } from '../api/store-dependencies';
 import { startSyncLoop } from '../features/attempt/sync-loop';
+import { startBookmarkSync } from '../features/bookmarks/bookmark-sync';
 import { startReminderListeners } from '../features/live/reminders';
 import { startProfileListeners } from '../features/profile/profile-listeners';
 import { startReceiptRecovery } from '../features/subscription/purchase-thunks';
@@ -58,6 +59,7 @@ export async function startRuntime(services: Services): Promise<AppRuntime> {
   startProfileListeners(listeners.startListening);
   store.dispatch(startReceiptRecovery(listeners.startListening));
   store.dispatch(startSyncLoop(listeners.startListening));
+  store.dispatch(startBookmarkSync(listeners.startListening));
   store.dispatch(startReminderListeners(listeners.startListening));
 
   return {

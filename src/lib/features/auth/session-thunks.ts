@@ -3,6 +3,7 @@ import { selectUserId, sessionEnded, sessionStarted } from '@/src/lib/api/sessio
 import { getUserKeyPrefix, removeByPrefix } from '@/src/lib/storage/json-storage';
 import type { AppThunk } from '@/src/lib/store/store-types';
 import { restoreAttempts } from '../attempt/attempt-storage';
+import { restoreBookmarkQueue } from '../bookmarks/bookmark-storage';
 
 /** Starts or renews the session. Data of a different earlier user leaves the store first. */
 export function startSession(
@@ -14,6 +15,7 @@ export function startSession(
     if (previousUserId !== userId) {
       if (previousUserId !== undefined) dispatch(endSession());
       await dispatch(restoreAttempts(userId));
+      await dispatch(restoreBookmarkQueue(userId));
     }
     dispatch(sessionStarted({ token, userId, email, isOnboarded: !firstSignIn }));
     dispatch(api.util.invalidateTags([...TAG_TYPES]));

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { Bookmark, BookmarkPage, BookmarkSubject } from '@/src/lib/api/api';
-import { useListBookmarkPagesInfiniteQuery } from '@/src/lib/api/paged-endpoints';
+import type { BookmarkSubject } from '@/src/lib/api/api';
 import { Chip, ChipRow } from '@/src/lib/components/chip';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { PagedList } from '@/src/lib/components/paged-list';
@@ -13,28 +12,23 @@ import { formatNumber } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { BookmarkCard } from './bookmark-card';
 import { useBookmarkActions } from './use-bookmark-actions';
-
-/** Returns undefined while no page is loaded. */
-function listBookmarks(data: { pages: BookmarkPage[] } | undefined): Bookmark[] | undefined {
-  return data?.pages.flatMap((page) => page.items);
-}
+import { useBookmarkPages } from './use-bookmark-pages';
 
 export function BookmarksScreen(): ReactElement {
   const { t } = useTranslation();
   const { removeWithUndo } = useBookmarkActions();
   const [selectedSubjectId, setSelectedSubjectId] = useState<string>();
-  const unfilteredQuery = useListBookmarkPagesInfiniteQuery({});
-  const subjects = unfilteredQuery.currentData?.pages[0]?.subjects ?? [];
+  const unfiltered = useBookmarkPages();
+  const { subjects } = unfiltered;
   // Removing the last bookmark of the selected subject clears the filter.
   const subjectId = subjects.find(({ id }) => id === selectedSubjectId)?.id;
-  const filteredQuery = useListBookmarkPagesInfiniteQuery({ subjectId });
+  const filtered = useBookmarkPages(subjectId);
 
   // Until the filtered pages load, which needs a connection, the unfiltered ones supply the list.
-  const loadedMatches = listBookmarks(unfilteredQuery.currentData)?.filter(
+  const loadedMatches = unfiltered.bookmarks?.filter(
     ({ question }) => question.subjectId === subjectId,
   );
-  const bookmarks =
-    listBookmarks(filteredQuery.currentData) ?? (loadedMatches?.length ? loadedMatches : undefined);
+  const bookmarks = filtered.bookmarks ?? (loadedMatches?.length ? loadedMatches : undefined);
 
   return (
     <Screen header={<TopBar title={t('bookmarks.title')} />}>
@@ -42,14 +36,14 @@ export function BookmarksScreen(): ReactElement {
         <SubjectFilter subjects={subjects} selectedId={subjectId} onSelect={setSelectedSubjectId} />
       )}
       <QueryState
-        query={{ ...filteredQuery, currentData: bookmarks }}
+        query={{ ...filtered.query, currentData: bookmarks }}
         skeletonHeights={[36, 136, 136, 136, 136]}
       >
         {(items) => (
           <PagedList
             // The key scrolls back to the top when another subject is selected.
             key={subjectId}
-            query={filteredQuery}
+            query={filtered.query}
             data={items}
             keyExtractor={({ question }) => question.id}
             renderItem={({ item }) => <BookmarkCard bookmark={item} onRemove={removeWithUndo} />}

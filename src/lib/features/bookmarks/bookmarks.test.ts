@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { FakeApiError } from '@/dev/fake-api/fake-api-types';
 import { launchMock, submitTest } from '@/dev/testing/player-steps';
 import { advanceTime, launchApp, press } from '@/dev/testing/test-app';
 
@@ -25,6 +27,10 @@ async function removeBookmarkAt(index) {
   await advanceTime();
 }
 
+function getServerBookmarkIds(app) {
+  return [...app.api.state.bookmarkTimesByQuestionId.keys()];
+}
+
 function getStems() {
   return screen.queryAllByText(/^Stem \d+$/).map((element) => element.props.children);
 }
@@ -32,19 +38,37 @@ function getStems() {
 test('the toggle in Solutions adds and removes the bookmark', async () => {
   const app = await openSolutions();
   await press('Bookmark this question');
-  expect([...app.api.state.bookmarkTimesByQuestionId.keys()]).toEqual(['q1']);
+  expect(getServerBookmarkIds(app)).toEqual(['q1']);
 
   await press('Remove bookmark');
-  expect([...app.api.state.bookmarkTimesByQuestionId.keys()]).toEqual([]);
+  expect(getServerBookmarkIds(app)).toEqual([]);
 });
 
-test('a toggle that fails is reverted and reported', async () => {
+test('a rejected bookmark is reverted and reported', async () => {
   const app = await openSolutions();
-  app.api.failure = 'unreachable';
+  app.api.failure = new FakeApiError(403, 'solution_not_open');
   await press('Bookmark this question');
 
-  expect(screen.getByText(/^The bookmark was not changed/)).toBeOnTheScreen();
+  expect(screen.getByText('That question could not be bookmarked.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Bookmark this question' })).toBeOnTheScreen();
+});
+
+test('a bookmark added offline is listed after a restart and sent on reconnection', async () => {
+  const app = await openSolutions();
+  act(() => router.push('/bookmarks'));
+  await screen.findByText('No bookmarks yet');
+  await press('Back');
+  act(() => app.device.setOnline(false));
+  await press('Bookmark this question');
+
+  await app.restart('/bookmarks');
+  expect(getStems()).toEqual(['Stem 1']);
+  expect(getServerBookmarkIds(app)).toEqual([]);
+
+  act(() => app.device.setOnline(true));
+  await advanceTime();
+  expect(getServerBookmarkIds(app)).toEqual(['q1']);
+  expect(getStems()).toEqual(['Stem 1']);
 });
 
 test('a bookmark expands to its solution', async () => {
@@ -77,11 +101,30 @@ test('Undo during a slow removal restores the bookmark at its position', async (
   expect(getStems()).toEqual(['Stem 1', 'Stem 2', 'Stem 3']);
 });
 
-test('a removal that fails puts the bookmark back', async () => {
-  const app = await openBookmarks([1, 2]);
+test('a removal shows at once and is retried until the API is reachable', async () => {
+  const app = await openBookmarks([1, 2, 3]);
   app.api.failure = 'unreachable';
   await removeBookmarkAt(0);
-  expect(getStems()).toEqual(['Stem 1', 'Stem 2']);
+  expect(getStems()).toEqual(['Stem 2', 'Stem 3']);
+  expect(screen.getByRole('radio', { name: 'Maths 1' })).toBeOnTheScreen();
+
+  app.api.failure = null;
+  await advanceTime(2000);
+  expect(getServerBookmarkIds(app)).toEqual(['q2', 'q3']);
+});
+
+test("a queued removal is sent at its owner's next sign-in, and not by another account", async () => {
+  const app = await openBookmarks([1]);
+  app.api.failure = 'unreachable';
+  await removeBookmarkAt(0);
+  await app.signIn({ email: 'other@kasauti.test' });
+  app.api.failure = null;
+  await advanceTime(5000);
+  expect(getServerBookmarkIds(app)).toEqual(['q1']);
+
+  await app.signIn();
+  await advanceTime();
+  expect(getServerBookmarkIds(app)).toEqual([]);
 });
 
 test('loaded bookmarks can be filtered offline after a restart', async () => {
