@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { renewSessions, type Session } from '../auth/sessions.repository.js';
-import { Batcher } from '../common/batcher.js';
+import { Batcher, type BatchLimits } from '../common/batcher.js';
 import { Clock } from '../common/clock.js';
 import { clampTime } from '../common/time.js';
 import type { Database } from '../database/database.js';
@@ -34,7 +34,7 @@ import type {
 import { startAttempt } from './start-attempt.js';
 
 /** A batch of entries takes six round trips, so it collects for longer than other batches. */
-const ENTRY_WINDOW_MS = 40;
+const ENTRY_BATCH_LIMITS: BatchLimits = { windowMs: 40, maxBatchSize: 250 };
 
 @Injectable()
 export class AttemptsService {
@@ -43,7 +43,7 @@ export class AttemptsService {
       this.database.transaction((transaction) =>
         admitParticipants(transaction, entries, this.clock.now()),
       ),
-    ENTRY_WINDOW_MS,
+    ENTRY_BATCH_LIMITS,
   );
 
   constructor(

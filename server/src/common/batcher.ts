@@ -3,10 +3,20 @@ import { Semaphore } from 'es-toolkit';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { createOverloadError } from '../http/overload.js';
 
-const DEFAULT_WINDOW_MS = 5;
-const MAX_BATCH_SIZE = 250;
-const MAX_RUNNING_BATCH_COUNT = 3;
+const MAX_RUNNING_BATCH_COUNT = 4;
 const MAX_PENDING_COUNT = 1000;
+
+export interface BatchLimits {
+  /** How long a batch collects calls, once calls overlap. */
+  windowMs: number;
+  maxBatchSize: number;
+}
+
+/**
+ * Small batches overlap, so the process handles one batch's requests while PostgreSQL runs another.
+ * With one large batch, each is idle while the other works.
+ */
+const DEFAULT_LIMITS: BatchLimits = { windowMs: 2, maxBatchSize: 48 };
 
 /**
  * Joins concurrent calls into one batch of database work, and refuses calls beyond a bounded queue.
@@ -18,13 +28,10 @@ export class Batcher<Input, Output> {
   private pendingCount = 0;
   private previousBatchSize = 0;
 
-  /**
-   * `runBatch` returns one output per input, in the same order. Once calls overlap, each batch
-   * collects them for `windowMs`.
-   */
+  /** `runBatch` returns one output per input, in the same order. */
   constructor(
     runBatch: (inputs: readonly Input[]) => Promise<Output[]>,
-    private readonly windowMs = DEFAULT_WINDOW_MS,
+    private readonly limits = DEFAULT_LIMITS,
   ) {
     this.loader = new DataLoader(
       async (inputs) => {
@@ -37,7 +44,7 @@ export class Batcher<Input, Output> {
       },
       {
         cache: false,
-        maxBatchSize: MAX_BATCH_SIZE,
+        maxBatchSize: limits.maxBatchSize,
         batchScheduleFn: (dispatch): void => void this.waitUntilRunnable().then(dispatch),
       },
     );
@@ -54,7 +61,7 @@ export class Batcher<Input, Output> {
   }
 
   private async waitUntilRunnable(): Promise<void> {
-    await (this.previousBatchSize > 1 ? setTimeout(this.windowMs) : setImmediate());
+    await (this.previousBatchSize > 1 ? setTimeout(this.limits.windowMs) : setImmediate());
     await this.runningBatches.acquire();
   }
 }
