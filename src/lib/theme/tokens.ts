@@ -15,6 +15,7 @@ const lightColors = {
   warningTint: '#FFF0D1',
   ripple: '#17171C1F',
   scrim: '#00000080',
+  selection: '#8324E040',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -38,6 +39,7 @@ const darkColors: Colors = {
   warningTint: '#35280C',
   ripple: '#E8E8EE29',
   scrim: '#000000B3',
+  selection: '#C38BFF59',
 };
 
 export const colorsByScheme: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
@@ -60,14 +62,14 @@ export const FADE_DURATION_MS = 120;
 
 export const fontFamilies = { regular: 'Hind-Regular', bold: 'Hind-SemiBold' } as const;
 
-// Android clips Devanagari when lineHeight is below 1.5 × fontSize.
+// Android clips a text to its line box. Hind's candrabindu (ँ) needs a lineHeight of 1.56 × fontSize.
 export const textVariants = {
-  caption: { fontSize: 12, lineHeight: 18 },
-  small: { fontSize: 14, lineHeight: 21 },
-  body: { fontSize: 16, lineHeight: 24 },
-  large: { fontSize: 18, lineHeight: 28 },
-  title: { fontSize: 22, lineHeight: 33 },
-  display: { fontSize: 32, lineHeight: 48 },
+  caption: { fontSize: 12, lineHeight: 19 },
+  small: { fontSize: 14, lineHeight: 22 },
+  body: { fontSize: 16, lineHeight: 25 },
+  large: { fontSize: 18, lineHeight: 29 },
+  title: { fontSize: 22, lineHeight: 35 },
+  display: { fontSize: 32, lineHeight: 50 },
 } as const;
 
 export type TextVariant = keyof typeof textVariants;
