@@ -12,6 +12,7 @@ export class FakeDevice {
   /** The error of the wall clock. */
   wallClockOffsetMs = 0;
   readonly billing = createFakeBillingControls();
+  nativeColorScheme = 'system';
   private sleepDurationMs = 0;
   private isOnline = true;
   private connectivityListener?: (isOnline: boolean) => void;
@@ -29,6 +30,9 @@ export class FakeDevice {
       DateTimePicker: FakeDateTimePicker,
       files: this.files,
       reminders: this.reminders,
+      setNativeColorScheme: (preference) => {
+        this.nativeColorScheme = preference;
+      },
       createBilling: (context) => createFakeBilling(context, this.billing),
       clock: {
         getWallTimeMs: () => Date.now() + this.wallClockOffsetMs,

@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 import { Stack } from 'expo-router';
 import { selectSession } from '@/src/lib/api/session-slice';
 import { ReloginPrompt } from '@/src/lib/features/auth/relogin-prompt';
+import { CrashScreen, RouteCrashScreen } from '@/src/lib/features/shell/error-screens';
+import { NavigationThemeProvider } from '@/src/lib/features/shell/navigation-theme';
 import { useStackOptions } from '@/src/lib/features/shell/stack-options';
 import { useAppSelector } from '@/src/lib/store/hooks';
 
-export { CrashScreen as ErrorBoundary } from '@/src/lib/features/shell/error-screens';
+export const ErrorBoundary = CrashScreen;
+export const unstable_settings = { screenErrorBoundary: RouteCrashScreen };
 
 export default function RootLayout(): ReactElement {
   const session = useAppSelector(selectSession);
   return (
-    <>
+    <NavigationThemeProvider>
       <Stack screenOptions={useStackOptions()}>
         <Stack.Protected guard={session?.isOnboarded === true}>
           <Stack.Screen name="(app)" />
@@ -24,6 +27,6 @@ export default function RootLayout(): ReactElement {
         </Stack.Protected>
       </Stack>
       <ReloginPrompt />
-    </>
+    </NavigationThemeProvider>
   );
 }

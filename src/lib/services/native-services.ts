@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { createActivationCodeBilling } from './billing';
 import { systemClock } from './clock';
 import { NativeDateTimePicker } from './date-time-picker';
@@ -15,5 +16,7 @@ export function createNativeServices(apiBaseUrl: string): Omit<Services, 'remind
     DateTimePicker: NativeDateTimePicker,
     deviceStatus: createNativeDeviceStatus(),
     files: nativeFileService,
+    setNativeColorScheme: (preference) =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
   };
 }

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { ColorSchemePreference } from '../theme/theme';
 import type { BillingContext, BillingService } from './billing';
 import type { Clock } from './clock';
 import type { DateTimePicker } from './date-time-picker';
@@ -17,6 +18,8 @@ export interface Services {
   deviceStatus: DeviceStatus;
   files: FileService;
   reminders: ReminderService;
+  /** Sets the scheme of what the system draws for the app, such as pickers and text menus. */
+  setNativeColorScheme: (preference: ColorSchemePreference) => void;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -8,7 +8,7 @@ import { OverlayHost } from '@/src/lib/components/overlay';
 import { SnackbarProvider } from '@/src/lib/components/snackbar';
 import { createI18n } from '@/src/lib/i18n/i18n';
 import { ServerClockContext } from '@/src/lib/services/server-clock';
-import { ServicesContext } from '@/src/lib/services/services';
+import { ServicesContext, useServices } from '@/src/lib/services/services';
 import type { AppRuntime } from '@/src/lib/store/start-runtime';
 import { useAppSelector } from '@/src/lib/store/hooks';
 import { ThemeProvider } from '@/src/lib/theme/theme';
@@ -39,11 +39,14 @@ export function AppProviders({
 
 function PreferenceProviders({ children }: PropsWithChildren): ReactElement {
   const { language, colorScheme } = useAppSelector(selectPreferences);
+  const { setNativeColorScheme } = useServices();
   const [i18n] = useState(() => createI18n(language));
 
   useEffect(() => {
     void i18n.changeLanguage(language);
   }, [i18n, language]);
+
+  useEffect(() => setNativeColorScheme(colorScheme), [setNativeColorScheme, colorScheme]);
 
   return (
     <I18nextProvider i18n={i18n}>
