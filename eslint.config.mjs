@@ -5,6 +5,8 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**'];
 
+const BROWSER_GLOBALS = ['crypto', 'document', 'Intl', 'localStorage', 'navigator', 'window'];
+
 const DEV_IMPORTS = {
   regex: '(^@|\\.)/(dev|e2e|scripts|server)/',
   message: 'Production code must not import development code or the server.',
@@ -55,6 +57,16 @@ export default defineConfig(
     files: TEST_FILES,
     extends: [tseslint.configs.disableTypeChecked],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+  },
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_GLOBALS.map((name) => ({ name, message: 'Hermes lacks all or part of it.' })),
+      ],
+    },
   },
   // Imports go one way: routes → features → api, components, services, theme.
   restrictImports(['index.ts', 'src/**'], [DEV_IMPORTS]),

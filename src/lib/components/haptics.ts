@@ -1,11 +1,22 @@
-import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
+import {
+  AndroidHaptics,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
 
 export type HapticKind = 'selection' | 'success' | 'warning';
 
 const effects: Record<HapticKind, () => Promise<void>> = {
-  selection: () => Haptics.selectionAsync(),
-  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+  // On Android, `selectionAsync` runs the vibrator even when the user has turned touch feedback off.
+  selection: () =>
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+      : selectionAsync(),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  warning: () => notificationAsync(NotificationFeedbackType.Warning),
 };
 
 export function playHaptic(kind: HapticKind): void {

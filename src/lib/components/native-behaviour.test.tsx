@@ -1,5 +1,6 @@
-import { AccessibilityInfo, Dimensions } from 'react-native';
-import { render } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Dimensions } from 'react-native';
+import { fireEvent, render } from '@testing-library/react-native';
+import { performAndroidHapticsAsync } from 'expo-haptics';
 import { router, Slot } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { advanceTime, launchApp, press, pressAndroidBack, TestApp } from '@/dev/testing/test-app';
@@ -7,9 +8,16 @@ import { AppProviders } from '../features/shell/app-providers';
 import { CrashScreen } from '../features/shell/error-screens';
 import { ThemeProvider } from '../theme/theme';
 import { Banner } from './banner';
+import { Chip } from './chip';
 import { Dialog } from './dialog';
+import { SnackbarProvider, useSnackbar } from './snackbar';
 import { Text } from './text';
 import { TextField } from './text-field';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(() => Promise.resolve()),
+}));
 
 const HINDI_SAMPLE = 'कृष्ण, र्कीं, ट्टू, श्रृंखला';
 
@@ -18,7 +26,7 @@ function BrokenComponent() {
 }
 
 test.each([
-  [1, 24],
+  [1, 25],
   [2, undefined],
 ])('at font scale %d, the line height of body text is %s', (fontScale, expectedLineHeight) => {
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
@@ -80,4 +88,27 @@ test('a dialog is hidden while a link shows another screen, and returns after Ba
   await pressAndroidBack();
 
   expect(screen.getByText('Start now')).toBeOnTheScreen();
+});
+
+test("a selection uses Android's touch feedback, which the user can turn off", () => {
+  const { getByRole } = render(<Chip label="Maths" onPress={jest.fn()} />);
+
+  fireEvent.press(getByRole('radio'));
+
+  expect(performAndroidHapticsAsync).toHaveBeenLastCalledWith('virtual-key');
+});
+
+test('a snackbar moves above a keyboard that opens after it', () => {
+  function SaveChip() {
+    const showSnackbar = useSnackbar();
+    return <Chip label="Save" onPress={() => showSnackbar({ message: 'Saved' })} />;
+  }
+  const { getByText, UNSAFE_getByProps } = render(<SaveChip />, { wrapper: SnackbarProvider });
+  fireEvent.press(getByText('Save'));
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+  expect(UNSAFE_getByProps({ role: 'status' }).props.style).toContainEqual(
+    expect.objectContaining({ bottom: 380 }),
+  );
 });

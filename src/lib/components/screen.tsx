@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   StyleSheet,
   View,
@@ -54,23 +53,13 @@ export function ScreenContent({
   contentContainerStyle,
   ...props
 }: ScreenContentProps): ReactElement {
-  const { colors } = useTheme();
-  const refreshProps = useRefresh(onRefresh);
+  const { refreshControl } = useRefresh(onRefresh);
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, styles.contentGap, contentContainerStyle]}
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            {...refreshProps}
-            colors={[colors.primary]}
-            tintColor={colors.primary}
-            progressBackgroundColor={colors.surface}
-          />
-        )
-      }
+      refreshControl={onRefresh && refreshControl}
       {...props}
     />
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../theme/theme';
-import { fontFamilies, MIN_TOUCH_SIZE, radii, spacing, textVariants } from '../theme/tokens';
+import { radii, spacing } from '../theme/tokens';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Row } from './layout';
+import { TextInput } from './text-input';
 
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */
@@ -16,7 +17,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   return (
     <Row style={[styles.pill, { backgroundColor: colors.surface }]}>
       <Icon name="magnify" size={20} color="textMuted" />
@@ -24,15 +25,12 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
-        keyboardAppearance={scheme}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         value={value}
         onChangeText={onChangeText}
-        style={[styles.input, { color: colors.text }]}
+        style={styles.input}
       />
       {value !== '' && (
         <IconButton
@@ -48,13 +46,5 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
 
 const styles = StyleSheet.create({
   pill: { paddingLeft: spacing.lg, borderRadius: radii.pill },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    fontFamily: fontFamilies.regular,
-    fontSize: textVariants.body.fontSize,
-  },
+  input: { flex: 1, minWidth: 0 },
 });

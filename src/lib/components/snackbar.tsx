@@ -6,9 +6,10 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../hooks/use-keyboard-height';
 import { useTheme } from '../theme/theme';
 import { FADE_DURATION_MS, MIN_TOUCH_SIZE, radii, spacing } from '../theme/tokens';
 import { Text } from './text';
@@ -30,6 +31,7 @@ const SnackbarContext = createContext<ShowSnackbar | null>(null);
 export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
 
   useEffect(() => {
@@ -40,9 +42,6 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
     const timeoutId = setTimeout(() => setSnackbar(null), DISPLAY_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [snackbar]);
-
-  // In edge-to-edge mode the keyboard covers the window and does not resize it.
-  const keyboardHeight = Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
 
   return (
     <SnackbarContext value={setSnackbar}>

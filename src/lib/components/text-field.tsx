@@ -1,12 +1,12 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../theme/theme';
-import { fontFamilies, MIN_TOUCH_SIZE, radii, spacing, textVariants } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/tokens';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { TextInput, type TextInputProps } from './text-input';
 
 export interface TextFieldProps extends TextInputProps {
-  ref?: Ref<TextInput>;
   label: string;
   /** Keeps `label` as the accessible name only, for a cell of a grid. */
   isLabelHidden?: boolean;
@@ -27,7 +27,7 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.border;
   const message = error ?? hint;
@@ -40,9 +40,6 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
-        keyboardAppearance={scheme}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -55,7 +52,6 @@ export function TextField({
           styles.input,
           props.multiline && styles.multiline,
           {
-            color: colors.text,
             backgroundColor: colors.surface,
             borderColor: error ? colors.danger : validBorderColor,
           },
@@ -87,15 +83,10 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: {
-    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
     borderWidth: 1,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    fontFamily: fontFamilies.regular,
-    fontSize: textVariants.body.fontSize,
   },
   multiline: { minHeight: 2 * MIN_TOUCH_SIZE, textAlignVertical: 'top' },
   message: { flex: 1 },
