@@ -2,6 +2,7 @@ import { inArray, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { computeSha256 } from '../../src/common/hash.js';
 import type { Executor } from '../../src/database/database.js';
+import { lockEdits } from '../../src/database/edit-lock.js';
 import {
   chapters,
   exams,
@@ -25,6 +26,7 @@ export interface SeedSummary {
 /** Loads `bank` in one transaction. It is idempotent by id and never overwrites an editor's change. */
 export function seedBank(executor: Executor, bank: ContentBank, now: Date): Promise<SeedSummary> {
   return executor.transaction(async (transaction) => {
+    await lockEdits(transaction);
     await seedCatalog(transaction, bank);
     await seedExams(transaction, bank.exams);
     const contentQuestions = bank.chapters.flatMap((chapter) => chapter.questions);

@@ -2,8 +2,9 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import type { Database, Executor } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
+import { lockEdits } from '../database/edit-lock.js';
 import { ApiError } from '../http/api-error.js';
-import { freezeOpenedExams, lockEdits } from './edit-guards.js';
+import { freezeOpenedExams } from '../live/freeze-live-exam.js';
 
 export interface EditContext {
   transaction: Executor;
@@ -20,10 +21,7 @@ export class EditRunner {
     private readonly clock: Clock,
   ) {}
 
-  /**
-   * Runs `edit` in a transaction. An advisory lock serializes edits across replicas, because the
-   * invariants span questions, mocks, patterns and live exams. No aspirant's request takes it.
-   */
+  /** Runs `edit` in a transaction, after every earlier edit has ended. */
   run<Result>(editorId: string, edit: (context: EditContext) => Promise<Result>): Promise<Result> {
     return this.database.transaction(async (transaction) => {
       await lockEdits(transaction);

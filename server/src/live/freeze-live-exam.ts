@@ -1,9 +1,10 @@
 import type { Executor } from '../database/database.js';
+import { liveExams } from '../database/schema/live.js';
 import { listSectionChoices, type SectionChoices } from '../exams/test-outline.js';
 import { requireFound } from '../http/api-error.js';
 import { findMockWithPattern, loadSnapshotDefinition } from '../mocks/mocks.repository.js';
 import { storeSnapshot } from '../snapshots/snapshots.repository.js';
-import { lockLiveExam, updateLiveExam } from './live-exams.repository.js';
+import { lockLiveExam, matchUnfrozenOpenExams, updateLiveExam } from './live-exams.repository.js';
 
 /** The value of `live_exams.snapshots`: one per combination of choices, the default first. */
 export interface FrozenSnapshot {
@@ -30,4 +31,13 @@ export async function freezeLiveExam(
   }
   await updateLiveExam(transaction, liveExamId, { snapshots });
   return snapshots;
+}
+
+/** An edit made after `startsAt` must not reach the paper, even if the scheduled job is late. */
+export async function freezeOpenedExams(transaction: Executor, now: Date): Promise<void> {
+  const openedExams = await transaction
+    .select({ id: liveExams.id })
+    .from(liveExams)
+    .where(matchUnfrozenOpenExams(now));
+  for (const liveExam of openedExams) await freezeLiveExam(transaction, liveExam.id);
 }

@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { addMs } from '../common/time.js';
 import type { Executor } from '../database/database.js';
+import { tryLockEdits } from '../database/edit-lock.js';
 import { attempts } from '../database/schema/attempts.js';
 import { liveExams, type LiveExam } from '../database/schema/live.js';
 import { scoreAttempts } from '../scoring/scoring.repository.js';
@@ -51,7 +52,9 @@ function listTransitions(now: Date): [isDue: SQL | undefined, transition: Transi
   ];
 }
 
+/** During an edit, which may be waiting for the exam's row, this leaves the exam to the next run. */
 async function closeLiveExam(transaction: Executor, liveExam: LiveExam): Promise<void> {
+  if (!(await tryLockEdits(transaction))) return;
   await updateLiveExam(transaction, liveExam.id, { stage: 'closed' });
   await releaseReservedQuestions(transaction, liveExam.mockTestId);
 }

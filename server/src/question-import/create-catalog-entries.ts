@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Executor } from '../database/database.js';
+import { lockEdits } from '../database/edit-lock.js';
 import { chapters, topics } from '../database/schema/content.js';
-import { lockEdits } from '../editor/edit-guards.js';
 import { loadCatalog } from './plan/import-bank.repository.js';
 import { planImport } from './plan/plan-import.js';
 import type { CatalogOptions, ImportReport } from './question-import.schemas.js';

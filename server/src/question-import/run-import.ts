@@ -1,8 +1,9 @@
 import { groupBy } from 'es-toolkit';
 import type { Executor } from '../database/database.js';
+import { lockEdits } from '../database/edit-lock.js';
 import { topics } from '../database/schema/content.js';
-import { freezeOpenedExams, lockEdits } from '../editor/edit-guards.js';
 import { writeQuestions, type QuestionDraft } from '../editor/questions/write-questions.js';
+import { freezeOpenedExams } from '../live/freeze-live-exam.js';
 import { planImport } from './plan/plan-import.js';
 import type { ImportOptions, ImportReport } from './question-import.schemas.js';
 

@@ -168,6 +168,7 @@ async function saveChanges(
     });
   if (rows.length === 0) return;
 
+  await saveExternalIds(transaction, changes);
   await transaction.execute(sql`
     with changes as (
       select * from jsonb_to_recordset(${JSON.stringify(rows)}) as change(
@@ -180,11 +181,26 @@ async function saveChanges(
         "searchTerms", ${editorId}, ${now}
       from changes
       on conflict (id) do update set
-        external_id = excluded.external_id, group_id = excluded.group_id,
-        topic_id = excluded.topic_id, level = excluded.level, version = excluded.version,
+        group_id = excluded.group_id, topic_id = excluded.topic_id,
+        level = excluded.level, version = excluded.version,
         search_terms = excluded.search_terms, updated_by = excluded.updated_by,
         updated_at = excluded.updated_at, revision = questions.revision + 1, seed_hash = null
     )
     insert into question_versions (question_id, version, content, created_by, created_at)
     select id, version, content, ${editorId}, ${now} from changes where "isNewVersion"`);
+}
+
+/**
+ * An upsert that sets a unique column locks its rows against new references, so no attempt on
+ * them could start before the commit. This statement takes that lock only where the id changes.
+ */
+async function saveExternalIds(transaction: Executor, changes: QuestionChange[]): Promise<void> {
+  const rows = changes
+    .filter(({ stored, next }) => stored && stored.externalId !== next.externalId)
+    .map(({ next }) => ({ id: next.id, externalId: next.externalId }));
+  if (rows.length === 0) return;
+  await transaction.execute(sql`
+    update questions set external_id = "externalId"
+    from jsonb_to_recordset(${JSON.stringify(rows)}) as change(id text, "externalId" text)
+    where questions.id = change.id`);
 }
