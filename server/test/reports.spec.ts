@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { copyResult } from '../dev/test-history.js';
 import { useEditor } from './support/editor.js';
 import { createMock, createTitle } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
@@ -18,10 +19,10 @@ function sendReport(reporter, fields = {}) {
   return reporter.send('POST', '/reports', { questionId, reason: 'wrong_answer', ...fields });
 }
 
-async function createTaker(outcomes) {
-  const taker = await server.createUser();
-  await taker.takeTest('mock', mock.id, outcomes);
-  return taker;
+async function createParticipant(outcomes) {
+  const participant = await server.createUser();
+  await participant.takeTest('mock', mock.id, outcomes);
+  return participant;
 }
 
 function sendResolution(request) {
@@ -54,10 +55,10 @@ describe('reporting', () => {
   });
 
   it('is refused while the solution is not open', async () => {
-    const taker = await server.createUser();
-    await taker.startAttempt('mock', mock.id);
+    const participant = await server.createUser();
+    await participant.startAttempt('mock', mock.id);
 
-    expect((await sendReport(taker)).body.code).toBe('solution_not_open');
+    expect((await sendReport(participant)).body.code).toBe('solution_not_open');
   });
 
   it('is possible again after a resolution', async () => {
@@ -68,7 +69,7 @@ describe('reporting', () => {
   });
 
   it("does not list another user's report", async () => {
-    await sendReport(await createTaker(''));
+    await sendReport(await createParticipant(''));
 
     expect((await user.get('/reports')).items).toEqual([]);
   });
@@ -87,7 +88,10 @@ describe('report queue', () => {
     const otherId = mock.chapter.questions[1].id;
     await sendReport(user);
     await sendReport(user, { questionId: otherId, reason: 'translation_error' });
-    await sendReport(await createTaker(''), { questionId: otherId, reason: 'translation_error' });
+    await sendReport(await createParticipant(''), {
+      questionId: otherId,
+      reason: 'translation_error',
+    });
 
     const { items } = await editor.get('/editor/reports');
 
@@ -98,7 +102,7 @@ describe('report queue', () => {
   });
 
   it('splits the answers over the options in their current order', async () => {
-    for (const outcomes of ['w', 'w', 'c', '']) await createTaker(outcomes);
+    for (const outcomes of ['w', 'w', 'c', '']) await createParticipant(outcomes);
     const { options } = mock.chapter.questions[0];
     await editor.editQuestion(questionId, { options: options.toReversed(), correctIndex: 3 });
 
@@ -111,6 +115,16 @@ describe('report queue', () => {
         { answerCount: 3, percent: 75 },
         { answerCount: 1, percent: 25 },
       ],
+    });
+  });
+
+  it('splits the answers of the latest 1,000 attempts', async () => {
+    // The copies are older than the attempt, and have no answers.
+    await copyResult(server.database, result.id, 1005);
+
+    expect((await editor.get(`/editor/reports/${questionId}`)).answerSplit).toMatchObject({
+      answeredCount: 1,
+      skippedCount: 999,
     });
   });
 });
@@ -160,12 +174,12 @@ describe('resolution', () => {
   });
 
   it('sends the reply to every reporter', async () => {
-    const taker = await createTaker('');
-    await sendReport(taker);
+    const participant = await createParticipant('');
+    await sendReport(participant);
 
     await sendResolution({ action: 'reject', editorNote: 'उत्तर सही है।' });
 
-    for (const reporter of [user, taker]) {
+    for (const reporter of [user, participant]) {
       expect((await reporter.get('/reports')).items).toMatchObject([
         { status: 'rejected', editorNote: 'उत्तर सही है।' },
       ]);

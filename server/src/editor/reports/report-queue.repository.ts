@@ -1,6 +1,6 @@
 import { and, count, countDistinct, desc, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/database.js';
-import { attempts, gradedQuestions } from '../../database/schema/attempts.js';
+import { answers, attempts, snapshotQuestions } from '../../database/schema/attempts.js';
 import { questions, questionVersions } from '../../database/schema/content.js';
 import { reports } from '../../database/schema/reports.js';
 import type { QuestionContent } from '../../questions/question-content.js';
@@ -8,6 +8,9 @@ import { isCurrentVersion, stemColumn } from '../../questions/questions.reposito
 import type { ReportQueueItem } from './report-queue.schemas.js';
 
 const MAX_QUEUE_LENGTH = 100;
+
+/** Each attempt costs a random read of `answers`. This many give each share within 3 points. */
+const MAX_SPLIT_ATTEMPT_COUNT = 1000;
 
 const isOpen = eq(reports.status, 'open');
 
@@ -51,29 +54,40 @@ export function listReportQueue(executor: Executor): Promise<ReportQueueItem[]> 
     .limit(MAX_QUEUE_LENGTH);
 }
 
-/** Counts scored attempts. A retry is left out, because it follows the solutions. */
+/** Counts the latest scored attempts. A retry is left out, because it follows the solutions. */
 export function listChoiceCounts(executor: Executor, questionId: string): Promise<ChoiceCount[]> {
-  return executor
-    .select({
-      content: questionVersions.content,
-      chosenIndex: gradedQuestions.chosenIndex,
-      attemptCount: count(),
-    })
-    .from(gradedQuestions)
-    .innerJoin(attempts, eq(attempts.id, gradedQuestions.attemptId))
-    .innerJoin(
-      questionVersions,
-      and(
-        eq(questionVersions.questionId, gradedQuestions.questionId),
-        eq(questionVersions.version, gradedQuestions.questionVersion),
-      ),
-    )
+  const { questionIndex, questionVersion } = snapshotQuestions;
+  const latest = executor
+    .select({ id: attempts.id, questionIndex, questionVersion })
+    .from(snapshotQuestions)
+    .innerJoin(attempts, eq(attempts.snapshotId, snapshotQuestions.snapshotId))
     .where(
       and(
-        eq(gradedQuestions.questionId, questionId),
+        eq(snapshotQuestions.questionId, questionId),
         isNotNull(attempts.scoreUnits),
         ne(attempts.kind, 'retry'),
       ),
     )
-    .groupBy(questionVersions.questionId, questionVersions.version, gradedQuestions.chosenIndex);
+    .orderBy(desc(attempts.submittedAt))
+    .limit(MAX_SPLIT_ATTEMPT_COUNT)
+    .as('latest');
+  return executor
+    .select({
+      content: questionVersions.content,
+      chosenIndex: answers.chosenIndex,
+      attemptCount: count(),
+    })
+    .from(latest)
+    .innerJoin(
+      questionVersions,
+      and(
+        eq(questionVersions.questionId, questionId),
+        eq(questionVersions.version, latest.questionVersion),
+      ),
+    )
+    .leftJoin(
+      answers,
+      and(eq(answers.attemptId, latest.id), eq(answers.questionIndex, latest.questionIndex)),
+    )
+    .groupBy(questionVersions.questionId, questionVersions.version, answers.chosenIndex);
 }
