@@ -40,6 +40,7 @@ describe('scheduling', () => {
     expect(await editor.get(`/editor/live/${exam.id}`)).toMatchObject({
       status: 'open',
       registeredCount: 1,
+      freeRegistrationCount: 1,
       participantCount: 1,
     });
   });

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { LiveModule } from '../live/live.module.js';
 import { CatalogController } from './catalog/catalog.controller.js';
 import { CatalogService } from './catalog/catalog.service.js';
 import { EditRunner } from './edit-runner.js';
@@ -16,6 +17,7 @@ import { ReportQueueController } from './reports/report-queue.controller.js';
 import { ReportQueueService } from './reports/report-queue.service.js';
 
 @Module({
+  imports: [LiveModule],
   controllers: [
     CatalogController,
     EditorMocksController,

@@ -1,16 +1,4 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  inArray,
-  isNull,
-  lte,
-  ne,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { LockStrength } from 'drizzle-orm/pg-core';
 import type { Executor } from '../database/database.js';
 import { attempts, type Attempt } from '../database/schema/attempts.js';
@@ -132,18 +120,6 @@ export const scheduledHolderColumn = sql<string | null>`(
   join live_exams on live_exams.mock_test_id = mock_questions.mock_id
   where mock_questions.question_id = questions.id and live_exams.stage = 'scheduled'
   limit 1)`;
-
-/** Returns no row for an exam without registrations. */
-export function countRegistrations(
-  executor: Executor,
-  liveExamIds: readonly string[],
-): Promise<{ liveExamId: string; registeredCount: number }[]> {
-  return executor
-    .select({ liveExamId: liveRegistrations.liveExamId, registeredCount: count() })
-    .from(liveRegistrations)
-    .where(inArray(liveRegistrations.liveExamId, liveExamIds))
-    .groupBy(liveRegistrations.liveExamId);
-}
 
 /** Ends the reservation of a mock's questions, unless another scheduled live exam holds them. */
 export async function releaseReservedQuestions(executor: Executor, mockId: string): Promise<void> {

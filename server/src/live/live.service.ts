@@ -57,7 +57,8 @@ export class LiveService {
   private async createView(row: UserLiveExam, account: Account): Promise<LiveExamView> {
     // A ranked exam shows its stored participant count, so its registrations are not counted.
     const registeredCount =
-      row.rankingSummary?.participantCount ?? (await this.registrationCounter.getCount(row.id));
+      row.rankingSummary?.participantCount ??
+      (await this.registrationCounter.getCounts(row.id)).registeredCount;
     const now = this.clock.now();
     const { mock, attempt, startsAt, endsAt } = row;
     return {

@@ -5,16 +5,14 @@ import type { Executor } from '../../database/database.js';
 import { users } from '../../database/schema/accounts.js';
 import { attempts } from '../../database/schema/attempts.js';
 import { exams, mockTests } from '../../database/schema/content.js';
-import { liveExams, liveRegistrations, type LiveExam } from '../../database/schema/live.js';
+import { liveExams, type LiveExam } from '../../database/schema/live.js';
 import { matchLiveAttempts } from '../../live/rankings.repository.js';
-import { selectEditorName } from '../editor.schemas.js';
+import { selectEditorName } from '../editor-name.js';
 
 export interface EditorLiveExamRow extends LiveExam {
   title: BilingualText;
   examShortName: string;
   updatedByName: string | null;
-  registeredCount: number;
-  freeRegistrationCount: number;
   participantCount: number;
 }
 
@@ -38,17 +36,7 @@ export async function listEditorLiveExams(
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit);
 
-  // As correlated subqueries, these counts would scan a large exam's rows once per listed exam.
-  const ids = rows.map((row) => row.id);
-  const registrations = await executor
-    .select({
-      id: liveRegistrations.liveExamId,
-      totalCount: count(),
-      freeCount: sql`count(*) filter (where ${liveRegistrations.usedFreeQuota})`.mapWith(Number),
-    })
-    .from(liveRegistrations)
-    .where(inArray(liveRegistrations.liveExamId, ids))
-    .groupBy(liveRegistrations.liveExamId);
+  // As a correlated subquery, this count would scan a large exam's rows once per listed exam.
   const unrankedIds = rows.filter((row) => !row.rankingSummary).map((row) => row.id);
   const entries = await executor
     .select({ id: attempts.refId, totalCount: count() })
@@ -63,12 +51,9 @@ export async function listEditorLiveExams(
     .groupBy(attempts.refId);
 
   return rows.map((row) => {
-    const registration = registrations.find(({ id }) => id === row.id);
     const entry = entries.find(({ id }) => id === row.id);
     return {
       ...row,
-      registeredCount: registration?.totalCount ?? 0,
-      freeRegistrationCount: registration?.freeCount ?? 0,
       participantCount: row.rankingSummary?.participantCount ?? entry?.totalCount ?? 0,
     };
   });

@@ -12,6 +12,7 @@ import {
   updateLiveExam,
 } from '../../live/live-exams.repository.js';
 import { getAnswersCloseTime, getLiveStatus } from '../../live/live-schedule.js';
+import { RegistrationCounter } from '../../live/registration-counter.js';
 import { EditRunner } from '../edit-runner.js';
 import {
   countExposedQuestions,
@@ -41,20 +42,29 @@ export class LiveSchedulingService {
     @InjectDatabase() private readonly database: Database,
     private readonly clock: Clock,
     private readonly editRunner: EditRunner,
+    private readonly registrationCounter: RegistrationCounter,
   ) {}
 
   async listLiveExams(query: PageQuery): Promise<EditorLiveExamPage> {
     const rows = await listEditorLiveExams(this.database, query);
-    const views = rows.map((row) => createView(row, this.clock.now()));
+    const views = await Promise.all(rows.map((row) => this.createView(row)));
     return createPage(views, query, (view) => [view.startsAt, view.id]);
   }
 
-  getLiveExam(liveExamId: string): Promise<EditorLiveExam> {
-    return loadView(this.database, liveExamId, this.clock.now());
+  async getLiveExam(liveExamId: string): Promise<EditorLiveExam> {
+    const rows = await listEditorLiveExams(
+      this.database,
+      { limit: 1 },
+      eq(liveExams.id, liveExamId),
+    );
+    return this.createView(requireFound(rows.at(0), 'live exam', liveExamId));
   }
 
-  scheduleLiveExam(editorId: string, request: ScheduleLiveExamRequest): Promise<EditorLiveExam> {
-    return this.editRunner.run(editorId, async ({ transaction, now, audit }) => {
+  async scheduleLiveExam(
+    editorId: string,
+    request: ScheduleLiveExamRequest,
+  ): Promise<EditorLiveExam> {
+    const liveExamId = await this.editRunner.run(editorId, async ({ transaction, now, audit }) => {
       const { mockTestId, confirmedExposedCount = 0 } = request;
       const mock = await getEditorMock(transaction, mockTestId);
       if (mock.liveExamId) throw new ApiError('mock_in_use', `Mock ${mockTestId} is scheduled`);
@@ -72,16 +82,17 @@ export class LiveSchedulingService {
         .insert(liveExams)
         .values({ mockTestId, ...window, ...audit })
         .returning();
-      return loadView(transaction, id, now);
+      return id;
     });
+    return this.getLiveExam(liveExamId);
   }
 
-  rescheduleLiveExam(
+  async rescheduleLiveExam(
     editorId: string,
     liveExamId: string,
     request: LiveWindowRequest,
   ): Promise<EditorLiveExam> {
-    return this.editRunner.run(editorId, async ({ transaction, now, audit }) => {
+    await this.editRunner.run(editorId, async ({ transaction, now, audit }) => {
       const liveExam = await lockLiveExam(transaction, liveExamId, 'update');
       if (!canReschedule(liveExam, now)) {
         throw new ApiError(
@@ -94,16 +105,16 @@ export class LiveSchedulingService {
         ...resolveLiveWindow(request, pattern, now),
         ...audit,
       });
-      return loadView(transaction, liveExamId, now);
     });
+    return this.getLiveExam(liveExamId);
   }
 
   /** Idempotent. Attempts are deleted, since a score would reveal keys of a paper that can run again. */
-  cancelLiveExam(editorId: string, liveExamId: string): Promise<EditorLiveExam> {
-    return this.editRunner.run(editorId, async ({ transaction, now, audit }) => {
+  async cancelLiveExam(editorId: string, liveExamId: string): Promise<EditorLiveExam> {
+    await this.editRunner.run(editorId, async ({ transaction, now, audit }) => {
       await lockRefundedUsers(transaction, liveExamId);
       const liveExam = await lockLiveExam(transaction, liveExamId, 'update');
-      if (liveExam.stage === 'cancelled') return loadView(transaction, liveExamId, now);
+      if (liveExam.stage === 'cancelled') return;
       if (!canCancel(liveExam, now)) {
         throw new ApiError('live_not_editable', `Live exam ${liveExamId} has closed`);
       }
@@ -113,8 +124,19 @@ export class LiveSchedulingService {
       const mock = await getEditorMock(transaction, liveExam.mockTestId);
       await releaseReservedQuestions(transaction, mock.id);
       if (mock.status === 'draft') await reserveMock(transaction, mock.id);
-      return loadView(transaction, liveExamId, now);
     });
+    return this.getLiveExam(liveExamId);
+  }
+
+  private async createView(row: EditorLiveExamRow): Promise<EditorLiveExam> {
+    const now = this.clock.now();
+    return {
+      ...row,
+      ...(await this.registrationCounter.getCounts(row.id)),
+      status: getLiveStatus(row, now),
+      canReschedule: canReschedule(row, now),
+      canCancel: canCancel(row, now),
+    };
   }
 }
 
@@ -130,22 +152,4 @@ function canReschedule(liveExam: LiveExam, now: Date): boolean {
 
 function canCancel({ stage, endsAt }: LiveExam, now: Date): boolean {
   return stage === 'scheduled' && now <= getAnswersCloseTime(endsAt);
-}
-
-function createView(row: EditorLiveExamRow, now: Date): EditorLiveExam {
-  return {
-    ...row,
-    status: getLiveStatus(row, now),
-    canReschedule: canReschedule(row, now),
-    canCancel: canCancel(row, now),
-  };
-}
-
-async function loadView(
-  executor: Executor,
-  liveExamId: string,
-  now: Date,
-): Promise<EditorLiveExam> {
-  const rows = await listEditorLiveExams(executor, { limit: 1 }, eq(liveExams.id, liveExamId));
-  return createView(requireFound(rows.at(0), 'live exam', liveExamId), now);
 }
