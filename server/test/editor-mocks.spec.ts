@@ -1,4 +1,5 @@
 import { intersection } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import { listQuestionIds, useEditor } from './support/editor.js';
 import {
   buildChapter,
@@ -20,6 +21,18 @@ async function countReserved(mockId) {
 function sendReplacement(mock, request) {
   return editor.send('POST', `/editor/mocks/${mock.id}/replace-question`, request);
 }
+
+it('creates one mock for a repeated clientId', async () => {
+  const { examId } = await createMock(server);
+  const request = { examId, isFree: true, isReserved: false, clientId: randomUUID() };
+
+  for (const title of ['First', 'Second'].map(createTitle)) {
+    await editor.call('POST', '/editor/mocks', { ...request, title });
+  }
+
+  const { items } = await editor.get(`/editor/mocks?examId=${examId}`);
+  expect(items.map((mock) => mock.title.en)).toEqual(['Test mock', 'Second']);
+});
 
 describe('filling', () => {
   it("avoids the questions of the exam's other mocks", async () => {
@@ -204,6 +217,24 @@ describe('withdrawal', () => {
     await editor.setQuestionStatus(ids[1], 'withdrawn');
 
     expect(await editor.listMockQuestionIds(mockId)).toEqual([ids[0], ids[2], ids[4], ids[3]]);
+  });
+
+  it.each([
+    ['its own part of the topic mix', 2, 0],
+    ['another part when its own is exhausted', 1, 1],
+  ])('takes the replacement from %s', async (_name, firstChapterSize, expectedChapterIndex) => {
+    const chapters = [firstChapterSize, 20].map((easy) => buildChapter({ easy }));
+    const sources = chapters.map(({ id }) => ({ chapterIds: [id], questionCount: 1 }));
+    const exam = buildExam([], { sections: [{ questionCount: 2, sources }] });
+    await seedContent(server, { chapters, exams: [exam] });
+    const mock = await editor.createFilledMock(exam.id);
+    const index = listQuestionIds(mock).findIndex((id) => id.startsWith(chapters[0].id));
+
+    await editor.setQuestionStatus(listQuestionIds(mock)[index], 'withdrawn');
+
+    expect((await editor.listMockQuestionIds(mock.id))[index]).toContain(
+      chapters[expectedChapterIndex].id,
+    );
   });
 
   it('prefers a replacement of the same level', async () => {

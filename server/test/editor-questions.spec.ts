@@ -246,6 +246,18 @@ describe('catalog', () => {
     ]);
   });
 
+  it('counts a question under its current topic', async () => {
+    const target = await createChapter(server, { easy: 1 });
+    await editor.createQuestion(target);
+    await editor.editQuestion(chapter.questions[0].id, { topicId: target.topics[0].id });
+
+    const { subjects } = await editor.get('/editor/catalog');
+
+    const chapters = subjects.flatMap((subject) => subject.chapters);
+    expect(chapters.find(({ id }) => id === chapter.id).questionCount).toBe(4);
+    expect(chapters.find(({ id }) => id === target.id).questionCount).toBe(3);
+  });
+
   it('refuses a topic title that its chapter has', async () => {
     const request = { chapterId: chapter.id, title: { en: 'TOPIC 0', hi: 'नया' } };
 

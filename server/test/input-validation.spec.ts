@@ -42,6 +42,13 @@ describe('a request without a body', () => {
     expect(body.state).toBe('submitted');
   });
 
+  it('fills a mock', async () => {
+    const editor = await server.createUser({ isEditor: true });
+    const mock = await createMock(server);
+
+    expect((await editor.call('POST', `/editor/mocks/${mock.id}/fill`)).questionCount).toBe(10);
+  });
+
   it('signs out although it names a content type', async () => {
     const user = await server.createUser();
 

@@ -83,7 +83,15 @@ const MOCK: EditorMock = {
   exposedQuestionCount: 1,
   isFrozen: false,
   canDelete: false,
-  sections: [{ id: 'quant', title: SECTION_TITLE, expectedCount: 1, questions: [QUESTION] }],
+  sections: [
+    {
+      id: 'quant',
+      title: SECTION_TITLE,
+      shortTitle: SECTION_TITLE,
+      expectedCount: 1,
+      questions: [QUESTION],
+    },
+  ],
 };
 
 const LIVE_EXAM: EditorLiveExam = {

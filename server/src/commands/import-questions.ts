@@ -54,7 +54,7 @@ async function runCommand(): Promise<void> {
     if (isDryRun) return (await planImport(database, bytes, options)).report;
     return database.transaction(async (transaction) => {
       if (createsMissing) await createCatalogEntries(transaction, bytes, options, author);
-      return runImport(transaction, bytes, options, author, printProgress);
+      return (await runImport(transaction, bytes, options, author, printProgress)).report;
     });
   };
   const report = await withDatabase(parseDatabaseUrl(process.env), importFile);

@@ -3,18 +3,19 @@ import { slugSchema, timestampOutputSchema } from '../common/schemas.js';
 import { levelSchema, questionContentSchema } from '../questions/question-content.js';
 import { importIssueSchema } from './import-issues.js';
 
-export const importOptionsSchema = z
-  .object({
-    defaultChapterId: slugSchema.optional().describe('For new questions without a chapter.'),
-    defaultLevel: levelSchema.optional().describe('For new questions without a level.'),
-  })
-  .meta({ id: 'ImportOptions' });
+const defaultsSchema = z.object({
+  defaultChapterId: slugSchema.optional().describe('For new questions without a chapter.'),
+  defaultLevel: levelSchema.optional().describe('For new questions without a level.'),
+});
+
+export const importOptionsSchema = defaultsSchema.prefault({}).meta({ id: 'ImportOptions' });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
-export const catalogOptionsSchema = importOptionsSchema
+export const catalogOptionsSchema = defaultsSchema
   .extend({
     subjectId: slugSchema.optional().describe('For unknown chapters that have no `subjectId`.'),
   })
+  .prefault({})
   .meta({ id: 'ImportCatalogOptions' });
 export type CatalogOptions = z.infer<typeof catalogOptionsSchema>;
 

@@ -31,7 +31,7 @@ export default function runImportTask({
         return createCatalogEntries(transaction, bytes, options, author);
       // Progress is written outside the transaction, so that it is visible at once. The final
       // state is written inside, so that it commits together with the questions.
-      const report = await runImport(
+      const { report, questionIds } = await runImport(
         transaction,
         bytes,
         options,
@@ -40,7 +40,7 @@ export default function runImportTask({
           updateRunningImport(database, importId, { processedRowCount, rowCount }),
       );
       const state = report.errorCount > 0 ? 'rejected' : 'completed';
-      await updateRunningImport(transaction, importId, { state, report });
+      await updateRunningImport(transaction, importId, { state, report, questionIds });
       return report;
     });
   }).catch((error: unknown) => {

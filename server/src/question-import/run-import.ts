@@ -15,6 +15,12 @@ export interface ImportAuthor {
   now: Date;
 }
 
+export interface ImportOutcome {
+  report: ImportReport;
+  /** The questions that were created or updated. */
+  questionIds: string[];
+}
+
 export type ProgressListener = (
   processedRowCount: number,
   rowCount: number,
@@ -27,11 +33,11 @@ export async function runImport(
   options: ImportOptions,
   { editorId, now }: ImportAuthor,
   onProgress: ProgressListener,
-): Promise<ImportReport> {
+): Promise<ImportOutcome> {
   // The plan stays valid while the lock is held, and two imports cannot both create a question.
   await lockEdits(transaction);
   const { report, drafts, generalTopics } = await planImport(transaction, bytes, options);
-  if (report.errorCount > 0) return report;
+  if (report.errorCount > 0) return { report, questionIds: [] };
 
   if (report.updatedPublishedCount > 0) await freezeOpenedExams(transaction, now);
   for (const topic of generalTopics) {
@@ -40,14 +46,16 @@ export async function runImport(
       .values({ ...topic, updatedBy: editorId, updatedAt: now })
       .onConflictDoNothing();
   }
+  const questionIds: string[] = [];
   let processedRowCount = report.unchangedCount;
   await onProgress(processedRowCount, report.rowCount);
   for (const batch of splitIntoBatches(drafts)) {
-    await writeQuestions(transaction, batch, editorId, now);
+    const written = await writeQuestions(transaction, batch, editorId, now);
+    questionIds.push(...written.map((question) => question.id));
     processedRowCount += batch.length;
     await onProgress(processedRowCount, report.rowCount);
   }
-  return report;
+  return { report, questionIds };
 }
 
 /** A group stays in one batch, because the ids that order it ascend only within one write. */

@@ -138,6 +138,7 @@ const injectedRtkApi = api.injectEndpoints({
           chapterId: queryArg.chapterId,
           topicId: queryArg.topicId,
           level: queryArg.level,
+          importId: queryArg.importId,
         },
       }),
     }),
@@ -174,6 +175,7 @@ const injectedRtkApi = api.injectEndpoints({
           topicId: queryArg.topicId,
           level: queryArg.level,
           status: queryArg.status,
+          importId: queryArg.importId,
         },
       }),
     }),
@@ -190,6 +192,7 @@ const injectedRtkApi = api.injectEndpoints({
           topicId: queryArg.topicId,
           level: queryArg.level,
           status: queryArg.status,
+          importId: queryArg.importId,
         },
       }),
     }),
@@ -277,9 +280,6 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.resolveReportsRequest,
       }),
     }),
-    listExams: build.query<ListExamsApiResponse, ListExamsApiArg>({
-      query: () => ({ url: `/exams` }),
-    }),
     listLiveExams: build.query<ListLiveExamsApiResponse, ListLiveExamsApiArg>({
       query: () => ({ url: `/live` }),
     }),
@@ -291,6 +291,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/live/${encodeURIComponent(String(queryArg))}/register`,
         method: 'POST',
       }),
+    }),
+    listExams: build.query<ListExamsApiResponse, ListExamsApiArg>({
+      query: () => ({ url: `/exams` }),
     }),
     listMocks: build.query<ListMocksApiResponse, ListMocksApiArg>({
       query: () => ({ url: `/mocks` }),
@@ -317,6 +320,7 @@ const injectedRtkApi = api.injectEndpoints({
           topicId: queryArg.topicId,
           level: queryArg.level,
           status: queryArg.status,
+          importId: queryArg.importId,
           format: queryArg.format,
         },
       }),
@@ -488,6 +492,8 @@ export type ListMockCandidatesApiArg = {
   chapterId?: string;
   topicId?: string;
   level?: Level;
+  /** The questions that this import created or updated. */
+  importId?: string;
 };
 export type FillMockApiResponse = /** status 200  */ EditorMock;
 export type FillMockApiArg = {
@@ -516,6 +522,8 @@ export type SearchQuestionsApiArg = {
   topicId?: string;
   level?: Level;
   status?: QuestionStatus;
+  /** The questions that this import created or updated. */
+  importId?: string;
 };
 export type CreateQuestionApiResponse = /** status 200  */ EditorQuestion;
 export type CreateQuestionApiArg = CreateQuestionRequest;
@@ -528,6 +536,8 @@ export type CountQuestionsApiArg = {
   topicId?: string;
   level?: Level;
   status?: QuestionStatus;
+  /** The questions that this import created or updated. */
+  importId?: string;
 };
 export type GetEditorQuestionApiResponse = /** status 200  */ EditorQuestion;
 export type GetEditorQuestionApiArg = string;
@@ -585,14 +595,14 @@ export type ResolveReportsApiArg = {
   questionId: string;
   resolveReportsRequest: ResolveReportsRequest;
 };
-export type ListExamsApiResponse = /** status 200  */ ExamList;
-export type ListExamsApiArg = void;
 export type ListLiveExamsApiResponse = /** status 200  */ LiveExamList;
 export type ListLiveExamsApiArg = void;
 export type GetLiveExamApiResponse = /** status 200  */ LiveExamDetail;
 export type GetLiveExamApiArg = string;
 export type RegisterForLiveExamApiResponse = /** status 200  */ LiveExamDetail;
 export type RegisterForLiveExamApiArg = string;
+export type ListExamsApiResponse = /** status 200  */ ExamList;
+export type ListExamsApiArg = void;
 export type ListMocksApiResponse = /** status 200  */ MockList;
 export type ListMocksApiArg = void;
 export type GetMockApiResponse = /** status 200  */ MockDetail;
@@ -612,6 +622,8 @@ export type ExportQuestionsApiArg = {
   topicId?: string;
   level?: Level;
   status?: QuestionStatus;
+  /** The questions that this import created or updated. */
+  importId?: string;
   format: SpreadsheetFormat;
 };
 export type ExportTemplateApiResponse = /** status 200  */ Blob;
@@ -1016,6 +1028,7 @@ export type QuestionSummary = {
 export type EditorMockSection = {
   id: string;
   title: BilingualText;
+  shortTitle: BilingualText;
   expectedCount: number;
   questions: QuestionSummary[];
 };
@@ -1057,6 +1070,8 @@ export type CreateMockRequest = {
   examId: string;
   /** True for a live exam. */
   isReserved: boolean;
+  /** Makes a retried request idempotent. */
+  clientId?: string;
 };
 export type UpdateMockRequest = {
   title: TitleInput;
@@ -1201,6 +1216,8 @@ export type BulkStatusRequest = {
     topicId?: string;
     level?: Level;
     status?: QuestionStatus;
+    /** The questions that this import created or updated. */
+    importId?: string;
     /** As the editor confirmed it. */
     matchCount: number;
   };
@@ -1417,18 +1434,6 @@ export type ResolveReportsRequest = {
   editorNote?: string;
   question?: UpdateQuestionRequest;
 };
-export type Exam = {
-  id: string;
-  name: string;
-  shortName: string;
-  conductingBody: BilingualText;
-  officialSourceLabel: string;
-  officialUrl: string;
-  patternYear: number;
-};
-export type ExamList = {
-  items: Exam[];
-};
 export type LiveExam = {
   id: string;
   mockTestId: string;
@@ -1519,6 +1524,18 @@ export type LiveExamDetail = {
   rank: number | null;
   percentile: number | null;
   format: TestFormat;
+};
+export type Exam = {
+  id: string;
+  name: string;
+  shortName: string;
+  conductingBody: BilingualText;
+  officialSourceLabel: string;
+  officialUrl: string;
+  patternYear: number;
+};
+export type ExamList = {
+  items: Exam[];
 };
 export type MockSummary = {
   questionCount: number;
@@ -1975,10 +1992,10 @@ export const {
   useGetReportQueueQuery,
   useGetReportedQuestionQuery,
   useResolveReportsMutation,
-  useListExamsQuery,
   useListLiveExamsQuery,
   useGetLiveExamQuery,
   useRegisterForLiveExamMutation,
+  useListExamsQuery,
   useListMocksQuery,
   useGetMockQuery,
   useGetPracticeCatalogQuery,

@@ -49,6 +49,8 @@ export const topics = pgTable('topics', {
     .notNull()
     .references(() => chapters.id),
   title: jsonb().$type<BilingualText>().notNull(),
+  /** Of every status. Triggers on `questions` maintain it (migration 0002). */
+  questionCount: integer().notNull().default(0),
   ...auditColumns,
 });
 

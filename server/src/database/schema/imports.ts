@@ -6,6 +6,7 @@ import {
   pgEnum,
   pgTable,
   primaryKey,
+  text,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { IMPORT_STATES, type ImportReport } from '../../question-import/question-import.schemas.js';
@@ -28,6 +29,8 @@ export const questionImports = pgTable(
     processedRowCount: integer().notNull().default(0),
     rowCount: integer(),
     report: jsonb().$type<ImportReport>(),
+    /** The questions that the completed import created or updated. */
+    questionIds: text().array(),
     /** Renewed by the process that runs the import. */
     heartbeatAt: timestamptz().notNull(),
     expiresAt: timestamptz().notNull(),

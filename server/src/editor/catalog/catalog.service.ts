@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { count, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { LANGUAGES } from '../../common/localized-text.js';
 import type { Database } from '../../database/database.js';
 import { InjectDatabase } from '../../database/database.module.js';
-import { chapters, questions, subjects, topics } from '../../database/schema/content.js';
+import { chapters, subjects, topics } from '../../database/schema/content.js';
 import { ApiError, requireFound } from '../../http/api-error.js';
 import { EditRunner } from '../edit-runner.js';
 import type {
@@ -24,20 +24,13 @@ export class CatalogService {
   ) {}
 
   async getCatalog(): Promise<Catalog> {
-    const [subjectRows, chapterRows, topicRows, countRows] = await Promise.all([
+    const [subjectRows, chapterRows, topicRows] = await Promise.all([
       this.database.select().from(subjects).orderBy(subjects.position),
       this.database.select().from(chapters).orderBy(chapters.position),
       this.database.select().from(topics).orderBy(topics.id),
-      this.database
-        .select({ topicId: questions.topicId, questionCount: count() })
-        .from(questions)
-        .groupBy(questions.topicId),
     ]);
-    const counts = new Map(countRows.map((row) => [row.topicId, row.questionCount]));
     const chapterViews = chapterRows.map((chapter) => {
-      const children = topicRows
-        .filter((topic) => topic.chapterId === chapter.id)
-        .map((topic) => ({ ...topic, questionCount: counts.get(topic.id) ?? 0 }));
+      const children = topicRows.filter((topic) => topic.chapterId === chapter.id);
       return { ...chapter, topics: children, questionCount: sumQuestionCounts(children) };
     });
     return {

@@ -10,7 +10,6 @@ import {
 import { selectMockQuestions } from '../../mocks/select-mock-questions.js';
 import type { EditContext } from '../edit-runner.js';
 import {
-  listCandidates,
   listEditorMocks,
   listMockSlots,
   storeMockSlots,
@@ -18,6 +17,14 @@ import {
   type EditorMockRow,
   type MockSlot,
 } from './editor-mocks.repository.js';
+import { sampleCandidates } from './mock-candidates.repository.js';
+
+/** Each pass supplies what the earlier ones could not. The first nearly always suffices. */
+const SELECTION_PASSES = [
+  { allowsRepeats: false, allowsFullSources: false },
+  { allowsRepeats: false, allowsFullSources: true },
+  { allowsRepeats: true, allowsFullSources: true },
+];
 
 export interface ReplacementSummary {
   replacedCount: number;
@@ -94,7 +101,7 @@ export async function saveComposition(
   await updateMock(transaction, mock.id, audit);
 }
 
-/** Selects what `kept` lacks of `section`. A candidate with `isRepeat` is the last resort. */
+/** Selects what `kept` lacks of `section`. */
 async function selectAdditions(
   { transaction, now }: EditContext,
   mock: EditorMockRow,
@@ -102,25 +109,24 @@ async function selectAdditions(
   kept: MockSlot[],
   excluded: MockSlot[],
 ): Promise<MockSlot[]> {
-  if (kept.length >= section.questionCount) return [];
   const seed = `${mock.id} ${section.id} ${now.getTime()}`;
-  const candidates = await listCandidates(transaction, mock, section, seed);
-  const candidatesById = keyBy(candidates, (candidate) => candidate.id);
   const added: MockSlot[] = [];
-  for (const allowsRepeats of [false, true]) {
+  for (const { allowsRepeats, allowsFullSources } of SELECTION_PASSES) {
     const held = [...kept, ...added];
-    if (held.length === section.questionCount) break;
+    const questionCount = section.questionCount - held.length;
+    if (questionCount <= 0) break;
+    const sources = subtractFromSources(section.sources, held);
+    const candidates = await sampleCandidates(transaction, mock, {
+      sources: sources.filter((source) => allowsFullSources || source.questionCount > 0),
+      questionCount,
+      allowsRepeats,
+      seed,
+    });
     const usedUnitIds = new Set([...excluded, ...added].map(getUnitId));
-    const pool = candidates.filter(
-      (candidate) =>
-        !usedUnitIds.has(getUnitId(candidate)) && (allowsRepeats || !candidate.isRepeat),
-    );
-    const remainder = {
-      ...section,
-      questionCount: section.questionCount - held.length,
-      sources: subtractFromSources(section.sources, held),
-    };
-    const ids = selectMockQuestions({ ...mock.pattern, sections: [remainder] }, pool, seed, held);
+    const pool = candidates.filter((candidate) => !usedUnitIds.has(getUnitId(candidate)));
+    const pattern = { ...mock.pattern, sections: [{ ...section, questionCount, sources }] };
+    const ids = selectMockQuestions(pattern, pool, seed, held);
+    const candidatesById = keyBy(pool, (candidate) => candidate.id);
     added.push(...ids[section.id].map((id) => ({ ...candidatesById[id], sectionId: section.id })));
   }
   return added;

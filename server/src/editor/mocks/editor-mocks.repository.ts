@@ -1,14 +1,4 @@
-import {
-  and,
-  eq,
-  getTableColumns,
-  inArray,
-  isNull,
-  notInArray,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/database.js';
 import { attempts } from '../../database/schema/attempts.js';
 import {
@@ -19,7 +9,6 @@ import {
   topics,
 } from '../../database/schema/content.js';
 import { liveExams } from '../../database/schema/live.js';
-import type { PatternSection, QuestionSource } from '../../exams/exam-pattern.js';
 import { requireFound } from '../../http/api-error.js';
 import { scheduledHolderColumn } from '../../live/live-exams.repository.js';
 import {
@@ -28,11 +17,7 @@ import {
   type MockWithPattern,
 } from '../../mocks/mocks.repository.js';
 import type { MockCandidate } from '../../mocks/select-mock-questions.js';
-import { isAvailable } from '../../questions/questions.repository.js';
-import { selectEditorName } from '../editor.schemas.js';
-
-/** How many units of each topic and level are sampled beyond the section's size, for variety. */
-const SPARE_UNITS_PER_SAMPLE = 10;
+import { selectEditorName } from '../editor-name.js';
 
 export interface EditorMockRow extends MockWithPattern, MockWithCounts {
   examShortName: string;
@@ -45,12 +30,7 @@ export interface MockSlot extends Omit<MockCandidate, 'useCount'> {
   sectionId: string;
 }
 
-export interface RankedCandidate extends MockCandidate {
-  /** Whether another mock of the exam holds it; for a reserved mock, whether any test has shown it. */
-  isRepeat: boolean;
-}
-
-const slotColumns = {
+export const slotColumns = {
   id: questions.id,
   chapterId: topics.chapterId,
   topicId: questions.topicId,
@@ -59,7 +39,7 @@ const slotColumns = {
   problemTypeId: questions.problemTypeId,
 };
 
-const isInSnapshot = sql`exists (select from snapshot_questions where question_id = questions.id)`;
+export const isInSnapshot = sql`exists (select from snapshot_questions where question_id = questions.id)`;
 
 export function listEditorMocks(executor: Executor, condition?: SQL): Promise<EditorMockRow[]> {
   return executor
@@ -163,48 +143,6 @@ export function countExposedQuestions(executor: Executor, mockId: string): Promi
     questions,
     and(matchMockQuestions(mockId), or(isNotReserved, isInPublishedMock, isInSnapshot)),
   );
-}
-
-/** Matches the questions of `sources` that may enter `mock`. A reserved mock shares none. */
-export function matchCandidates(mock: EditorMockRow, sources: QuestionSource[]): SQL {
-  const isInSources = or(
-    ...sources.map(({ chapterIds, topicIds }) =>
-      and(inArray(topics.chapterId, chapterIds), topicIds && inArray(topics.id, topicIds)),
-    ),
-  );
-  const isBlockingMock = mock.isReserved ? sql`true` : sql`mock_id = ${mock.id}`;
-  return sql`${isAvailable}
-    and ${questions.topicId} in (select topics.id from topics where ${isInSources ?? sql`false`})
-    and not exists (select from mock_questions where question_id = questions.id and ${isBlockingMock})`;
-}
-
-/** Returns a sample, fixed by `seed`, of the section's questions that may enter `mock`. */
-export function listCandidates(
-  executor: Executor,
-  mock: EditorMockRow,
-  { sources, questionCount }: PatternSection,
-  seed: string,
-): Promise<RankedCandidate[]> {
-  const isInExamMock = sql`exists (
-    select from mock_questions join mock_tests on mock_tests.id = mock_id
-    where question_id = questions.id and exam_id = ${mock.examId})`;
-  const isSampled = sql`${questions.id} in (
-    select id from (
-      select id, dense_rank() over (
-        -- Each level gets its own sample. A group can span levels and must stay whole.
-        partition by topic_id, case when group_id is null then level end
-        order by hashtext(coalesce(group_id, id) || ${seed})) as unit_rank
-      from questions where ${matchCandidates(mock, sources)}
-    ) ranked where unit_rank <= ${questionCount + SPARE_UNITS_PER_SAMPLE})`;
-  return executor
-    .select({
-      ...slotColumns,
-      useCount: sql<number>`(select count(*)::int from mock_questions where question_id = questions.id)`,
-      isRepeat: sql<boolean>`${mock.isReserved ? isInSnapshot : isInExamMock}`,
-    })
-    .from(questions)
-    .innerJoin(topics, eq(topics.id, questions.topicId))
-    .where(isSampled);
 }
 
 /** Only a draft that no attempt or live exam refers to can be deleted. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { bilingualTextSchema } from '../../common/localized-text.js';
 import { slugSchema } from '../../common/schemas.js';
 import { mockStatusEnum } from '../../database/schema/content.js';
-import { auditSchema, titleInputSchema } from '../editor.schemas.js';
+import { auditSchema, clientIdSchema, titleInputSchema } from '../editor.schemas.js';
 import {
   questionQuerySchema,
   questionSummarySchema,
@@ -44,6 +44,7 @@ const mockSectionSchema = z
   .object({
     id: z.string(),
     title: bilingualTextSchema,
+    shortTitle: bilingualTextSchema,
     expectedCount: z.int(),
     questions: z.array(questionSummarySchema),
   })
@@ -74,12 +75,17 @@ export const updateMockSchema = z
 export type UpdateMockRequest = z.infer<typeof updateMockSchema>;
 
 export const createMockSchema = updateMockSchema
-  .extend({ examId: slugSchema, isReserved: z.boolean().describe('True for a live exam.') })
+  .extend({
+    examId: slugSchema,
+    isReserved: z.boolean().describe('True for a live exam.'),
+    clientId: clientIdSchema,
+  })
   .meta({ id: 'CreateMockRequest' });
 export type CreateMockRequest = z.infer<typeof createMockSchema>;
 
 export const fillMockSchema = z
   .object({ replaceAll: z.boolean().optional().describe('Discards the current questions first.') })
+  .prefault({})
   .meta({ id: 'FillMockRequest' });
 export type FillMockRequest = z.infer<typeof fillMockSchema>;
 

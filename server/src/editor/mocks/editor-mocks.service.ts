@@ -20,7 +20,6 @@ import {
   getEditorMock,
   listEditorMocks,
   listMockSlots,
-  matchCandidates,
   matchMockQuestions,
   storeMockSlots,
   updateMock,
@@ -37,6 +36,7 @@ import type {
   ReplaceQuestionRequest,
   UpdateMockRequest,
 } from './editor-mocks.schemas.js';
+import { matchCandidates } from './mock-candidates.repository.js';
 import { createMockSummary, requireFit } from './mock-fit.js';
 
 @Injectable()
@@ -76,8 +76,12 @@ export class EditorMocksService {
   createMock(editorId: string, request: CreateMockRequest): Promise<EditorMock> {
     return this.editRunner.run(editorId, async ({ transaction, audit }) => {
       await getEditorExam(transaction, request.examId);
-      const id = `mock-${randomUUID()}`;
-      await transaction.insert(mockTests).values({ ...request, ...audit, id, status: 'draft' });
+      const { clientId = randomUUID(), title, isFree } = request;
+      const id = `mock-${clientId}`;
+      await transaction
+        .insert(mockTests)
+        .values({ ...request, ...audit, id, status: 'draft' })
+        .onConflictDoUpdate({ target: mockTests.id, set: { title, isFree, ...audit } });
       return loadMockView(transaction, id);
     });
   }
@@ -193,9 +197,10 @@ async function loadMockView(transaction: Executor, mockId: string): Promise<Edit
     ...getPatternDuration(mock.pattern),
     exposedQuestionCount: await countExposedQuestions(transaction, mockId),
     canDelete: await canDeleteMock(transaction, mock),
-    sections: mock.pattern.sections.map(({ id, title, questionCount }) => ({
+    sections: mock.pattern.sections.map(({ id, title, shortTitle, questionCount }) => ({
       id,
       title,
+      shortTitle,
       expectedCount: questionCount,
       questions: slots
         .filter((slot) => slot.sectionId === id)

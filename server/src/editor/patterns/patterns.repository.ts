@@ -2,7 +2,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import type { Executor } from '../../database/database.js';
 import { exams, type Exam } from '../../database/schema/content.js';
 import { requireFound } from '../../http/api-error.js';
-import { selectEditorName } from '../editor.schemas.js';
+import { selectEditorName } from '../editor-name.js';
 
 export async function getEditorExam(
   executor: Executor,

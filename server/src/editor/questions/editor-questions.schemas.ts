@@ -15,7 +15,7 @@ import {
   sourceLangSchema,
 } from '../../questions/question-content.js';
 import { catalogEntrySchema } from '../catalog/catalog.schemas.js';
-import { auditSchema, revisionSchema } from '../editor.schemas.js';
+import { auditSchema, clientIdSchema, revisionSchema } from '../editor.schemas.js';
 
 /** The most questions that one bulk change takes. */
 export const MAX_BULK_COUNT = 20_000;
@@ -30,6 +30,7 @@ export const questionFilterSchema = z.object({
   topicId: slugSchema.optional(),
   level: levelSchema.optional(),
   status: questionStatusSchema.optional(),
+  importId: z.uuid().optional().describe('The questions that this import created or updated.'),
 });
 export type QuestionFilter = z.infer<typeof questionFilterSchema>;
 
@@ -114,7 +115,7 @@ const questionInputSchema = z.object({
 export type QuestionInput = z.infer<typeof questionInputSchema>;
 
 export const createQuestionSchema = questionInputSchema
-  .extend({ clientId: z.uuid().optional().describe('Makes a retried request idempotent.') })
+  .extend({ clientId: clientIdSchema })
   .meta({ id: 'CreateQuestionRequest' });
 export type CreateQuestionRequest = z.infer<typeof createQuestionSchema>;
 

@@ -13,7 +13,7 @@ import { requireFound } from '../../http/api-error.js';
 import { findQuestionDefects } from '../../questions/question-defects.js';
 import { isCurrentVersion } from '../../questions/questions.repository.js';
 import { createSearchQuery } from '../../questions/search-terms.js';
-import { selectEditorName } from '../editor.schemas.js';
+import { selectEditorName } from '../editor-name.js';
 import type {
   EditorQuestion,
   QuestionFilter,
@@ -27,7 +27,7 @@ type QuestionRow = Omit<EditorQuestion, 'groupSize' | 'mocks'> & { groupId: stri
 
 /** Returns a condition on `questions` alone, so it needs no join. */
 export function createQuestionCondition(filter: QuestionFilter): SQL | undefined {
-  const { search, subjectId, chapterId, topicId, level, status } = filter;
+  const { search, subjectId, chapterId, topicId, level, status, importId } = filter;
   return and(
     search ? matchSearchText(search) : undefined,
     subjectId
@@ -40,6 +40,10 @@ export function createQuestionCondition(filter: QuestionFilter): SQL | undefined
     topicId ? eq(questions.topicId, topicId) : undefined,
     level && eq(questions.level, level),
     status && eq(questions.status, status),
+    importId
+      ? sql`${questions.id} in (select unnest(question_ids) from question_imports
+          where question_imports.id = ${importId})`
+      : undefined,
   );
 }
 
