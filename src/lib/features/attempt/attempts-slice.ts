@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { AnswerInput, Attempt } from '@/src/lib/api/api';
 import { sessionEnded } from '@/src/lib/api/session-slice';
 import {
@@ -39,6 +39,11 @@ function formatTimestamp(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
 
+function getLastClientSeq(attempt: LocalAttempt): number {
+  // Reading through the draft would create a proxy for every answer.
+  return Math.max(0, ...Object.values(current(attempt).answers).map(({ clientSeq }) => clientSeq));
+}
+
 /** Adds the time since the visit's start to its question, and applies `change` if there is one. */
 function recordVisit(state: AttemptsState, timeMs: number, change?: AnswerChange): void {
   const { visit } = state;
@@ -48,10 +53,6 @@ function recordVisit(state: AttemptsState, timeMs: number, change?: AnswerChange
   }
   const { questionId, startTimeMs } = visit;
   const previous = attempt.answers[questionId];
-  const lastClientSeq = Math.max(
-    0,
-    ...Object.values(attempt.answers).map((answer) => answer.clientSeq),
-  );
   const visitEndMs = Math.min(
     timeMs,
     attempt.progress.timingGroupEndsMs.find((endMs) => endMs > startTimeMs) ?? timeMs,
@@ -64,7 +65,7 @@ function recordVisit(state: AttemptsState, timeMs: number, change?: AnswerChange
     ...change,
     // The time spent alone advances by one step, so that viewing a question does not outrank a
     // choice that another device made for it.
-    clientSeq: (change ? lastClientSeq : (previous?.clientSeq ?? -1)) + 1,
+    clientSeq: (change ? getLastClientSeq(attempt) : (previous?.clientSeq ?? -1)) + 1,
     // A visit can end after its timing group. It keeps the earlier `answeredAt`, because a later
     // one would make the server discard a choice that was made in time.
     answeredAt: change

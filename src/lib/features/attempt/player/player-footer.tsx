@@ -11,28 +11,23 @@ import { useAppSelector } from '@/src/lib/store/hooks';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/src/lib/theme/tokens';
 import { selectAnswer, type AnswerChange } from '../attempts-slice';
 
-interface PlayerFooterProps {
+interface AnswerButtonProps {
   attemptId: string;
   questionId: string;
-  primaryAction: { label: string; trailingIcon?: IconName; onPress: () => void };
-  onPrevious: (() => void) | undefined;
   onChangeAnswer: (change: AnswerChange) => void;
 }
 
+interface PlayerFooterProps extends AnswerButtonProps {
+  primaryAction: { label: string; trailingIcon?: IconName; onPress: () => void };
+  onPrevious: (() => void) | undefined;
+}
+
 export function PlayerFooter({
-  attemptId,
-  questionId,
   primaryAction,
   onPrevious,
-  onChangeAnswer,
+  ...answerButtonProps
 }: PlayerFooterProps): ReactElement {
   const { t } = useTranslation();
-  const isAnswered = useAppSelector(
-    (state) => typeof selectAnswer(state, attemptId, questionId)?.chosenIndex === 'number',
-  );
-  const isMarked = useAppSelector(
-    (state) => selectAnswer(state, attemptId, questionId)?.markedForReview ?? false,
-  );
   return (
     <ScreenFooter>
       <Row gap="xs">
@@ -42,25 +37,45 @@ export function PlayerFooter({
           disabled={!onPrevious}
           onPress={onPrevious}
         />
-        <ToolButton
-          icon="eraser"
-          label={t('attempt.clear')}
-          disabled={!isAnswered}
-          haptic="selection"
-          onPress={() => onChangeAnswer({ chosenIndex: null })}
-        />
-        <ToolButton
-          role="checkbox"
-          aria-checked={isMarked}
-          aria-label={t('attempt.markForReview')}
-          icon={isMarked ? 'flag' : 'flag-outline'}
-          label={t('attempt.mark')}
-          haptic="selection"
-          onPress={() => onChangeAnswer({ markedForReview: !isMarked })}
-        />
+        <ClearButton {...answerButtonProps} />
+        <MarkButton {...answerButtonProps} />
         <Button fill {...primaryAction} style={styles.primaryButton} />
       </Row>
     </ScreenFooter>
+  );
+}
+
+function ClearButton({ attemptId, questionId, onChangeAnswer }: AnswerButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const isAnswered = useAppSelector(
+    (state) => typeof selectAnswer(state, attemptId, questionId)?.chosenIndex === 'number',
+  );
+  return (
+    <ToolButton
+      icon="eraser"
+      label={t('attempt.clear')}
+      disabled={!isAnswered}
+      haptic="selection"
+      onPress={() => onChangeAnswer({ chosenIndex: null })}
+    />
+  );
+}
+
+function MarkButton({ attemptId, questionId, onChangeAnswer }: AnswerButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const isMarked = useAppSelector(
+    (state) => selectAnswer(state, attemptId, questionId)?.markedForReview ?? false,
+  );
+  return (
+    <ToolButton
+      role="checkbox"
+      aria-checked={isMarked}
+      aria-label={t('attempt.markForReview')}
+      icon={isMarked ? 'flag' : 'flag-outline'}
+      label={t('attempt.mark')}
+      haptic="selection"
+      onPress={() => onChangeAnswer({ markedForReview: !isMarked })}
+    />
   );
 }
 

@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useGetPaperQuery } from '@/src/lib/api/api';
 import { selectIsForeground } from '@/src/lib/api/device-slice';
-import { useAutomaticRetry } from '@/src/lib/api/use-automatic-retry';
 import { ErrorState } from '@/src/lib/components/query-state';
 import { Screen } from '@/src/lib/components/screen';
 import { SkeletonList } from '@/src/lib/components/skeleton';
@@ -28,8 +27,6 @@ export function PlayerScreen(): ReactElement {
     (timeMs) => progress && getOpenGroupIndex(progress, timeMs),
   );
   const paperQuery = useGetPaperQuery(attemptId, { refetchOnFocus: false });
-  // All participants of a live exam request its paper within seconds, while the timer runs.
-  useAutomaticRetry(paperQuery, header?.kind === 'live');
   const isForeground = useAppSelector(selectIsForeground);
   const [loadError, setLoadError] = useState<unknown>();
   const [retryCount, setRetryCount] = useState(0);
@@ -68,8 +65,7 @@ export function PlayerScreen(): ReactElement {
     );
   }
 
-  const error =
-    (header ? undefined : loadError) ?? (paperQuery.isFetching ? undefined : paperQuery.error);
+  const error = (header ? undefined : loadError) ?? paperQuery.error;
   const retry = (): void => {
     setLoadError(undefined);
     setRetryCount(retryCount + 1);

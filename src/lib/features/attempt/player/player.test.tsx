@@ -112,9 +112,9 @@ test('a timer tick re-renders only the timer', async () => {
   expect(await listRerenderedTexts(() => advanceTime(1000))).toEqual(['14:59']);
 });
 
-test('a new selection re-renders only the two affected options', async () => {
+test('a new selection re-renders only the stem and the two affected options', async () => {
   await launchMock();
   await chooseOption('A');
   const texts = await listRerenderedTexts(() => chooseOption('C'));
-  expect(texts.filter((text) => /Option|Next/.test(text))).toEqual(['Option 1', 'Option 3']);
+  expect(texts).toEqual(['Stem 1', 'A', 'Option 1', 'C', 'Option 3']);
 });

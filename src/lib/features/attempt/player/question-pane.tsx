@@ -1,10 +1,12 @@
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import type { PaperQuestion } from '@/src/lib/api/api';
 import { Badge } from '@/src/lib/components/badge';
 import { Row } from '@/src/lib/components/layout';
 import { ScreenContent } from '@/src/lib/components/screen';
 import { Heading, Text } from '@/src/lib/components/text';
+import type { Language } from '@/src/lib/i18n/language';
 import { useAppSelector } from '@/src/lib/store/hooks';
 import { spacing } from '@/src/lib/theme/tokens';
 import { QuestionLanguageControl } from '../../questions/question-language-control';
@@ -29,9 +31,6 @@ export function QuestionPane({
   const { question, questionIndex, sectionLayout } = position;
   const { section, firstIndex, questions } = sectionLayout;
   const [language, setLanguage] = useQuestionLanguage(question.id, header.language);
-  const chosenIndex = useAppSelector(
-    (state) => selectAnswer(state, header.id, question.id)?.chosenIndex ?? null,
-  );
   const selectOption = useCallback(
     (index: number) => onChangeAnswer({ chosenIndex: index }),
     [onChangeAnswer],
@@ -60,14 +59,29 @@ export function QuestionPane({
           onChange={setLanguage}
         />
       </Row>
-      <QuestionView
+      <AnswerableQuestion
+        attemptId={header.id}
         question={question}
         language={language}
-        chosenIndex={chosenIndex}
         onSelect={selectOption}
       />
     </ScreenContent>
   );
+}
+
+interface AnswerableQuestionProps {
+  attemptId: string;
+  question: PaperQuestion;
+  language: Language;
+  onSelect: (index: number) => void;
+}
+
+/** Reads the chosen option itself, so that a selection does not re-render the pane around it. */
+function AnswerableQuestion({ attemptId, ...props }: AnswerableQuestionProps): ReactElement {
+  const chosenIndex = useAppSelector(
+    (state) => selectAnswer(state, attemptId, props.question.id)?.chosenIndex ?? null,
+  );
+  return <QuestionView {...props} chosenIndex={chosenIndex} />;
 }
 
 const styles = StyleSheet.create({
