@@ -1,5 +1,5 @@
 import type { LiveExamDetail } from '@/src/lib/api/generated-endpoints';
-import { completeAttempt, createUser } from '../support/backend';
+import { callApi, completeAttempt, createUser } from '../support/backend';
 import { expect, test } from '../support/fixtures';
 import { advanceServerClockTo, MINUTE_MS, scheduleLiveExam } from '../support/live';
 import { answerQuestions, getButton, getOptions } from '../support/player';
@@ -31,6 +31,12 @@ test('live exam from registration to entry', async ({ page, signIn, t, capture }
   await expect(getButton(page, t('live.openLobby'))).toBeVisible();
   await capture('live', { narrow: true });
 
+  await page.route(`${process.env.E2E_API_URL}/live`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(t('common.offlineCached'))).toBeVisible();
+  await capture('live-offline-cached');
+  await page.unrouteAll();
+
   await advanceServerClockTo(exam.startsAt, 20 * MINUTE_MS);
   await page.goto(`/live/${exam.id}`);
   await expect(getButton(page, t('live.enter'))).toBeVisible();
@@ -54,6 +60,24 @@ test('live exam from registration to entry', async ({ page, signIn, t, capture }
   await page.goto(`/live/${exam.id}`);
   await expect(getButton(page, t('live.resume'))).toBeVisible();
   await capture('live-lobby-resume');
+});
+
+test('lobby with a spent quota, and without notifications', async ({
+  page,
+  signIn,
+  t,
+  capture,
+}) => {
+  const exam = await scheduleLiveExam(45 * MINUTE_MS, 'up-police-constable-live-1');
+  await signIn({ freeLiveUsed: 3 });
+  await page.goto(`/live/${exam.id}`);
+  await expect(page.getByText(t('live.quotaExhausted'))).toBeVisible();
+  await capture('live-lobby-locked');
+
+  await callApi(await signIn(), 'POST', `/live/${exam.id}/register`);
+  await page.goto(`/live/${exam.id}`);
+  await expect(page.getByText(t('live.reminder.off'))).toBeVisible();
+  await capture('live-lobby-reminder-off');
 });
 
 test('live exam that can no longer be entered', async ({ page, signIn, t, capture }) => {
@@ -91,8 +115,12 @@ test('live result from pending to ranked', async ({ page, signIn, t, capture }) 
   await expect(page.getByText(t('live.pending.score'))).toBeVisible();
   await capture('live-result-pending', { narrow: true });
 
+  await page.goto(`/live/${exam.id}`);
+  await expect(getButton(page, t('live.viewResult'))).toBeVisible();
+  await capture('live-lobby-finished');
+
   await advanceServerClockTo(exam.endsAt, 5 * MINUTE_MS);
-  await page.reload();
+  await page.goto(`/result/${attempt.id}`);
   await expect(page.getByText(t('results.attempted'))).toBeVisible();
   await capture('live-result-provisional');
 

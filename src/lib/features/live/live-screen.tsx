@@ -12,20 +12,20 @@ import { screenListProps } from '@/src/lib/components/screen';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { TabScreen } from '../shell/tab-screen';
 import { LiveExamCard } from './live-exam-card';
-import { useExamGroups } from './live-phase';
 import { PastExamRow } from './past-exam-row';
+import { useExamGroups } from './use-exam-groups';
 
 const MAX_LIST_AGE_SECONDS = 30;
 
 export function LiveScreen(): ReactElement {
   const examsQuery = useListLiveExamsQuery();
-  const prefetchExams = api.usePrefetch('listLiveExams', { ifOlderThan: MAX_LIST_AGE_SECONDS });
+  const ponRefresh = api.usePrefetch('listLiveExams', { ifOlderThan: MAX_LIST_AGE_SECONDS });
   // A tab stays mounted, and editors change the schedule without any action by this user.
-  useFocusEffect(useCallback(() => void prefetchExams(), [prefetchExams]));
+  useFocusEffect(useCallback(() => void ponRefresh(), [ponRefresh]));
   return (
     <TabScreen>
       <QueryState query={examsQuery} skeletonHeights={[32, 168, 32, 168, 64]}>
-        {({ items }) => <LiveExamList exams={items} refetchExams={examsQuery.refetch} />}
+        {({ items }) => <LiveExamList exams={items} onRefresh={examsQuery.refetch} />}
       </QueryState>
     </TabScreen>
   );
@@ -33,13 +33,13 @@ export function LiveScreen(): ReactElement {
 
 function LiveExamList({
   exams,
-  refetchExams,
+  onRefresh,
 }: {
   exams: LiveExam[];
-  refetchExams: () => Promise<{ error?: unknown }>;
+  onRefresh: () => unknown;
 }): ReactElement {
   const { t } = useTranslation();
-  const refreshProps = useRefresh(refetchExams);
+  const refreshProps = useRefresh(onRefresh);
   const { running, upcoming, past } = useExamGroups(exams);
   const titlesByFirstExam = new Map([
     [running[0], t('live.sections.running')],
@@ -69,11 +69,7 @@ function LiveExamList({
         return (
           <Column gap="sm">
             {title && <SectionHeader title={title} />}
-            {past.includes(item) ? (
-              <PastExamRow exam={item} refetchExams={refetchExams} />
-            ) : (
-              <LiveExamCard exam={item} />
-            )}
+            {past.includes(item) ? <PastExamRow exam={item} /> : <LiveExamCard exam={item} />}
           </Column>
         );
       }}

@@ -10,7 +10,7 @@ import { Text } from '@/src/lib/components/text';
 import { formatTime } from '@/src/lib/i18n/format';
 import { useAppSelector } from '@/src/lib/store/hooks';
 import { useStartAttempt, type StartOptions } from '../attempt/use-start-attempt';
-import type { TestSetup } from '../mocks/test-format-view';
+import type { TestSetup } from '../mocks/test-setup';
 import { usePaywall } from '../subscription/use-paywall';
 import { Countdown } from './countdown';
 import { useLivePhase } from './live-phase';

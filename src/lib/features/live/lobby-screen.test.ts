@@ -167,6 +167,11 @@ test.each([
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
+test('the lobby explains the lock when no free live exam is left', async () => {
+  await launchAt('12:00:00', '/live/1', { profile: { freeLiveUsed: 3 } });
+  expect(screen.getByText('You have used all your free live exams.')).toBeOnTheScreen();
+});
+
 test('the lobby of an ended exam leads to the Live tab', async () => {
   await launchAt('20:00:01', '/live/1');
   await press('See live exams');

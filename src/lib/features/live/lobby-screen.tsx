@@ -2,31 +2,32 @@ import type { ReactElement } from 'react';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useGetLiveExamQuery, type LiveExamDetail } from '@/src/lib/api/api';
-import { Badge } from '@/src/lib/components/badge';
-import { Card } from '@/src/lib/components/card';
 import { EmptyState } from '@/src/lib/components/empty-state';
-import { Column, Divider, Row } from '@/src/lib/components/layout';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
-import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
-import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
-import { formatDateTime, formatTime } from '@/src/lib/i18n/format';
+import { formatTime } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
-import { Note, TestFormatView, useTestSetup } from '../mocks/test-format-view';
-import { ExamCountdown, RegisteredCount } from './live-exam-card';
-import { useLiveAttempt, useLivePhase, type LiveAttempt } from './live-phase';
+import { Note } from '../mocks/note';
+import { TestFormatView } from '../mocks/test-format-view';
+import { useTestSetup } from '../mocks/test-setup';
+import { LockedNotice } from '../subscription/locked-notice';
+import { ExamCountdown } from './countdown';
+import { isEntryPossible, useLivePhase } from './live-phase';
 import { LobbyFooter } from './lobby-footer';
+import { LobbyScheduleCard } from './lobby-schedule-card';
 import { ReminderBanner } from './reminder-banner';
 import { ResumeButton } from './resume-button';
+import { useLiveAttempt, type LiveAttempt } from './use-live-attempt';
 
 export function LobbyScreen(): ReactElement {
+  const { t } = useTranslation();
   const { liveExamId } = useLocalSearchParams<{ liveExamId: string }>();
   const language = useLanguage();
   const examQuery = useGetLiveExamQuery(liveExamId);
   return (
-    <Screen header={<TopBar title={examQuery.currentData?.title[language]} />}>
-      <QueryState query={examQuery} skeletonHeights={[164, 280, 48, 200]}>
+    <Screen header={<TopBar title={examQuery.currentData?.title[language] ?? t('live.title')} />}>
+      <QueryState query={examQuery} skeletonHeights={[168, 120, 200, 260]}>
         {(exam) => <Lobby key={exam.id} exam={exam} onRefresh={examQuery.refetch} />}
       </QueryState>
     </Screen>
@@ -48,7 +49,7 @@ function Lobby({
   if (attempt) {
     return <EnteredView exam={exam} attempt={attempt} />;
   }
-  if (phase !== 'upcoming' && phase !== 'open') {
+  if (!isEntryPossible(phase)) {
     return (
       <ScreenContent onRefresh={onRefresh}>
         <EmptyState
@@ -65,7 +66,8 @@ function Lobby({
   return (
     <>
       <ScreenContent onRefresh={onRefresh}>
-        <ScheduleCard exam={exam} />
+        <LobbyScheduleCard exam={exam} />
+        {exam.isLocked && <LockedNotice cause="liveQuota" />}
         {exam.isRegistered && <ReminderBanner exam={exam} />}
         <TestFormatView format={exam.format} setup={setup} onChangeSetup={setSetup}>
           <Note
@@ -84,26 +86,6 @@ function Lobby({
       </ScreenContent>
       <LobbyFooter exam={exam} setup={setup} />
     </>
-  );
-}
-
-function ScheduleCard({ exam }: { exam: LiveExamDetail }): ReactElement {
-  const { t } = useTranslation();
-  const start = useServerTimeSelector((timeMs) => formatDateTime(t, exam.startsAt, timeMs));
-  return (
-    <Card>
-      <Column align="center">
-        <ExamCountdown large exam={exam} />
-        <Text variant="small" align="center">
-          {t('live.schedule', { start, end: formatTime(t, exam.endsAt) })}
-        </Text>
-      </Column>
-      <Divider />
-      <Row wrap justify={exam.isRegistered ? 'space-between' : 'center'}>
-        <RegisteredCount exam={exam} />
-        {exam.isRegistered && <Badge tone="success" icon="check" label={t('live.youAreIn')} />}
-      </Row>
-    </Card>
   );
 }
 

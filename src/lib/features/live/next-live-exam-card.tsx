@@ -3,8 +3,9 @@ import { useListLiveExamsQuery, type LiveExam } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { useTargetExams } from '../profile/use-target-exams';
-import { LiveExamSummary, openLobby } from './live-exam-card';
-import { getLivePhase } from './live-phase';
+import { openLobby } from './live-exam-card';
+import { LiveExamSummary } from './live-exam-summary';
+import { getLivePhase, isEntryPossible } from './live-phase';
 
 /** The earliest exam that the user can still enter, preferring registered and selected exams. */
 export function NextLiveExamCard(): ReactElement | null {
@@ -12,7 +13,7 @@ export function NextLiveExamCard(): ReactElement | null {
   const { selectedExam } = useTargetExams();
   const nextExam = useServerTimeSelector((timeMs) => {
     const isEnterable = (exam: LiveExam): boolean =>
-      exam.attempt === null && ['upcoming', 'open'].includes(getLivePhase(exam, timeMs));
+      exam.attempt === null && isEntryPossible(getLivePhase(exam, timeMs));
     const exams = (data?.items ?? []).filter(isEnterable).reverse();
     return exams.find((exam) => exam.isRegistered || exam.examId === selectedExam?.id) ?? exams[0];
   });

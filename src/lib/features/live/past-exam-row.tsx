@@ -9,27 +9,16 @@ import { Text } from '@/src/lib/components/text';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { formatNumber, formatRelativeDate } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
-import { useLiveAttempt } from './live-phase';
-import { useSpreadRequest } from './use-spread-request';
+import { useLiveAttempt } from './use-live-attempt';
+import { usePublicationRefresh } from './use-publication-refresh';
 
-interface PastExamRowProps {
-  exam: LiveExam;
-  refetchExams: () => Promise<{ error?: unknown }>;
-}
-
-export function PastExamRow({ exam, refetchExams }: PastExamRowProps): ReactElement {
+export function PastExamRow({ exam }: { exam: LiveExam }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const attempt = useLiveAttempt(exam);
   const date = useServerTimeSelector((timeMs) => formatRelativeDate(t, exam.startsAt, timeMs));
   const { participantCount: count } = exam;
-  const isRankPending = attempt !== null && exam.status !== 'ranked';
-
-  useSpreadRequest({
-    dueTimeMs: isRankPending ? Date.parse(exam.rankingAt) : Infinity,
-    spreadWindowMs: exam.spreadWindowMs,
-    sendRequest: refetchExams,
-  });
+  usePublicationRefresh(exam);
 
   const details = [
     date,
@@ -43,7 +32,9 @@ export function PastExamRow({ exam, refetchExams }: PastExamRowProps): ReactElem
         trailing={
           <>
             {exam.rank !== null && <Rank rank={exam.rank} />}
-            {isRankPending && <Badge tone="warning" label={t('results.rankPending')} />}
+            {attempt && exam.status !== 'ranked' && (
+              <Badge tone="warning" label={t('results.rankPending')} />
+            )}
             {!attempt && <Badge label={t('live.notTaken')} />}
           </>
         }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegisterForLiveExamMutation, type LiveExam } from '@/src/lib/api/api';
-import { Button, type ButtonVariant } from '@/src/lib/components/button';
+import { Button } from '@/src/lib/components/button';
 import { ConfirmationDialog } from '@/src/lib/components/dialog';
 import { playHaptic } from '@/src/lib/components/haptics';
 import { useSnackbar } from '@/src/lib/components/snackbar';
@@ -15,13 +15,7 @@ import { enableReminder, getReminderTimeMs } from './reminders';
 import { useFreeExamNotice } from './use-free-exam-notice';
 
 /** Registers for an upcoming exam, and asks first when that uses a free live exam. */
-export function RegisterButton({
-  exam,
-  variant,
-}: {
-  exam: LiveExam;
-  variant?: ButtonVariant;
-}): ReactElement {
+export function RegisterButton({ exam }: { exam: LiveExam }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
@@ -32,11 +26,11 @@ export function RegisterButton({
   const [registerForLiveExam, { isLoading }] = useRegisterForLiveExamMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const register = async (): Promise<void> => {
+  const submitRegistration = async (): Promise<void> => {
     setIsConfirming(false);
     const { data: registeredExam, error } = await registerForLiveExam(exam.id);
     if (!registeredExam) {
-      if (!openPaywallForError(error, () => void register())) {
+      if (!openPaywallForError(error, () => void submitRegistration())) {
         showSnackbar({ message: getErrorMessage(t, error) });
       }
       return;
@@ -52,16 +46,18 @@ export function RegisterButton({
   };
 
   const handlePress = (): void => {
-    if (exam.isLocked)
-      openPaywall({ reason: 'quota_exhausted', onSubscribed: () => void register() });
-    else if (exam.usesFreeQuota) setIsConfirming(true);
-    else void register();
+    if (exam.isLocked) {
+      openPaywall({ reason: 'quota_exhausted', onSubscribed: () => void submitRegistration() });
+    } else if (exam.usesFreeQuota) {
+      setIsConfirming(true);
+    } else {
+      void submitRegistration();
+    }
   };
 
   return (
     <>
       <Button
-        variant={variant}
         label={t('live.register')}
         aria-label={t('live.registerFor', { title: exam.title[language] })}
         icon={exam.isLocked ? 'lock-outline' : undefined}
@@ -73,7 +69,7 @@ export function RegisterButton({
         title={t('live.useFreeExamTitle')}
         message={freeExamNotice}
         confirmLabel={t('live.register')}
-        onConfirm={() => void register()}
+        onConfirm={() => void submitRegistration()}
         onClose={() => setIsConfirming(false)}
       />
     </>

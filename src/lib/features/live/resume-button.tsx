@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LiveExam } from '@/src/lib/api/api';
 import { Button } from '@/src/lib/components/button';
 import { useStartAttempt } from '../attempt/use-start-attempt';
-import type { LiveAttempt } from './live-phase';
+import type { LiveAttempt } from './use-live-attempt';
 
 /** Returns to the player, or opens the result once `attempt` is finished. */
 export function ResumeButton({

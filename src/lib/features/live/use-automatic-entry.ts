@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useIsFocused } from 'expo-router';
 import type { LiveExam } from '@/src/lib/api/api';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { MINUTE_MS } from '@/src/lib/i18n/format';
@@ -19,6 +20,7 @@ export function useAutomaticEntry(
   exam: LiveExam,
   enterExam: () => Promise<{ error?: unknown }>,
 ): boolean {
+  const isFocused = useIsFocused();
   const phase = useLivePhase(exam);
   const [wasWaiting, setWasWaiting] = useState(false);
   if (phase === 'upcoming' && !wasWaiting) {
@@ -32,7 +34,7 @@ export function useAutomaticEntry(
   const isStartNear = useServerTimeSelector((timeMs) => timeMs >= getReminderTimeMs(exam));
 
   // A screen timeout during the wait would suspend the app before it can enter.
-  useKeepAwakeWhile(exam.isRegistered && isStartNear && !hasTimedOut);
+  useKeepAwakeWhile(isFocused && exam.isRegistered && isStartNear && !hasTimedOut);
   useSpreadRequest({
     dueTimeMs: isEntering ? startTimeMs : Infinity,
     spreadWindowMs: exam.spreadWindowMs,

@@ -1,7 +1,5 @@
 import { useEffect, useRef } from 'react';
 import { api, type Result } from '@/src/lib/api/api';
-import { useAutomaticRetry } from '@/src/lib/api/use-automatic-retry';
-import type { QueryResult } from '@/src/lib/components/query-state';
 import { useAppDispatch } from '@/src/lib/store/hooks';
 import { useSpreadRequest } from './use-spread-request';
 
@@ -13,14 +11,13 @@ function getNextPublicationTimeMs(result: Result | undefined): number {
 /** Refetches the result of a live attempt when its score, and then its rank, is published. */
 export function useLiveResultRefresh(
   attemptId: string,
-  resultQuery: { refetch: () => Promise<{ error?: unknown }> } & QueryResult<Result>,
+  resultQuery: { currentData?: Result; refetch: () => Promise<{ error?: unknown }> },
 ): void {
   const dispatch = useAppDispatch();
   const { data: exams } = api.endpoints.listLiveExams.useQueryState();
   const exam = exams?.items.find(({ attempt }) => attempt?.id === attemptId);
   const hasRefetched = useRef(false);
 
-  useAutomaticRetry(resultQuery, exam !== undefined);
   useSpreadRequest({
     dueTimeMs: getNextPublicationTimeMs(resultQuery.currentData),
     spreadWindowMs: exam?.spreadWindowMs ?? 0,

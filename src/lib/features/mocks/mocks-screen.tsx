@@ -3,21 +3,19 @@ import { FlatList } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useListExamsQuery, useListMocksQuery, type MockSummary } from '@/src/lib/api/api';
 import { EmptyState } from '@/src/lib/components/empty-state';
-import { Column } from '@/src/lib/components/layout';
-import { ListGroup, SectionHeader } from '@/src/lib/components/list';
 import { QueryState } from '@/src/lib/components/query-state';
 import { screenListProps } from '@/src/lib/components/screen';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { useTargetExams } from '../profile/use-target-exams';
 import { TabScreen } from '../shell/tab-screen';
 import { LockedNotice } from '../subscription/locked-notice';
-import { MockRow } from './mock-row';
+import { ExamMocksCard } from './exam-mocks-card';
 
 export function MocksScreen(): ReactElement {
   const mocksQuery = useListMocksQuery();
   return (
     <TabScreen>
-      <QueryState query={mocksQuery} skeletonHeights={[32, 260, 32, 260]}>
+      <QueryState query={mocksQuery} skeletonHeights={[456, 456]}>
         {({ items }) => <MockList mocks={items} onRefresh={mocksQuery.refetch} />}
       </QueryState>
     </TabScreen>
@@ -55,21 +53,20 @@ function MockList({
       key={selectedExam?.id}
       data={groups}
       keyExtractor={(group) => String(group.examId)}
-      initialNumToRender={3}
+      initialNumToRender={2}
       {...screenListProps}
       {...refreshProps}
       renderItem={({ item }) => (
-        <Column gap="sm">
-          {item.exam && <SectionHeader title={item.exam.name} />}
-          <ListGroup>
-            {item.mocks.map((mock) => (
-              <MockRow key={mock.id} mock={mock} />
-            ))}
-          </ListGroup>
-        </Column>
+        <ExamMocksCard
+          examName={item.exam?.name}
+          mocks={item.mocks}
+          isSelected={item.examId === selectedExam?.id}
+        />
       )}
       ListHeaderComponent={
-        mocks.some((mock) => mock.isLocked && mock.isFree) ? <LockedNotice isFree /> : null
+        mocks.some((mock) => mock.isLocked && mock.isFree) ? (
+          <LockedNotice cause="mockQuota" />
+        ) : null
       }
       ListEmptyComponent={
         <EmptyState

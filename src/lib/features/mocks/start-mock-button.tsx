@@ -4,9 +4,9 @@ import { useGetProfileQuery, type MockDetail } from '@/src/lib/api/api';
 import { Button } from '@/src/lib/components/button';
 import { ConfirmationDialog } from '@/src/lib/components/dialog';
 import { useStartAttempt } from '../attempt/use-start-attempt';
-import type { TestSetup } from './test-format-view';
+import type { TestSetup } from './test-setup';
 
-/** Starts or resumes the mock, and asks first when that uses a free mock. */
+/** Starts a new attempt of the mock, and asks first when that uses a free mock. */
 export function StartMockButton({
   mock,
   setup,
@@ -18,10 +18,9 @@ export function StartMockButton({
   const { data: profile } = useGetProfileQuery();
   const { startAttempt, isStarting } = useStartAttempt();
   const [isConfirming, setIsConfirming] = useState(false);
-  const isResuming = mock.openAttemptId !== null;
-  const needsConfirmation = mock.usesFreeQuota && !mock.isLocked && !isResuming;
+  const needsConfirmation = mock.usesFreeQuota && !mock.isLocked;
 
-  const start = (): void => {
+  const startMock = (): void => {
     setIsConfirming(false);
     void startAttempt(
       { kind: 'mock', refId: mock.id, sectionChoices: setup.sectionChoices },
@@ -29,15 +28,14 @@ export function StartMockButton({
     );
   };
 
-  const startLabel = t(mock.lastResult ? 'mocks.retake' : 'mocks.start');
   return (
     <>
       <Button
         fill
-        label={isResuming ? t('attempt.resume') : startLabel}
-        icon={mock.isLocked && !isResuming ? 'lock-outline' : undefined}
+        label={t(mock.lastResult ? 'mocks.retake' : 'mocks.start')}
+        icon={mock.isLocked ? 'lock-outline' : undefined}
         loading={isStarting}
-        onPress={needsConfirmation ? () => setIsConfirming(true) : start}
+        onPress={needsConfirmation ? () => setIsConfirming(true) : startMock}
       />
       <ConfirmationDialog
         visible={isConfirming}
@@ -47,7 +45,7 @@ export function StartMockButton({
           t('mocks.useFreeMockMessage', { count: profile.freeMockLimit - profile.freeMocksUsed })
         }
         confirmLabel={t('mocks.startNow')}
-        onConfirm={start}
+        onConfirm={startMock}
         onClose={() => setIsConfirming(false)}
       />
     </>

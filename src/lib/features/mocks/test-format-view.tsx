@@ -1,33 +1,22 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Section, TestFormat, TestVariant } from '@/src/lib/api/api';
+import type { TestFormat, TestVariant } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
-import { DataTable, type DataColumn } from '@/src/lib/components/data-table';
-import { Icon, type IconName } from '@/src/lib/components/icon';
-import { LanguageToggle } from '@/src/lib/components/language-toggle';
-import { Column, Divider, Row } from '@/src/lib/components/layout';
-import { ListGroup, SelectionRow } from '@/src/lib/components/list';
+import { Divider, Row } from '@/src/lib/components/layout';
 import { Statistic } from '@/src/lib/components/statistic';
-import { Heading, Text } from '@/src/lib/components/text';
+import { Heading } from '@/src/lib/components/text';
 import { formatNumber } from '@/src/lib/i18n/format';
-import type { Language } from '@/src/lib/i18n/language';
 import { useLanguage } from '@/src/lib/i18n/use-language';
-
-export interface TestSetup {
-  language: Language;
-  /** A choice that is absent takes its default option. */
-  sectionChoices: Record<string, string>;
-}
-
-export function useTestSetup(): [TestSetup, (setup: TestSetup) => void] {
-  return useState<TestSetup>({ language: useLanguage(), sectionChoices: {} });
-}
+import { Note } from './note';
+import { SectionsCard } from './sections-card';
+import { findVariant, type TestSetup } from './test-setup';
+import { TestSetupFields } from './test-setup-fields';
 
 interface TestFormatViewProps {
   format: TestFormat;
   setup: TestSetup;
-  onChangeSetup: (setup: TestSetup) => void;
+  /** Without it the choices are hidden, as for an attempt that has already started. */
+  onChangeSetup: ((setup: TestSetup) => void) | undefined;
 }
 
 /**
@@ -41,43 +30,20 @@ export function TestFormatView({
   children,
 }: PropsWithChildren<TestFormatViewProps>): ReactElement {
   const { t } = useTranslation();
-  const uiLanguage = useLanguage();
-  const variant = format.variants.find(({ sectionChoices }) =>
-    Object.entries(setup.sectionChoices).every(
-      ([choiceId, optionId]) => sectionChoices[choiceId] === optionId,
-    ),
-  );
+  const language = useLanguage();
+  const variant = findVariant(format, setup);
   return (
     <>
-      {variant && <OutlineCard variant={variant} />}
-      <Row wrap justify="space-between" gap="xs">
-        <Heading variant="body">{t('mocks.questionLanguage')}</Heading>
-        <LanguageToggle
-          value={setup.language}
-          onChange={(language) => onChangeSetup({ ...setup, language })}
-        />
-      </Row>
-      {format.choices.map((choice) => (
-        <Column key={choice.id} gap="xs" role="radiogroup" aria-label={choice.title[uiLanguage]}>
-          <Heading variant="body">{choice.title[uiLanguage]}</Heading>
-          <ListGroup>
-            {choice.options.map((option) => (
-              <SelectionRow
-                key={option.id}
-                role="radio"
-                title={option.title[uiLanguage]}
-                selected={variant?.sectionChoices[choice.id] === option.id}
-                onPress={() =>
-                  onChangeSetup({
-                    ...setup,
-                    sectionChoices: { ...setup.sectionChoices, [choice.id]: option.id },
-                  })
-                }
-              />
-            ))}
-          </ListGroup>
-        </Column>
-      ))}
+      <Card>
+        {variant && <Totals variant={variant} />}
+        {onChangeSetup && (
+          <>
+            <Divider />
+            <TestSetupFields format={format} setup={setup} onChange={onChangeSetup} />
+          </>
+        )}
+      </Card>
+      {variant && <SectionsCard variant={variant} />}
       <Card>
         <Heading variant="body">{t('mocks.rulesTitle')}</Heading>
         {children}
@@ -92,78 +58,23 @@ export function TestFormatView({
           text={t('mocks.rules.patternYear', { year: format.patternYear })}
         />
         {format.notes.map((note) => (
-          <Note key={note.en} icon="information-outline" text={note[uiLanguage]} />
+          <Note key={note.en} icon="information-outline" text={note[language]} />
         ))}
       </Card>
     </>
   );
 }
 
-function OutlineCard({ variant }: { variant: TestVariant }): ReactElement {
+function Totals({ variant }: { variant: TestVariant }): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { sections, timingGroups } = variant;
-  const columns: DataColumn<Section>[] = [
-    { title: t('common.section'), getValue: (section) => section.title[language] },
-    { title: t('mocks.questionsShort'), getValue: (section) => section.questionCount, width: 28 },
-    {
-      title: t('common.correct'),
-      getValue: (section) => `+${section.marksCorrectText}`,
-      color: 'success',
-    },
-    {
-      title: t('common.wrong'),
-      getValue: (section) => (section.marksWrong > 0 ? `−${section.marksWrongText}` : '0'),
-      color: 'danger',
-    },
-  ];
-  const durationColumn: DataColumn<Section> = {
-    title: t('mocks.minutesShort'),
-    getValue: (section) => timingGroups[section.timingGroupIndex]?.durationMin ?? '',
-    width: 36,
-  };
-  const hasTimerPerSection = timingGroups.length === sections.length;
-  const sharedTimerGroups = timingGroups.length > 1 && !hasTimerPerSection ? timingGroups : [];
-
+  const { questionCount, maxScore, durationMin } = variant;
   return (
-    <Card>
-      <Row align="flex-start">
-        <Statistic value={String(variant.questionCount)} label={t('mocks.questions')} />
-        <Statistic value={formatNumber(variant.maxScore)} label={t('mocks.marks')} />
-        {variant.durationMin !== null && (
-          <Statistic value={String(variant.durationMin)} label={t('mocks.minutes')} />
-        )}
-      </Row>
-      <Divider />
-      <DataTable
-        items={sections}
-        columns={hasTimerPerSection ? [...columns, durationColumn] : columns}
-      />
-      {sharedTimerGroups.map(({ durationMin }, groupIndex) => {
-        const titles = sections
-          .filter((section) => section.timingGroupIndex === groupIndex)
-          .map((section) => section.shortTitle[language]);
-        return (
-          <Note
-            key={groupIndex}
-            icon="timer-outline"
-            text={`${titles.join(' + ')}: ${t('format.minutes', { count: durationMin })}`}
-          />
-        );
-      })}
-    </Card>
-  );
-}
-
-export function Note({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <Row align="flex-start">
-      <Icon name={icon} size={20} color="textMuted" />
-      <Text variant="small" style={styles.noteText}>
-        {text}
-      </Text>
+    <Row gap="xs" align="flex-start">
+      <Statistic color="primary" value={String(questionCount)} label={t('mocks.questions')} />
+      <Statistic color="primary" value={formatNumber(maxScore)} label={t('mocks.marks')} />
+      {durationMin !== null && (
+        <Statistic color="primary" value={String(durationMin)} label={t('mocks.minutes')} />
+      )}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ noteText: { flex: 1 } });

@@ -3,16 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/src/lib/components/banner';
 import { usePaywall } from './use-paywall';
 
-/** Explains a lock badge and leads to the Paywall. `isFree` is false for a subscribers' test. */
-export function LockedNotice({ isFree }: { isFree: boolean }): ReactElement {
+const causes = {
+  mockQuota: { reason: 'quota_exhausted', messageKey: 'mocks.quotaExhausted' },
+  liveQuota: { reason: 'quota_exhausted', messageKey: 'live.quotaExhausted' },
+  subscribersOnly: {
+    reason: 'subscription_required',
+    messageKey: 'subscription.reasons.subscription_required',
+  },
+} as const;
+
+/** Explains why a test is locked, and leads to the Paywall. */
+export function LockedNotice({ cause }: { cause: keyof typeof causes }): ReactElement {
   const { t } = useTranslation();
   const { openPaywall } = usePaywall();
-  const reason = isFree ? 'quota_exhausted' : 'subscription_required';
+  const { reason, messageKey } = causes[cause];
   return (
     <Banner
       tone="warning"
       icon="lock-outline"
-      message={t(`subscription.reasons.${reason}`)}
+      message={t(messageKey)}
       action={{ label: t('subscription.seePlans'), onPress: () => openPaywall({ reason }) }}
     />
   );

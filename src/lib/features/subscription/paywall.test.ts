@@ -48,7 +48,7 @@ test('a locked mock opens the Paywall, and a purchase returns to it unlocked', a
   await press('Back to your test');
 
   expect(screen).toHavePathname('/mock/ssc-cgl-mock-1');
-  expect(screen.queryByText('Your free tests are used up.')).toBeNull();
+  expect(screen.queryByText('You have used all your free mocks.')).toBeNull();
   expect(app.device.billing.receipts).toEqual([expect.stringMatching(/^fake:yearly:/)]);
 });
 
