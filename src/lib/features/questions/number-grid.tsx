@@ -91,6 +91,7 @@ export function NumberCell({
   return (
     <Touchable
       aria-label={label}
+      accessibilityState={{ selected: isCurrent }}
       haptic="selection"
       onPress={onPress}
       style={[styles.cell, isCurrent && { borderColor: colors.text }]}

@@ -48,6 +48,16 @@ export const OptionRow = memo(function OptionRow({
     backgroundColor: accentColor ?? 'transparent',
     borderColor: accentColor ?? colors.textMuted,
   };
+  const label = `${OPTION_LETTERS[index]}. ${text}`;
+  // The icon is hidden from screen readers, so the name states whether the choice was correct.
+  const reviewLabel = [
+    label,
+    mark && t(mark.labelKey),
+    status === 'chosenCorrect' && t('common.correct'),
+    status === 'chosenWrong' && t('common.wrong'),
+  ]
+    .filter(Boolean)
+    .join(', ');
   const content = (
     <>
       <View style={[styles.bubble, bubbleColors]}>
@@ -78,7 +88,7 @@ export const OptionRow = memo(function OptionRow({
     <Touchable
       role="radio"
       aria-checked={status === 'selected'}
-      aria-label={`${OPTION_LETTERS[index]}. ${text}`}
+      aria-label={label}
       haptic="selection"
       onPress={() => onSelect(index)}
       style={rowStyle}
@@ -86,7 +96,7 @@ export const OptionRow = memo(function OptionRow({
       {content}
     </Touchable>
   ) : (
-    <View accessible style={rowStyle}>
+    <View accessible role="group" aria-label={reviewLabel} style={rowStyle}>
       {content}
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScoredResult } from '@/src/lib/api/api';
 import { BarList, type Bar } from '@/src/lib/components/bar-list';
 import { Card } from '@/src/lib/components/card';
-import { Text } from '@/src/lib/components/text';
+import { Heading, Text } from '@/src/lib/components/text';
 import { formatNumber } from '@/src/lib/i18n/format';
 import type { ColorName } from '@/src/lib/theme/tokens';
 
@@ -12,9 +12,12 @@ export function ComparisonCard({ result }: { result: ScoredResult }): ReactEleme
   const { comparison, maxScore } = result;
   if (!comparison) {
     return result.kind === 'mock' ? (
-      <Text variant="small" color="textMuted" align="center">
-        {t('results.comparisonPending')}
-      </Text>
+      <Card>
+        <Heading variant="body">{t('results.comparisonTitle')}</Heading>
+        <Text variant="small" color="textMuted">
+          {t('results.comparisonPending')}
+        </Text>
+      </Card>
     ) : null;
   }
   const createBar = (label: string, score: number, color: ColorName): Bar => ({
@@ -25,6 +28,7 @@ export function ComparisonCard({ result }: { result: ScoredResult }): ReactEleme
   });
   return (
     <Card>
+      <Heading variant="body">{t('results.comparisonTitle')}</Heading>
       <BarList
         bars={[
           createBar(t('results.you'), result.score, 'primary'),

@@ -17,11 +17,19 @@ export function NegativeMarksCard({ result }: { result: ScoredResult }): ReactEl
     return null;
   }
   const hasLoss = negativeLost > 0;
+  const quickWrongMessage =
+    insight.quickWrongCount > 0
+      ? t('results.quickWrong', {
+          count: insight.quickWrongCount,
+          seconds: insight.quickAnswerSeconds,
+        })
+      : undefined;
   return (
     <Card
       accessible
       role="group"
       aria-label={`${t('results.negativeLost')}: ${formatNumber(negativeLost)}`}
+      accessibilityHint={quickWrongMessage}
       tone={hasLoss ? 'danger' : undefined}
     >
       <Row gap="md">
@@ -32,14 +40,7 @@ export function NegativeMarksCard({ result }: { result: ScoredResult }): ReactEl
           <Text variant="small" bold>
             {t('results.negativeLost')}
           </Text>
-          {insight.quickWrongCount > 0 && (
-            <Text variant="small">
-              {t('results.quickWrong', {
-                count: insight.quickWrongCount,
-                seconds: insight.quickAnswerSeconds,
-              })}
-            </Text>
-          )}
+          {quickWrongMessage && <Text variant="small">{quickWrongMessage}</Text>}
         </Column>
       </Row>
     </Card>

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { ResultSummary } from '@/src/lib/api/api';
 import type { IconName } from '@/src/lib/components/icon';
 import { ListRow } from '@/src/lib/components/list';
-import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
-import { formatNumber, formatPercent, formatRelativeDate } from '@/src/lib/i18n/format';
+import { formatPercent, formatRelativeDate } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { formatAttemptTitle } from '../attempt/format-attempt-title';
+import { ScoreValue } from './score-value';
 
 interface ResultRowProps {
   result: ResultSummary;
@@ -31,12 +31,7 @@ export const ResultRow = memo(function ResultRow({
       icon={icon}
       title={formatAttemptTitle(t, language, result)}
       subtitle={hidesDate ? accuracy : `${date} · ${accuracy}`}
-      trailing={
-        <ValueWithSuffix
-          value={formatNumber(result.score)}
-          suffix={`/ ${formatNumber(result.maxScore)}`}
-        />
-      }
+      trailing={<ScoreValue score={result.score} maxScore={result.maxScore} />}
       onPress={() => router.push(`/result/${result.id}`)}
     />
   );

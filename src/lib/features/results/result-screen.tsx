@@ -43,7 +43,7 @@ function ResultLoader({ attemptId }: { attemptId: string }): ReactElement {
   return (
     <Screen header={<TopBar title={title} />}>
       <DiscardedAnswersBanner attemptId={attemptId} />
-      <QueryState query={resultQuery} skeletonHeights={[204, 68, 168, 104]}>
+      <QueryState query={resultQuery} skeletonHeights={[280, 68, 168, 104]}>
         {(result) =>
           result.status === 'scored' ? (
             <ScoredResultView result={result} onRefresh={resultQuery.refetch} />
@@ -74,8 +74,8 @@ function ScoredResultView({
         <NextSetCard result={result} />
         <NegativeMarksCard result={result} />
         <SectionResultsCard sections={result.sections} />
-        <ResultInsightCard result={result} />
         <ComparisonCard result={result} />
+        <ResultInsightCard result={result} />
       </ScreenContent>
       <ScreenFooter>
         <Row align="stretch">

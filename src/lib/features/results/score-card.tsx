@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { ScoredResult } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
@@ -9,9 +9,12 @@ import { Statistic, ValueWithSuffix } from '@/src/lib/components/statistic';
 import { Text } from '@/src/lib/components/text';
 import { formatDuration, formatNumber, formatPercent } from '@/src/lib/i18n/format';
 import { spacing } from '@/src/lib/theme/tokens';
+import { ResultHeadline } from './result-headline';
 
 /** A longer score does not fit inside the ring at display size. */
-const MAX_DISPLAY_SCORE_LENGTH = 5;
+const MAX_DISPLAY_SCORE_LENGTH = 4;
+/** Below this width, measured in font-scaled dp, four labels do not fit in one row. */
+const MIN_SINGLE_ROW_WIDTH = 260;
 
 export function ScoreCard({ result }: { result: ScoredResult }): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +22,12 @@ export function ScoreCard({ result }: { result: ScoredResult }): ReactElement {
   const maxScore = formatNumber(result.maxScore);
   return (
     <Card>
+      {!result.unlockedLevel && (
+        <>
+          <ResultHeadline result={result} />
+          <Divider />
+        </>
+      )}
       <Row gap="lg">
         <ProgressRing progress={result.score / result.maxScore}>
           <Column
@@ -49,13 +58,26 @@ export function ScoreCard({ result }: { result: ScoredResult }): ReactElement {
         </Column>
       </Row>
       <Divider />
-      <Row gap="xs" align="flex-start">
+      <OutcomeFigures result={result} />
+    </Card>
+  );
+}
+
+function OutcomeFigures({ result }: { result: ScoredResult }): ReactElement {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const pairStyle = width / fontScale >= MIN_SINGLE_ROW_WIDTH ? styles.halfRow : styles.fullRow;
+  return (
+    <Row wrap gap="xs" align="flex-start">
+      <Row gap="xs" align="flex-start" style={pairStyle}>
         <Statistic value={String(result.correct)} label={t('common.correct')} color="success" />
         <Statistic value={String(result.wrong)} label={t('common.wrong')} color="danger" />
+      </Row>
+      <Row gap="xs" align="flex-start" style={pairStyle}>
         <Statistic value={String(result.skipped)} label={t('common.skipped')} color="textMuted" />
         <Statistic value={formatPercent(result.accuracy)} label={t('common.accuracy')} />
       </Row>
-    </Card>
+    </Row>
   );
 }
 
@@ -86,7 +108,7 @@ function AttemptFigures({ result }: { result: ScoredResult }): ReactElement {
   );
 }
 
-export function LabelledFigure({
+function LabelledFigure({
   label,
   value,
   suffix = '',
@@ -105,4 +127,8 @@ export function LabelledFigure({
   );
 }
 
-const styles = StyleSheet.create({ maxScore: { marginTop: -spacing.sm } });
+const styles = StyleSheet.create({
+  maxScore: { marginTop: -spacing.sm },
+  halfRow: { flex: 1 },
+  fullRow: { width: '100%' },
+});

@@ -5,7 +5,10 @@ import { Column } from '@/src/lib/components/layout';
 import { Sheet } from '@/src/lib/components/sheet';
 import { Text } from '@/src/lib/components/text';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { MarkerLegend } from '../questions/marker-legend';
 import { markerAppearances, NumberCell, NumberGrid } from '../questions/number-grid';
+
+const OUTCOMES = ['correct', 'wrong', 'skipped'] as const;
 
 const appearances = {
   correct: markerAppearances.positive,
@@ -14,7 +17,6 @@ const appearances = {
 };
 
 interface SolutionJumpSheetProps {
-  visible: boolean;
   sections: SolutionList['sections'];
   solutions: Solution[];
   currentSolution: Solution;
@@ -23,18 +25,14 @@ interface SolutionJumpSheetProps {
 }
 
 export function SolutionJumpSheet({
-  visible,
   sections,
   solutions,
   currentSolution,
   onSelect,
   onClose,
-}: SolutionJumpSheetProps): ReactElement | null {
+}: SolutionJumpSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  if (!visible) {
-    return null;
-  }
   const groups = sections
     .map((section, sectionIndex) => ({
       section,
@@ -42,9 +40,15 @@ export function SolutionJumpSheet({
       items: solutions.filter((solution) => solution.sectionIndex === sectionIndex),
     }))
     .filter(({ items }) => items.length > 0);
+  const legendEntries = OUTCOMES.map((outcome) => ({
+    label: t(`common.${outcome}`),
+    count: solutions.filter((solution) => solution.outcome === outcome).length,
+    appearance: appearances[outcome],
+  })).filter(({ count }) => count > 0);
 
   return (
     <Sheet visible title={t('results.jumpTitle')} onClose={onClose}>
+      <MarkerLegend entries={legendEntries} />
       {groups.map(({ section, sectionIndex, items }) => (
         <Column key={sectionIndex} gap="xs">
           <Text variant="small" color="textMuted">

@@ -29,7 +29,7 @@ export function SolutionPane({ solution }: { solution: Solution }): ReactElement
     // The key resets the scroll position for each question.
     <ScreenContent key={question.id} contentContainerStyle={styles.content}>
       <Row wrap justify="space-between" gap="xs" style={styles.header}>
-        <Row>
+        <Row wrap style={styles.summary}>
           <Heading variant="body">
             {t('questions.number', { number: solution.questionIndex + 1 })}
           </Heading>
@@ -74,5 +74,6 @@ export function SolutionPane({ solution }: { solution: Solution }): ReactElement
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingTop: 0 },
+  summary: { flexShrink: 1 },
   header: { paddingLeft: spacing.xs, marginBottom: -spacing.xs },
 });

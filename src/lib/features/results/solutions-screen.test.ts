@@ -20,3 +20,14 @@ test('the jump sheet opens any question', async () => {
   await press('Q 15, Skipped');
   expect(screen.getByText('Solution 15')).toBeOnTheScreen();
 });
+
+test('the name of the chosen option states whether it was correct', async () => {
+  expect(screen.getByLabelText(/^A\. .*, Your answer, Correct$/)).toBeOnTheScreen();
+  await press('Next');
+  expect(screen.getByLabelText(/^B\. .*, Your answer, Wrong$/)).toBeOnTheScreen();
+});
+
+test('the jump sheet marks the current question for screen readers', async () => {
+  await press('1 of 24');
+  expect(screen.getByRole('button', { name: 'Q 1, Correct' })).toBeSelected();
+});

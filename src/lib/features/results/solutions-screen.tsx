@@ -2,19 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useListSolutionsQuery, type Solution } from '@/src/lib/api/api';
-import { Button } from '@/src/lib/components/button';
 import { Chip, ChipRow } from '@/src/lib/components/chip';
 import { EmptyState } from '@/src/lib/components/empty-state';
-import { Row } from '@/src/lib/components/layout';
 import { QueryState } from '@/src/lib/components/query-state';
-import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
+import { Screen, ScreenContent } from '@/src/lib/components/screen';
 import { SwipeArea } from '@/src/lib/components/swipe-area';
-import { navigateBack, TopBar } from '@/src/lib/components/top-bar';
+import { TopBar } from '@/src/lib/components/top-bar';
 import { SubmissionGate } from '../attempt/submission-gate';
 import { BookmarkToggle } from '../bookmarks/bookmark-toggle';
 import { ReportButton } from '../reports/report-button';
 import { SolutionJumpSheet } from './solution-jump-sheet';
 import { SolutionPane } from './solution-pane';
+import { SolutionsFooter } from './solutions-footer';
 
 const FILTERS = ['all', 'wrong', 'skipped'] as const;
 
@@ -28,12 +27,12 @@ export function SolutionsScreen(): ReactElement {
   const { attemptId } = useLocalSearchParams<{ attemptId: string }>();
   return (
     <SubmissionGate attemptId={attemptId}>
-      <Solutions attemptId={attemptId} />
+      <SolutionsLoader attemptId={attemptId} />
     </SubmissionGate>
   );
 }
 
-function Solutions({ attemptId }: { attemptId: string }): ReactElement {
+function SolutionsLoader({ attemptId }: { attemptId: string }): ReactElement {
   const { t } = useTranslation();
   const solutionsQuery = useListSolutionsQuery(attemptId, { refetchOnFocus: false });
   const [{ filter, index }, setSelection] = useState<{ filter: Filter; index: number }>({
@@ -75,39 +74,24 @@ function Solutions({ attemptId }: { attemptId: string }): ReactElement {
                 <SwipeArea onNext={showNext} onPrevious={showPrevious}>
                   <SolutionPane solution={solution} />
                 </SwipeArea>
-                <ScreenFooter>
-                  <Row gap="xs" align="stretch">
-                    <Button
-                      fill
-                      variant="secondary"
-                      label={t('common.previous')}
-                      disabled={!showPrevious}
-                      onPress={showPrevious}
-                    />
-                    <Button
-                      variant="text"
-                      label={t('results.position', { number: index + 1, total: solutions.length })}
-                      accessibilityHint={t('results.jumpTitle')}
-                      trailingIcon="menu-up"
-                      onPress={() => setIsJumpSheetVisible(true)}
-                    />
-                    <Button
-                      fill
-                      label={t(showNext ? 'common.next' : 'results.done')}
-                      onPress={showNext ?? navigateBack}
-                    />
-                  </Row>
-                </ScreenFooter>
-                <SolutionJumpSheet
-                  visible={isJumpSheetVisible}
-                  sections={sections}
-                  solutions={solutions}
-                  currentSolution={solution}
-                  onSelect={(selected) =>
-                    setSelection({ filter, index: solutions.indexOf(selected) })
-                  }
-                  onClose={() => setIsJumpSheetVisible(false)}
+                <SolutionsFooter
+                  index={index}
+                  solutionCount={solutions.length}
+                  onPrevious={showPrevious}
+                  onNext={showNext}
+                  onOpenJumpSheet={() => setIsJumpSheetVisible(true)}
                 />
+                {isJumpSheetVisible && (
+                  <SolutionJumpSheet
+                    sections={sections}
+                    solutions={solutions}
+                    currentSolution={solution}
+                    onSelect={(selected) =>
+                      setSelection({ filter, index: solutions.indexOf(selected) })
+                    }
+                    onClose={() => setIsJumpSheetVisible(false)}
+                  />
+                )}
               </>
             ) : (
               <ScreenContent>
