@@ -18,18 +18,31 @@ test('reporting a question', async ({ page, signIn, t, capture, language }) => {
   await capture('reports-empty');
 
   const { report: note, reply: editorNote } = NOTES[language];
-  const { questionId } = await reportQuestion(user, 'ssc-mts-mock-5', { note });
+  const { questionId, attemptId: withdrawnAttemptId } = await reportQuestion(
+    user,
+    'ssc-mts-mock-5',
+    { note },
+  );
   await callApi(
     await createUser({ isEditor: true }),
     'POST',
     `/editor/reports/${questionId}/resolve`,
     { action: 'withdraw', editorNote },
   );
+  await page.goto(`/result/${withdrawnAttemptId}/solutions`);
+  await expect(page.getByText(t('results.withdrawn'))).toBeVisible();
+  await capture('results-solutions-withdrawn');
+
   const { attemptId } = await reportQuestion(user, 'ssc-mts-mock-6', {
     reason: 'translation_error',
   });
   await page.goto(`/result/${attemptId}/solutions`);
   await getButton(page, t('reports.report')).click();
+  await getButton(page, t('reports.send')).click();
+  await expect(page.getByText(t('reports.chooseReason'))).toBeVisible();
+  await expect(getButton(page, t('reports.send'))).toBeInViewport({ ratio: 1 });
+  await capture('reports-sheet-invalid');
+
   await page.getByRole('radio', { name: t('reports.reasons.wrong_answer') }).click();
   await page.getByRole('textbox').fill(note);
   await capture('reports-sheet', { narrow: true });

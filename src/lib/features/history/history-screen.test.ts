@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { countRequests } from '@/dev/testing/live-steps';
 import { getServerAttempt, launchMock, submitTest } from '@/dev/testing/player-steps';
-import { launchApp, press } from '@/dev/testing/test-app';
+import { advanceTime, launchApp, press } from '@/dev/testing/test-app';
 
 /** Opens the history of 21 results. The oldest, a mock, is alone on the second page. */
 async function openHistory() {
@@ -34,6 +35,17 @@ test('a page that failed to load can be requested again', async () => {
   app.api.failure = null;
   await press('Load more');
   expect(screen.getByText('SSC CGL Mock 1')).toBeOnTheScreen();
+});
+
+test('a refresh requests only the first page', async () => {
+  const app = await openHistory();
+  await press('Load more');
+  const initialCount = countRequests(app, 'GET /results');
+
+  fireEvent(screen.getByTestId('paged-list'), 'refresh');
+  await advanceTime();
+
+  expect(countRequests(app, 'GET /results')).toBe(initialCount + 1);
 });
 
 test('an empty history leads to the mocks', async () => {

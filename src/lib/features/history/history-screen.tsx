@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { AttemptKind, ResultSummary } from '@/src/lib/api/api';
 import { useListResultPagesInfiniteQuery } from '@/src/lib/api/paged-endpoints';
+import { PAGED_QUERY_OPTIONS } from '@/src/lib/api/paging';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import type { IconName } from '@/src/lib/components/icon';
 import { Column } from '@/src/lib/components/layout';
@@ -38,7 +39,7 @@ function groupByDay(results: ResultSummary[]): [dayStartMs: number, results: Res
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const nowMs = useServerTime(MINUTE_MS);
-  const resultsQuery = useListResultPagesInfiniteQuery();
+  const resultsQuery = useListResultPagesInfiniteQuery(undefined, PAGED_QUERY_OPTIONS);
   return (
     <Screen header={<TopBar title={t('history.title')} />}>
       <QueryState query={resultsQuery} skeletonHeights={[28, 128, 28, 192, 28, 128]}>

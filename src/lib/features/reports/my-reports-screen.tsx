@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Report } from '@/src/lib/api/api';
+import { PAGED_QUERY_OPTIONS } from '@/src/lib/api/paging';
 import { useListReportPagesInfiniteQuery } from '@/src/lib/api/report-endpoints';
 import { Badge } from '@/src/lib/components/badge';
 import { Card } from '@/src/lib/components/card';
@@ -14,6 +16,8 @@ import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { formatDateWithYear } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { useTheme } from '@/src/lib/theme/theme';
+import { spacing } from '@/src/lib/theme/tokens';
 import { getLocalizedText } from '../questions/question-language';
 
 const statusBadges = {
@@ -24,7 +28,7 @@ const statusBadges = {
 
 export function MyReportsScreen(): ReactElement {
   const { t } = useTranslation();
-  const reportsQuery = useListReportPagesInfiniteQuery();
+  const reportsQuery = useListReportPagesInfiniteQuery(undefined, PAGED_QUERY_OPTIONS);
   return (
     <Screen header={<TopBar title={t('reports.title')} />}>
       <QueryState query={reportsQuery} skeletonHeights={[140, 140, 140]}>
@@ -52,25 +56,22 @@ export function MyReportsScreen(): ReactElement {
 function ReportCard({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { colors } = useTheme();
   return (
     <Card accessible>
-      <Row wrap justify="space-between">
+      <Row wrap justify="space-between" gap="xs">
+        <Text bold>{t(`reports.reasons.${report.reason}`)}</Text>
         <Badge {...statusBadges[report.status]} label={t(`reports.status.${report.status}`)} />
-        <Text variant="caption" color="textMuted">
-          {formatDateWithYear(t, report.createdAt)}
-        </Text>
       </Row>
-      <Text numberOfLines={3}>{getLocalizedText(report.stem, language)}</Text>
-      <Column>
-        <Text variant="small" bold color="textMuted">
-          {t(`reports.reasons.${report.reason}`)}
-        </Text>
-        {report.note ? (
-          <Text variant="small" color="textMuted">
-            {report.note}
-          </Text>
-        ) : null}
-      </Column>
+      <Text
+        variant="small"
+        color="textMuted"
+        numberOfLines={3}
+        style={[styles.stem, { borderColor: colors.border }]}
+      >
+        {getLocalizedText(report.stem, language)}
+      </Text>
+      {report.note ? <Text variant="small">{report.note}</Text> : null}
       {report.editorNote ? (
         <Card tone="primary">
           <Column>
@@ -81,6 +82,11 @@ function ReportCard({ report }: { report: Report }): ReactElement {
           </Column>
         </Card>
       ) : null}
+      <Text variant="caption" color="textMuted">
+        {formatDateWithYear(t, report.createdAt)}
+      </Text>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ stem: { borderLeftWidth: 2, paddingLeft: spacing.sm } });

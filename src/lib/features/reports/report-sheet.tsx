@@ -10,6 +10,7 @@ import { FormSheet } from '@/src/lib/components/form-sheet';
 import { FormTextField } from '@/src/lib/components/form-text-field';
 import { SelectionRow } from '@/src/lib/components/list';
 import { useSnackbar } from '@/src/lib/components/snackbar';
+import { Text } from '@/src/lib/components/text';
 import { getErrorCode, getErrorMessage } from '@/src/lib/i18n/error-message';
 import { spacing } from '@/src/lib/theme/tokens';
 
@@ -55,7 +56,7 @@ export function ReportSheet({
       <Controller
         control={control}
         name="reason"
-        rules={{ required: t('reports.chooseReason') }}
+        rules={{ required: true }}
         render={({ field }) => (
           <View role="radiogroup" aria-label={t('reports.reason')} style={styles.reasons}>
             {REASONS.map((reason) => (
@@ -70,6 +71,11 @@ export function ReportSheet({
           </View>
         )}
       />
+      {formState.errors.reason && (
+        <Text role="alert" variant="small" color="danger">
+          {t('reports.chooseReason')}
+        </Text>
+      )}
       <FormTextField
         multiline
         showCounter
@@ -79,7 +85,6 @@ export function ReportSheet({
         label={t('reports.note')}
         placeholder={t('reports.notePlaceholder')}
       />
-      {formState.errors.reason && <Banner tone="danger" message={t('reports.chooseReason')} />}
       {error && (
         <Banner tone={isDuplicate ? 'warning' : 'danger'} message={getErrorMessage(t, error)} />
       )}

@@ -15,18 +15,18 @@ export function ActivationCodeDialog(): ReactElement {
   const dispatch = useAppDispatch();
   const { status } = useAppSelector(selectPurchase);
   const [lastCode, setLastCode] = useState('');
-  const cancel = (): void => void dispatch(codePromptClosed(null));
+  const cancelPrompt = (): void => void dispatch(codePromptClosed(null));
   return (
     <Dialog
       visible={status === 'enteringCode'}
       title={t('subscription.enterCode')}
-      onClose={cancel}
+      onClose={cancelPrompt}
     >
       <ActivationCodeForm
         initialCode={lastCode}
         onChange={setLastCode}
         onSubmit={(code) => dispatch(codePromptClosed(code))}
-        onCancel={cancel}
+        onCancel={cancelPrompt}
       />
     </Dialog>
   );
@@ -47,7 +47,7 @@ function ActivationCodeForm({
 }: ActivationCodeFormProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({ defaultValues: { code: initialCode } });
-  const submit = (): void => void handleSubmit(({ code }) => onSubmit(code.trim()))();
+  const submitCode = (): void => void handleSubmit(({ code }) => onSubmit(code.trim()))();
   return (
     <>
       <FormTextField
@@ -64,11 +64,11 @@ function ActivationCodeForm({
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={onChange}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitCode}
       />
       <DialogActions>
         <Button fill variant="secondary" label={t('common.cancel')} onPress={onCancel} />
-        <Button fill label={t('subscription.activate')} onPress={submit} />
+        <Button fill label={t('subscription.activate')} onPress={submitCode} />
       </DialogActions>
     </>
   );

@@ -21,6 +21,7 @@ import { PaywallHero } from './paywall-hero';
 import { PlanPicker, PriceList } from './plan-lists';
 import { PurchaseFooter } from './purchase-footer';
 import { selectIsPurchaseBusy, selectPurchase } from './purchase-slice';
+import { RestoreButton } from './restore-button';
 import { parsePaywallReason, type PaywallReason } from './use-paywall';
 
 const FREE_FEATURES = ['practice', 'dailyTest', 'solutions'] as const;
@@ -96,6 +97,7 @@ function Offer({
           iconColor="success"
           items={FREE_FEATURES.map((feature) => t(`subscription.freeFeatures.${feature}`))}
         />
+        <RestoreButton />
       </ScreenContent>
       {plan && <PurchaseFooter plan={plan} usesActivationCode={codeInstructions !== undefined} />}
       <ActivationCodeDialog />

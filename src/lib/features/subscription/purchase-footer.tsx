@@ -7,8 +7,8 @@ import { getErrorMessage } from '@/src/lib/i18n/error-message';
 import { formatRupees } from '@/src/lib/i18n/format';
 import type { BillingPlan } from '@/src/lib/services/billing';
 import { useAppDispatch, useAppSelector } from '@/src/lib/store/hooks';
-import { selectIsPurchaseBusy, selectPurchase, type PurchaseState } from './purchase-slice';
-import { purchasePlan, resendReceipts, restorePurchases } from './purchase-thunks';
+import { selectPurchase, type PurchaseState } from './purchase-slice';
+import { purchasePlan, resendReceipts } from './purchase-thunks';
 
 interface PurchaseFooterProps {
   plan: BillingPlan;
@@ -19,7 +19,6 @@ export function PurchaseFooter({ plan, usesActivationCode }: PurchaseFooterProps
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const purchase = useAppSelector(selectPurchase);
-  const isBusy = useAppSelector(selectIsPurchaseBusy);
   const { status } = purchase;
   const isRetry = ['paymentFailed', 'refused', 'validationFailed'].includes(status);
   const purchaseLabel = usesActivationCode
@@ -27,7 +26,7 @@ export function PurchaseFooter({ plan, usesActivationCode }: PurchaseFooterProps
     : t('subscription.pay', { price: formatRupees(plan.priceInr) });
 
   // A receipt that awaits validation is sent again; a second purchase would charge twice.
-  const proceed = (): void =>
+  const continuePurchase = (): void =>
     void dispatch(
       purchase.status === 'validationFailed'
         ? resendReceipts(purchase.receipts)
@@ -41,14 +40,7 @@ export function PurchaseFooter({ plan, usesActivationCode }: PurchaseFooterProps
         label={isRetry ? t('common.retry') : purchaseLabel}
         loading={status === 'purchasing' || status === 'validating'}
         disabled={status === 'restoring'}
-        onPress={proceed}
-      />
-      <Button
-        variant="text"
-        label={t('subscription.restore')}
-        loading={status === 'restoring'}
-        disabled={isBusy && status !== 'restoring'}
-        onPress={() => void dispatch(restorePurchases())}
+        onPress={continuePurchase}
       />
     </ScreenFooter>
   );
