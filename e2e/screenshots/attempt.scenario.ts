@@ -18,11 +18,17 @@ test('player', async ({ page, context, signIn, t, capture }) => {
 
   await getButton(page, t('attempt.palette')).click();
   await expect(getButton(page, t('attempt.submitTest'))).toBeInViewport();
-  await capture('attempt-palette');
+  await capture('attempt-palette', { narrow: true });
 
   await getButton(page, t('attempt.submitTest')).click();
   await expect(getButton(page, t('attempt.keepGoing'))).toBeInViewport();
-  await capture('attempt-summary');
+  await capture('attempt-summary', { narrow: true });
+  await getButton(page, t('attempt.keepGoing')).click();
+
+  await getButton(page, t('attempt.palette')).click();
+  await getButton(page, t('attempt.finishSection')).click();
+  await expect(page.getByText(t('attempt.finishSectionMessage'))).toBeInViewport();
+  await capture('attempt-finish-section');
   await getButton(page, t('attempt.keepGoing')).click();
 
   await getButton(page, t('attempt.leaveTest')).click();
@@ -32,13 +38,33 @@ test('player', async ({ page, context, signIn, t, capture }) => {
   await context.setOffline(true);
   await getOptions(page, t).nth(2).click();
   await expect(page.getByText(t('attempt.offline'))).toBeVisible();
-  await capture('attempt-offline');
+  await capture('attempt-offline', { narrow: true });
 
   await getButton(page, t('attempt.palette')).click();
   await getButton(page, t('attempt.submitTest')).click();
   await getButton(page, t('attempt.submit')).click();
   await expect(page.getByText(t('attempt.waitingTitle'))).toBeVisible();
   await capture('attempt-waiting');
+});
+
+test('a timed section from start to submission', async ({ page, signIn, t, capture }) => {
+  await signIn();
+  await page.goto(`/mock/${CGL_MOCK_ID}`);
+  await startMock(page, t);
+  await page.getByRole('tab').nth(1).click();
+  await expect(page.getByText(t('attempt.sectionNotOpen'))).toBeVisible();
+  await capture('attempt-section-locked');
+
+  await answerQuestions(page, t, Array<null>(25).fill(null));
+  await expect(page.getByText(t('attempt.sectionNotOpen'))).toBeHidden();
+  await capture('attempt-section-end', { narrow: true });
+
+  await page.route('**/submit', () => undefined);
+  await getButton(page, t('attempt.palette')).click();
+  await getButton(page, t('attempt.submitTest')).click();
+  await getButton(page, t('attempt.submit')).click();
+  await expect(page.getByText(t('attempt.submittingMessage'))).toBeVisible();
+  await capture('attempt-submitting');
 });
 
 test('expired session', async ({ page, signIn, t, capture }) => {
@@ -68,6 +94,6 @@ test('passage, table and figure', async ({ page, signIn, t, capture }) => {
       .indexOf(question);
     await page.getByRole('tab').nth(question.sectionIndex).click();
     await answerQuestions(page, t, Array<null>(offset + 1).fill(null));
-    await capture(`attempt-${part}`);
+    await capture(`attempt-${part}`, { narrow: true });
   }
 });

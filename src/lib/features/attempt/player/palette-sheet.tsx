@@ -62,7 +62,7 @@ export function PaletteSheet({
   return (
     <Sheet
       visible
-      title={section.title[language]}
+      title={section.shortTitle[language]}
       titleAccessory={groupEndMs !== undefined && <TimeLeft endTimeMs={groupEndMs} />}
       onClose={onClose}
     >
@@ -70,7 +70,7 @@ export function PaletteSheet({
         {QUESTION_STATUSES.map((status) => (
           <Row key={status} accessible style={styles.legendItem}>
             <NumberMarker small number={counts[status]} appearance={appearances[status]} />
-            <Text variant="small" style={styles.legendLabel}>
+            <Text variant="small" maxFontSizeMultiplier={1.5} style={styles.legendLabel}>
               {t(`attempt.status.${status}`)}
             </Text>
           </Row>

@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '@/src/lib/components/icon';
 import { Divider } from '@/src/lib/components/layout';
 import { useSnackbar } from '@/src/lib/components/snackbar';
@@ -31,13 +32,17 @@ export const SectionTabs = memo(function SectionTabs({
   const { colors } = useTheme();
   const language = useLanguage();
   const showSnackbar = useSnackbar();
+  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
   const currentOffset = offsetsById[currentLayout.section.id] ?? 0;
 
   useEffect(() => {
-    scrollView.current?.scrollTo({ x: Math.max(0, currentOffset - SCROLL_MARGIN) });
-  }, [currentOffset]);
+    scrollView.current?.scrollTo({
+      x: Math.max(0, currentOffset - SCROLL_MARGIN),
+      animated: !isMotionReduced,
+    });
+  }, [currentOffset, isMotionReduced]);
 
   const selectSection = ({ section, firstIndex }: SectionLayout): void => {
     if (section.timingGroupIndex !== openGroupIndex) {
