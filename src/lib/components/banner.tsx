@@ -32,12 +32,13 @@ export function Banner({
   action,
   inset = false,
 }: BannerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const { foreground, background } = tones[tone];
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
   return (
     <Row
+      wrap={hasLargeText}
       role={isAlert ? 'alert' : 'status'}
       aria-live={isAlert ? undefined : 'polite'}
       // View flattening would move the message out of the live region.
@@ -45,7 +46,7 @@ export function Banner({
       style={[styles.banner, inset && styles.inset, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={20} color={foreground} />
-      <Text variant="small" style={styles.message}>
+      <Text variant="small" style={[styles.message, hasLargeText && styles.wideMessage]}>
         {message}
       </Text>
       {action && (
@@ -53,7 +54,7 @@ export function Banner({
           variant="text"
           label={action.label}
           onPress={action.onPress}
-          style={styles.action}
+          style={[styles.action, !hasLargeText && styles.inlineAction]}
         />
       )}
     </Row>
@@ -61,8 +62,16 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.md, borderRadius: radii.md },
+  banner: {
+    rowGap: 0,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+  },
   inset: { marginHorizontal: spacing.md, marginVertical: spacing.xs },
   message: { flex: 1, paddingVertical: spacing.sm },
-  action: { maxWidth: '45%', marginRight: -spacing.sm },
+  // Fills the first line, so that the action wraps below it.
+  wideMessage: { minWidth: '85%' },
+  action: { marginRight: -spacing.sm },
+  inlineAction: { maxWidth: '45%' },
 });

@@ -33,6 +33,7 @@ export function DataTable<Item>({ columns, items }: DataTableProps<Item>): React
   return (
     <ScrollView
       horizontal
+      persistentScrollbar
       tabIndex={0}
       style={styles.scrollView}
       contentContainerStyle={styles.grow}

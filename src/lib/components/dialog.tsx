@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
 import { Button } from './button';
-import { Row } from './layout';
+import { ButtonRow } from './button-row';
 import { Overlay } from './overlay';
 import { Heading, Text } from './text';
 
@@ -54,12 +54,12 @@ export function Dialog({
   );
 }
 
-/** The row of filled buttons that ends a dialog. */
+/** The `fill` buttons that end a dialog. */
 export function DialogActions({ children }: PropsWithChildren): ReactElement {
   return (
-    <Row align="stretch" style={styles.actions}>
-      {children}
-    </Row>
+    <View style={styles.actions}>
+      <ButtonRow>{children}</ButtonRow>
+    </View>
   );
 }
 

@@ -5,6 +5,7 @@ import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/tokens';
 import type { Choice } from './choice-sheet';
 import { Icon } from './icon';
+import { Divider } from './layout';
 import { ModalScope } from './overlay';
 import { Text } from './text';
 
@@ -14,6 +15,8 @@ interface DropdownProps<Value> {
   choices: readonly Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** The last item of the menu, below the choices. */
+  action: { label: string; onPress: () => void };
 }
 
 /** A title that opens a menu of alternatives below itself. */
@@ -22,6 +25,7 @@ export function Dropdown<Value extends string>({
   choices,
   value,
   onChange,
+  action,
 }: DropdownProps<Value>): ReactElement {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
@@ -79,6 +83,17 @@ export function Dropdown<Value extends string>({
                   {choice.value === value && <Icon name="check" size={20} color="primary" />}
                 </DropdownMenu.Item>
               ))}
+              <Divider />
+              <DropdownMenu.Item
+                android_ripple={ripple}
+                onPress={action.onPress}
+                style={styles.item}
+              >
+                <Text color="textMuted" style={styles.shrink}>
+                  {action.label}
+                </Text>
+                <Icon name="chevron-right" size={20} color="textMuted" />
+              </DropdownMenu.Item>
             </ScrollView>
           </DropdownMenu.Content>
         </DropdownMenu.Overlay>

@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE, spacing, type ColorName } from '../theme/tokens';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
@@ -36,13 +37,22 @@ export function ListRow({
   accessory = 'chevron-right',
   onPress,
 }: ListRowProps): ReactElement {
+  const { hasLargeText } = useTheme();
   const content = (
     <>
       {icon && <Icon name={icon} color={titleColor ?? 'textMuted'} />}
       {leading}
-      <RowLabels title={title} subtitle={subtitle} titleColor={titleColor} />
-      <Row gap="xs">
-        {trailing}
+      <Row fill gap="xs">
+        <Row fill wrap={hasLargeText} style={styles.body}>
+          <View style={hasLargeText ? styles.wideLabels : styles.fill}>
+            <RowLabels title={title} subtitle={subtitle} titleColor={titleColor} />
+          </View>
+          {trailing ? (
+            <Row gap="xs" style={styles.trailing}>
+              {trailing}
+            </Row>
+          ) : null}
+        </Row>
         {onPress && accessory && <Icon name={accessory} size={20} color="textMuted" />}
       </Row>
     </>
@@ -84,7 +94,9 @@ export function SelectionRow({
       onPress={onPress}
       style={styles.row}
     >
-      <RowLabels title={title} subtitle={subtitle} titleColor={selected ? 'primary' : 'text'} />
+      <Column fill>
+        <RowLabels title={title} subtitle={subtitle} titleColor={selected ? 'primary' : 'text'} />
+      </Column>
       <Icon
         name={selectionIcons[role][selected ? 'on' : 'off']}
         color={selected ? 'primary' : 'textMuted'}
@@ -99,7 +111,7 @@ function RowLabels({
   titleColor,
 }: Pick<ListRowProps, 'title' | 'subtitle' | 'titleColor'>): ReactElement {
   return (
-    <Column fill>
+    <>
       <Text bold color={titleColor}>
         {title}
       </Text>
@@ -108,7 +120,7 @@ function RowLabels({
           {subtitle}
         </Text>
       ) : null}
-    </Column>
+    </>
   );
 }
 
@@ -136,7 +148,7 @@ export function SectionHeader({
 }): ReactElement {
   return (
     <Row style={styles.sectionHeader}>
-      <Heading style={styles.sectionTitle}>{title}</Heading>
+      <Heading style={styles.fill}>{title}</Heading>
       {action}
     </Row>
   );
@@ -151,7 +163,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  body: { columnGap: spacing.md, rowGap: spacing.xs },
+  fill: { flex: 1 },
+  // Leaves room for an icon; a wider `trailing` wraps below the labels.
+  wideLabels: { flexGrow: 1, flexBasis: '80%' },
+  trailing: { maxWidth: '100%' },
   group: { padding: 0, gap: 0, overflow: 'hidden' },
   sectionHeader: { minHeight: 36, paddingLeft: spacing.xs, marginBottom: -spacing.xs },
-  sectionTitle: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTheme } from '../theme/theme';
 import { Button } from './button';
 import { Card } from './card';
 import { Illustration, type IllustrationName } from './illustration';
@@ -19,10 +20,11 @@ export function PromptCard({
   message,
   action,
 }: PromptCardProps): ReactElement {
+  const { hasLargeText } = useTheme();
   return (
     <Card>
       <Row gap="md">
-        <Illustration name={illustration} width={96} />
+        {!hasLargeText && <Illustration name={illustration} width={96} />}
         <Column fill>
           <Heading>{title}</Heading>
           <Text variant="small" color="textMuted">

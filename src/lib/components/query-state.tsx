@@ -36,8 +36,8 @@ export function QueryState<Data>({
   const { currentData, error, isFetching, refetch } = query;
 
   if (currentData === undefined) {
-    return error && !isFetching ? (
-      <ErrorState error={error} onRetry={refetch} />
+    return error ? (
+      <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
     ) : (
       <SkeletonList heights={skeletonHeights} />
     );
@@ -61,9 +61,11 @@ export function QueryState<Data>({
 
 export function ErrorState({
   error,
+  isRetrying,
   onRetry,
 }: {
   error: unknown;
+  isRetrying?: boolean;
   onRetry: () => unknown;
 }): ReactElement {
   const { t } = useTranslation();
@@ -74,7 +76,7 @@ export function ErrorState({
         illustration={isOffline ? 'offline' : 'error'}
         title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
         message={getErrorMessage(t, error)}
-        action={{ label: t('common.retry'), onPress: () => void onRetry() }}
+        action={{ label: t('common.retry'), loading: isRetrying, onPress: () => void onRetry() }}
       />
     </ScreenContent>
   );

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Animated, {
   useAnimatedStyle,
@@ -9,18 +9,16 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useTheme } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
+import { Card } from './card';
 import { Column } from './layout';
 
 const PULSE_DURATION_MS = 800;
+const MAX_HEADING_HEIGHT = 40;
+const ROW_HEIGHT = 64;
+const TITLE_WIDTHS = ['64%', '80%', '52%'] as const;
 
-export function Skeleton({
-  height,
-  width,
-}: {
-  height: number;
-  width?: DimensionValue;
-}): ReactElement {
-  const { colors } = useTheme();
+/** A pulsing placeholder: a heading up to `MAX_HEADING_HEIGHT`, otherwise a card of text rows. */
+export function Skeleton({ height }: { height: number }): ReactElement {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -29,13 +27,36 @@ export function Skeleton({
   }, [opacity]);
 
   return (
-    <Animated.View
-      style={[styles.block, { height, width, backgroundColor: colors.border }, pulseStyle]}
-    />
+    <Animated.View style={[styles.block, { height }, pulseStyle]}>
+      {height <= MAX_HEADING_HEIGHT ? (
+        <TextLine width="40%" height={16} />
+      ) : (
+        <CardPlaceholder height={height} />
+      )}
+    </Animated.View>
   );
 }
 
-/** A loading screen body with one block per entry of `heights`. */
+function CardPlaceholder({ height }: { height: number }): ReactElement {
+  const rowCount = Math.max(1, Math.floor(height / ROW_HEIGHT));
+  return (
+    <Card style={styles.card}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Column key={index} gap="sm">
+          <TextLine width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} height={14} />
+          {height >= ROW_HEIGHT && <TextLine width="36%" height={10} />}
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+function TextLine({ width, height }: { width?: DimensionValue; height: number }): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[styles.line, { width, height, backgroundColor: colors.border }]} />;
+}
+
+/** A loading screen body with one `Skeleton` per entry of `heights`. */
 export function SkeletonList({ heights }: { heights: readonly number[] }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -55,6 +76,8 @@ export function SkeletonList({ heights }: { heights: readonly number[] }): React
 }
 
 const styles = StyleSheet.create({
-  block: { borderRadius: radii.md },
+  block: { justifyContent: 'center' },
+  card: { flex: 1, justifyContent: 'space-around', paddingVertical: spacing.xs },
+  line: { borderRadius: radii.pill },
   list: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, overflow: 'hidden' },
 });

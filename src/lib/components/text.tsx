@@ -19,11 +19,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors, hasLargeText } = useTheme();
+  const { colors, isTextScaled } = useTheme();
   const fontFamily = bold ? fontFamilies.bold : fontFamilies.regular;
   // Android scales lineHeight less than fontSize from version 14, which clips Devanagari, and never
   // applies maxFontSizeMultiplier to it. Hind's own line height is 1.6 × the scaled size.
-  const size = hasLargeText ? { fontSize: textVariants[variant].fontSize } : textVariants[variant];
+  const size = isTextScaled ? { fontSize: textVariants[variant].fontSize } : textVariants[variant];
   const { role, children, 'aria-live': liveMode } = props;
   useAnnouncement(role === 'alert' && typeof children === 'string' ? children : undefined);
   return (

@@ -45,6 +45,7 @@ function ExamDropdown(): ReactElement {
       choices={targetExams.map((exam) => ({ value: exam.id, label: exam.shortName }))}
       value={selectedExam.id}
       onChange={(selectedExamId) => dispatch(preferencesChanged({ selectedExamId }))}
+      action={{ label: t('shell.changeExams'), onPress: () => router.push('/settings/exams') }}
     />
   );
 }
