@@ -5,6 +5,7 @@ import { ScreenContent } from '@/src/lib/components/screen';
 import { useAppDispatch } from '@/src/lib/store/hooks';
 import { DailyTestCard } from '../daily-test/daily-test-card';
 import { NextLiveExamCard } from '../live/next-live-exam-card';
+import { PendingRankCards } from '../live/pending-rank-cards';
 import { TabScreen } from '../shell/tab-screen';
 import { QuotaCards } from './quota-cards';
 import { RecentResults } from './recent-results';
@@ -28,6 +29,7 @@ export function HomeScreen(): ReactElement {
           <ScreenContent onRefresh={refreshCards}>
             <ResumeCards />
             <DailyTestCard />
+            <PendingRankCards />
             <NextLiveExamCard />
             <QuotaCards profile={profile} />
             <RecentResults />

@@ -102,6 +102,24 @@ describe('result', () => {
     expect(await screen.findByText('Free mocks')).toBeOnTheScreen();
   });
 
+  test('is linked from Home until the ranks are published', async () => {
+    await submitEarly();
+    await press('Go to Home');
+    await advanceTo('20:29:59');
+    expect(screen.getByText('Your rank comes at 8:30 pm')).toBeOnTheScreen();
+    await advanceTo('20:30:01');
+    expect(screen.queryByText('Your rank comes at 8:30 pm')).toBeNull();
+  });
+
+  test('refreshes the recent results on Home once when the score is published', async () => {
+    const app = await submitEarly();
+    await press('Go to Home');
+    await advanceTo('20:01:59');
+    const initialCount = countRequests(app, 'GET /results');
+    await advanceTo('20:02:09');
+    expect(countRequests(app, 'GET /results')).toBe(initialCount + 1);
+  });
+
   test('shows the rank from 30 minutes after the end', async () => {
     await submitEarly();
     await advanceTo('20:29:59');

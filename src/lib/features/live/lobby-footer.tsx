@@ -9,41 +9,26 @@ import { ScreenFooter } from '@/src/lib/components/screen';
 import { Text } from '@/src/lib/components/text';
 import { formatTime } from '@/src/lib/i18n/format';
 import { useAppSelector } from '@/src/lib/store/hooks';
-import { useStartAttempt, type StartOptions } from '../attempt/use-start-attempt';
-import type { TestSetup } from '../mocks/test-setup';
 import { usePaywall } from '../subscription/use-paywall';
 import { Countdown } from './countdown';
 import { useLivePhase } from './live-phase';
 import { RegisterButton } from './register-button';
-import { useAutomaticEntry } from './use-automatic-entry';
 import { useFreeExamNotice } from './use-free-exam-notice';
+import type { LiveEntry } from './use-live-entry';
 
 /** Registration and entry, for a user without an attempt at an upcoming or open exam. */
 export function LobbyFooter({
   exam,
-  setup,
+  entry: { enterExam, isStarting, isEnteringAutomatically },
 }: {
   exam: LiveExamDetail;
-  setup: TestSetup;
+  entry: LiveEntry;
 }): ReactElement {
   const { t } = useTranslation();
   const isUpcoming = useLivePhase(exam) === 'upcoming';
   const isOnline = useAppSelector(selectIsOnline);
-  const { startAttempt, isStarting } = useStartAttempt();
   const { openPaywall } = usePaywall();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  const enterExam = (onError?: StartOptions['onError']): Promise<boolean> =>
-    startAttempt(
-      { kind: 'live', refId: exam.id, sectionChoices: setup.sectionChoices },
-      { language: setup.language, replace: true, spreadWindowMs: exam.spreadWindowMs, onError },
-    );
-  // A failed start refetches `exam`, so a reschedule or a cancellation ends the retries.
-  const isEntering = useAutomaticEntry(exam, async () => {
-    let error: unknown;
-    await enterExam((startError) => (error = startError));
-    return { error };
-  });
 
   return (
     <ScreenFooter>
@@ -57,10 +42,10 @@ export function LobbyFooter({
       )}
       {!isUpcoming && (
         <Button
-          label={t(isEntering && isOnline ? 'live.entering' : 'live.enter')}
+          label={t(isEnteringAutomatically && isOnline ? 'live.entering' : 'live.enter')}
           icon={exam.isLocked ? 'lock-outline' : undefined}
           disabled={!isOnline}
-          loading={isOnline && (isEntering || isStarting)}
+          loading={isOnline && (isEnteringAutomatically || isStarting)}
           onPress={() =>
             exam.isLocked ? openPaywall({ reason: 'quota_exhausted' }) : setIsConfirming(true)
           }
@@ -71,7 +56,7 @@ export function LobbyFooter({
           exam={exam}
           onConfirm={() => {
             setIsConfirming(false);
-            void enterExam();
+            enterExam();
           }}
           onClose={() => setIsConfirming(false)}
         />

@@ -10,6 +10,7 @@ import {
   launchAt,
   limitRandomRange,
 } from '@/dev/testing/live-steps';
+import { submitTest } from '@/dev/testing/player-steps';
 import { press } from '@/dev/testing/test-app';
 
 jest.mock('expo-keep-awake', () => ({
@@ -72,6 +73,20 @@ describe('automatic entry', () => {
     app.api.failure = null;
     await advanceTo('19:00:16');
     expect(isPlayerOpen()).toBe(true);
+  });
+
+  test('continues when the response to a successful start is lost', async () => {
+    const { app } = await waitInLobby();
+    const handleRequest = app.api.fetch.bind(app.api);
+    const fetchSpy = jest.spyOn(app.api, 'fetch').mockImplementation(async (request: Request) => {
+      const response = await handleRequest(request);
+      if (request.method !== 'POST') return response;
+      fetchSpy.mockRestore();
+      throw new TypeError('Network request failed');
+    });
+    await advanceTo('19:00:03');
+    expect(isPlayerOpen()).toBe(true);
+    expect(app.api.state.attempts.size).toBe(1);
   });
 
   test('does not spend the quota of an unregistered user', async () => {
@@ -184,4 +199,14 @@ test('a participant resumes after entry has closed', async () => {
   await app.restart('/live/1', 15 * 60_000);
   await press('Resume exam');
   expect(await screen.findByText('कथन 19')).toBeOnTheScreen();
+});
+
+test('resuming replaces the lobby, so that Back from the result skips it', async () => {
+  const { app } = await launchAt('19:46:00', '/live/1');
+  await enterLate();
+  await app.restart('/live/1');
+  await press('Resume exam');
+  await submitTest();
+  await press('Back');
+  expect(screen).toHavePathname('/');
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useGetLiveExamQuery, type LiveExamDetail } from '@/src/lib/api/api';
+import { Button } from '@/src/lib/components/button';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
@@ -17,8 +18,8 @@ import { isEntryPossible, useLivePhase } from './live-phase';
 import { LobbyFooter } from './lobby-footer';
 import { LobbyScheduleCard } from './lobby-schedule-card';
 import { ReminderBanner } from './reminder-banner';
-import { ResumeButton } from './resume-button';
 import { useLiveAttempt, type LiveAttempt } from './use-live-attempt';
+import { useLiveEntry, type LiveEntry } from './use-live-entry';
 
 export function LobbyScreen(): ReactElement {
   const { t } = useTranslation();
@@ -45,9 +46,11 @@ function Lobby({
   const phase = useLivePhase(exam);
   const attempt = useLiveAttempt(exam);
   const [setup, setSetup] = useTestSetup();
+  // Entry continues in `EnteredView` when the response to a successful start is lost.
+  const entry = useLiveEntry(exam, setup);
 
   if (attempt) {
-    return <EnteredView exam={exam} attempt={attempt} />;
+    return <EnteredView exam={exam} attempt={attempt} entry={entry} />;
   }
   if (!isEntryPossible(phase)) {
     return (
@@ -84,7 +87,7 @@ function Lobby({
           />
         </TestFormatView>
       </ScreenContent>
-      <LobbyFooter exam={exam} setup={setup} />
+      <LobbyFooter exam={exam} entry={entry} />
     </>
   );
 }
@@ -92,9 +95,11 @@ function Lobby({
 function EnteredView({
   exam,
   attempt,
+  entry,
 }: {
   exam: LiveExamDetail;
   attempt: LiveAttempt;
+  entry: LiveEntry;
 }): ReactElement {
   const { t } = useTranslation();
   const status = attempt.isFinished ? 'finished' : 'inProgress';
@@ -110,7 +115,14 @@ function EnteredView({
         </EmptyState>
       </ScreenContent>
       <ScreenFooter>
-        <ResumeButton exam={exam} attempt={attempt} />
+        {attempt.isFinished ? (
+          <Button
+            label={t('live.viewResult')}
+            onPress={() => router.replace(`/result/${attempt.id}`)}
+          />
+        ) : (
+          <Button label={t('live.resume')} loading={entry.isStarting} onPress={entry.enterExam} />
+        )}
       </ScreenFooter>
     </>
   );

@@ -4,8 +4,9 @@ import { useIsFocused } from 'expo-router';
 import type { LiveExam } from '@/src/lib/api/api';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { MINUTE_MS } from '@/src/lib/i18n/format';
-import { useLivePhase } from './live-phase';
+import { isEntryPossible, useLivePhase } from './live-phase';
 import { getReminderTimeMs } from './reminders';
+import { useLiveAttempt } from './use-live-attempt';
 import { useSpreadRequest } from './use-spread-request';
 
 /** A user who has not entered this long after the start is a late entrant and must confirm. */
@@ -22,6 +23,7 @@ export function useAutomaticEntry(
 ): boolean {
   const isFocused = useIsFocused();
   const phase = useLivePhase(exam);
+  const attempt = useLiveAttempt(exam);
   const [wasWaiting, setWasWaiting] = useState(false);
   if (phase === 'upcoming' && !wasWaiting) {
     setWasWaiting(true);
@@ -30,11 +32,13 @@ export function useAutomaticEntry(
   const hasTimedOut = useServerTimeSelector(
     (timeMs) => timeMs > startTimeMs + AUTOMATIC_ENTRY_TIMEOUT_MS,
   );
-  const isEntering = phase === 'open' && wasWaiting && exam.isRegistered && !hasTimedOut;
+  const isEligible =
+    isEntryPossible(phase) && exam.isRegistered && !attempt?.isFinished && !hasTimedOut;
+  const isEntering = isEligible && phase === 'open' && wasWaiting;
   const isStartNear = useServerTimeSelector((timeMs) => timeMs >= getReminderTimeMs(exam));
 
   // A screen timeout during the wait would suspend the app before it can enter.
-  useKeepAwakeWhile(isFocused && exam.isRegistered && isStartNear && !hasTimedOut);
+  useKeepAwakeWhile(isEligible && isFocused && isStartNear);
   useSpreadRequest({
     dueTimeMs: isEntering ? startTimeMs : Infinity,
     spreadWindowMs: exam.spreadWindowMs,
