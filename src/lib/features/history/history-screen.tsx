@@ -15,6 +15,7 @@ import { TopBar } from '@/src/lib/components/top-bar';
 import { useServerTime } from '@/src/lib/hooks/use-server-time';
 import { formatRelativeDate, getIstDayStartMs, MINUTE_MS } from '@/src/lib/i18n/format';
 import { ResultRow } from '../results/result-row';
+import { getResultTimestamp } from '../results/result-timestamp';
 
 const kindIcons: Record<AttemptKind, IconName> = {
   mock: 'file-document-edit-outline',
@@ -30,7 +31,7 @@ const DAYS_PER_RENDER = 3;
 function groupByDay(results: ResultSummary[]): [dayStartMs: number, results: ResultSummary[]][] {
   const resultsByDay = new Map<number, ResultSummary[]>();
   for (const result of results) {
-    const dayStartMs = getIstDayStartMs(result.submittedAt);
+    const dayStartMs = getIstDayStartMs(getResultTimestamp(result));
     resultsByDay.set(dayStartMs, [...(resultsByDay.get(dayStartMs) ?? []), result]);
   }
   return [...resultsByDay];

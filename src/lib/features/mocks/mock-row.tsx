@@ -35,7 +35,7 @@ function StatusIcon({ mock, isNext }: MockRowProps): ReactElement {
   if (mock.openAttemptId) return <Icon name="progress-clock" color="primary" />;
   if (mock.lastResult) return <Icon name="check-circle" color="success" />;
   if (isNext) return <Icon name="play-circle" color="primary" />;
-  return <Icon name="circle-outline" color="textMuted" />;
+  return <Icon name="file-document-outline" color="textMuted" />;
 }
 
 function StatusLabel({ mock, isNext }: MockRowProps): ReactElement {

@@ -30,7 +30,7 @@ describe('Test Intro', () => {
   test('hides the language choice of a mock in progress', async () => {
     const app = await launchMock();
     await app.restart(INTRO_PATH);
-    expect(await screen.findByText(/its timer is running/)).toBeOnTheScreen();
+    expect(await screen.findByText(/timer is already running/)).toBeOnTheScreen();
     expect(screen.queryByText('Question language')).toBeNull();
   });
 

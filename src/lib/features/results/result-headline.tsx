@@ -6,6 +6,7 @@ import { Column, Row } from '@/src/lib/components/layout';
 import { Heading, Text } from '@/src/lib/components/text';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { formatDateTime } from '@/src/lib/i18n/format';
+import { getResultTimestamp } from './result-timestamp';
 
 const MIN_HIGH_SCORE_SHARE = 0.75;
 const MIN_MEDIUM_SCORE_SHARE = 0.5;
@@ -18,19 +19,19 @@ export function getVerdict(score: number, maxScore: number): keyof typeof verdic
   return scoreShare >= MIN_MEDIUM_SCORE_SHARE ? 'medium' : 'low';
 }
 
-/** An illustrated verdict on the score, with the time of submission. */
+/** An illustrated verdict on the score, with the date of the attempt. */
 export function ResultHeadline({ result }: { result: ScoredResult }): ReactElement {
   const { t } = useTranslation();
   const verdict = getVerdict(result.score, result.maxScore);
-  const submissionTime = useServerTimeSelector((timeMs) =>
-    formatDateTime(t, result.submittedAt, timeMs),
+  const dateTime = useServerTimeSelector((timeMs) =>
+    formatDateTime(t, getResultTimestamp(result), timeMs),
   );
   return (
     <Row>
       <Column fill>
         <Heading>{t(`results.verdicts.${verdict}`)}</Heading>
         <Text variant="small" color="textMuted">
-          {submissionTime}
+          {dateTime}
         </Text>
       </Column>
       <Illustration name={verdictIllustrations[verdict]} width={72} />

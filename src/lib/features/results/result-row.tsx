@@ -8,6 +8,7 @@ import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { formatPercent, formatRelativeDate } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { formatAttemptTitle } from '../attempt/format-attempt-title';
+import { getResultTimestamp } from './result-timestamp';
 import { ScoreValue } from './score-value';
 
 interface ResultRowProps {
@@ -24,7 +25,9 @@ export const ResultRow = memo(function ResultRow({
 }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const date = useServerTimeSelector((timeMs) => formatRelativeDate(t, result.submittedAt, timeMs));
+  const date = useServerTimeSelector((timeMs) =>
+    formatRelativeDate(t, getResultTimestamp(result), timeMs),
+  );
   const accuracy = t('results.accuracyValue', { percent: formatPercent(result.accuracy) });
   return (
     <ListRow

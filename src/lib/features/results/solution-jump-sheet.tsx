@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Solution, SolutionList } from '@/src/lib/api/api';
 import { Column } from '@/src/lib/components/layout';
 import { Sheet } from '@/src/lib/components/sheet';
-import { Text } from '@/src/lib/components/text';
+import { Heading } from '@/src/lib/components/text';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { MarkerLegend } from '../questions/marker-legend';
 import { markerAppearances, NumberCell, NumberGrid } from '../questions/number-grid';
@@ -51,9 +51,7 @@ export function SolutionJumpSheet({
       <MarkerLegend entries={legendEntries} />
       {groups.map(({ section, sectionIndex, items }) => (
         <Column key={sectionIndex} gap="xs">
-          <Text variant="small" color="textMuted">
-            {section.title[language]}
-          </Text>
+          <Heading variant="small">{section.title[language]}</Heading>
           <NumberGrid>
             {items.map((solution) => (
               <NumberCell
