@@ -28,6 +28,8 @@ export const SPREADSHEET_OPTIONS = { timeoutMs: 120_000 };
 export const api = generatedApi.enhanceEndpoints({
   addTagTypes: TAG_TYPES,
   endpoints: {
+    // The user waits for this request, and the device signs out whether or not it succeeds.
+    signOut: { extraOptions: { timeoutMs: 3000 } },
     getProfile: { providesTags: ['Account', 'OpenAttempts'], extraOptions: PERSISTED },
     updateProfile: { invalidatesTags: ['Account'] },
     validateReceipt: { invalidatesTags: ['Account'] },

@@ -9,7 +9,7 @@ import { getUserKeyPrefix } from '../storage/json-storage';
 import { selectSession, tokenRejected } from './session-slice';
 import type { StoreDependencies } from './store-dependencies';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiError {
   /** The server's error code, or `network_error`, `timeout` or `unknown`. */

@@ -1,4 +1,4 @@
-import { api, type BookmarkPage, type ResultPage } from './api';
+import { api, type BookmarkPage, type ReportPage, type ResultPage } from './api';
 import { infiniteQueryOptions, type Cursor } from './paging';
 
 /** Infinite queries, which the endpoint generator does not produce. */
@@ -19,7 +19,16 @@ export const pagedApi = api.injectEndpoints({
       providesTags: ['Bookmarks', 'Content'],
       extraOptions: { persistence: 'revalidated' },
     }),
+    listReportPages: build.infiniteQuery<ReportPage, void, Cursor>({
+      infiniteQueryOptions,
+      query: ({ pageParam }) => ({ url: '/reports', params: { cursor: pageParam ?? undefined } }),
+      providesTags: ['Reports'],
+    }),
   }),
 });
 
-export const { useListResultPagesInfiniteQuery, useListBookmarkPagesInfiniteQuery } = pagedApi;
+export const {
+  useListResultPagesInfiniteQuery,
+  useListBookmarkPagesInfiniteQuery,
+  useListReportPagesInfiniteQuery,
+} = pagedApi;

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readJson, removeKeys, writeJson } from './json-storage';
 
 /** Android limits AsyncStorage to about 6 MB in total and 2 MB per entry. */
-export const READ_CACHE_LIMIT_BYTES = 1_900_000;
+const READ_CACHE_LIMIT_BYTES = 1_900_000;
 
 const INDEX_KEY = 'readCacheIndex';
 

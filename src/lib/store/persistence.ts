@@ -33,11 +33,16 @@ function getStorageEntries(state: RootState, otherState: RootState): StorageEntr
   for (const [id, attempt] of Object.entries(byId)) {
     byId[id] = { ...attempt, answers: filterChanged(attempt.answers, otherAttempts[id]?.answers) };
   }
+  const userEntries = session
+    ? [
+        ...getAttemptEntries(session.userId, { ...state.attempts, byId }),
+        ...getBookmarkQueueEntries(session.userId, state.bookmarkQueue),
+      ]
+    : [];
   return new Map<string, unknown>([
     [PREFERENCES_KEY, state.preferences],
     [SESSION_KEY, session],
-    ...(session ? getAttemptEntries(session.userId, { ...state.attempts, byId }) : []),
-    ...(session ? getBookmarkQueueEntries(session.userId, state.bookmarkQueue) : []),
+    ...userEntries,
   ]);
 }
 

@@ -76,16 +76,16 @@ export function startQueryRetries(startListening: StartListening): void {
   startListening({
     predicate: (action) => isRejectedWithValue(action) && isQueryAction(action),
     effect: async (action, listenerApi) => {
-      const { dispatch, delay, condition } = listenerApi;
+      const { dispatch } = listenerApi;
       const { arg: request } = action.meta as QueryMeta;
       if (retryingKeys.has(request.queryCacheKey)) return;
       retryingKeys.add(request.queryCacheKey);
 
       let error = dispatch(getRetryableError(request));
       for (let failureCount = 1; error; failureCount++) {
-        await delay(getRetryAfterMs(error) + getBackoffDelayMs(failureCount));
+        await listenerApi.delay(getRetryAfterMs(error) + getBackoffDelayMs(failureCount));
         if (!canSendRequests(listenerApi.getState())) {
-          await condition((_action, state) => canSendRequests(state));
+          await listenerApi.condition((_action, state) => canSendRequests(state));
         }
         if (dispatch(getRetryableError(request))) await dispatch(repeatRequest(request));
         error = dispatch(getRetryableError(request));
