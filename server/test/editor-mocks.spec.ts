@@ -159,6 +159,14 @@ describe('replacing a question', () => {
     expect(body.code).toBe('question_unavailable');
   });
 
+  it('refuses a question that is not in the mock', async () => {
+    const mock = await createMock(server, { spareCount: 2 });
+
+    const { body } = await sendReplacement(mock, { questionId: mock.chapter.questions[10].id });
+
+    expect(body.code).toBe('not_found');
+  });
+
   it('keeps the question when no replacement exists', async () => {
     const mock = await createMock(server);
 

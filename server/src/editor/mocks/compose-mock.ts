@@ -79,12 +79,12 @@ export async function replaceInAllMocks(
   context: EditContext,
   questionIds: string[],
 ): Promise<ReplacementSummary> {
-  const holderIds = context.transaction
+  const mockIds = context.transaction
     .select({ id: mockQuestions.mockId })
     .from(mockQuestions)
     .where(sql`${mockQuestions.questionId} = any(${sql.param(questionIds)})`);
   const summary: ReplacementSummary = { replacedCount: 0, shortMocks: [] };
-  for (const mock of await listEditorMocks(context.transaction, inArray(mockTests.id, holderIds))) {
+  for (const mock of await listEditorMocks(context.transaction, inArray(mockTests.id, mockIds))) {
     const { removedCount, addedCount } = await replaceInMock(context, mock, new Set(questionIds));
     summary.replacedCount += addedCount;
     if (addedCount < removedCount) summary.shortMocks.push(mock);

@@ -92,14 +92,7 @@ export async function storeMockSlots(
   slots: Pick<MockSlot, 'id' | 'sectionId'>[],
 ): Promise<void> {
   const isFrozen = await lockAndCheckFrozen(transaction, mock.id);
-  await transaction.delete(mockQuestions).where(eq(mockQuestions.mockId, mock.id));
-  const rows = slots.map(({ id, sectionId }, position) => ({
-    mockId: mock.id,
-    questionId: id,
-    sectionId,
-    position,
-  }));
-  if (rows.length > 0) await transaction.insert(mockQuestions).values(rows);
+  await writeMockQuestions(transaction, mock.id, slots);
   // A question removed from a frozen mock is still in the paper, so it stays reserved until the close.
   if (!isFrozen) {
     const slotIds = slots.map((slot) => slot.id);
@@ -109,6 +102,24 @@ export async function storeMockSlots(
       .where(and(eq(questions.reservedMockId, mock.id), notInArray(questions.id, slotIds)));
   }
   if (mock.isReserved) await reserveMockQuestions(transaction, mock.id);
+}
+
+/** Writes only the rows that differ, so that replacing one question does not rewrite the mock. */
+async function writeMockQuestions(
+  transaction: Executor,
+  mockId: string,
+  slots: Pick<MockSlot, 'id' | 'sectionId'>[],
+): Promise<void> {
+  const rows = slots.map(({ id, sectionId }, position) => ({ id, sectionId, position }));
+  const slotRows = sql`select * from json_to_recordset(${JSON.stringify(rows)})
+    as slot("sectionId" text, position smallint, id text)`;
+  await transaction.execute(sql`
+    delete from mock_questions
+    where mock_id = ${mockId} and (section_id, position, question_id) not in (${slotRows})`);
+  await transaction.execute(sql`
+    insert into mock_questions (mock_id, section_id, position, question_id)
+    select ${mockId}, slot.* from (${slotRows}) slot
+    on conflict (mock_id, section_id, position) do nothing`);
 }
 
 /** Delays the freeze of the mock's live exam until the commit, and returns whether it is frozen. */

@@ -102,10 +102,12 @@ export class EditorMocksService {
   replaceQuestion(
     editorId: string,
     mockId: string,
-    request: ReplaceQuestionRequest,
+    { questionId, replacementId }: ReplaceQuestionRequest,
   ): Promise<EditorMock> {
     return this.editMock(editorId, mockId, (context, mock) =>
-      replaceQuestion(context, mock, request),
+      replacementId
+        ? replaceWithCandidate(context, mock, questionId, replacementId)
+        : replaceAutomatically(context, mock, questionId),
     );
   }
 
@@ -151,10 +153,23 @@ function getSources({ pattern }: EditorMockRow, sectionId: string): QuestionSour
   return requireFound(section, 'section', sectionId).sources;
 }
 
-async function replaceQuestion(
+async function replaceAutomatically(
   context: EditContext,
   mock: EditorMockRow,
-  { questionId, replacementId }: ReplaceQuestionRequest,
+  questionId: string,
+): Promise<void> {
+  const { removedCount, addedCount } = await replaceInMock(context, mock, new Set([questionId]));
+  if (removedCount === 0) throw new ApiError('not_found', `No mock question has id ${questionId}`);
+  if (addedCount === 0) {
+    throw new ApiError('no_questions', `No available question can replace ${questionId}`);
+  }
+}
+
+async function replaceWithCandidate(
+  context: EditContext,
+  mock: EditorMockRow,
+  questionId: string,
+  replacementId: string,
 ): Promise<void> {
   const slots = await listMockSlots(context.transaction, mock.id);
   const slot = requireFound(
@@ -162,13 +177,6 @@ async function replaceQuestion(
     'mock question',
     questionId,
   );
-  if (!replacementId) {
-    const { addedCount } = await replaceInMock(context, mock, new Set([questionId]));
-    if (addedCount === 0) {
-      throw new ApiError('no_questions', `No available question fits section ${slot.sectionId}`);
-    }
-    return;
-  }
   const isCandidate = and(
     eq(questions.id, replacementId),
     matchCandidates(mock, getSources(mock, slot.sectionId)),
