@@ -12,7 +12,7 @@ import { formatDays } from '../support/unit-formats.js';
 import { formatEn, formatHi, formatSteps } from './support/bilingual-template.js';
 import { PIPE_PROBLEM_TYPES, PIPE_TOPIC_ID } from './support/pipe-problem-types.js';
 import { NAMES } from './support/word-problem-nouns.js';
-import { DURATIONS, drawWorkers } from './support/work-rates.js';
+import { DURATIONS, drawWorkerPair, drawWorkers } from './support/work-rates.js';
 
 const problemTypes: ProblemType[] = [
   {
@@ -20,11 +20,7 @@ const problemTypes: ProblemType[] = [
     level: 'easy',
     generate(random) {
       const [first, second] = random.sample(NAMES, 2);
-      const {
-        times: [a, b],
-        work,
-        rates: [p, q],
-      } = drawWorkers(random, 2);
+      const { a, b, work, p, q } = drawWorkerPair(random);
       return {
         parameters: { a, b },
         ...buildChoices(random, work / (p + q), [(a + b) / 2, b - a], formatDays),
@@ -68,11 +64,7 @@ const problemTypes: ProblemType[] = [
     id: 'one-worker-leaves',
     level: 'medium',
     generate(random) {
-      const {
-        times: [a, b],
-        work,
-        rates: [p, q],
-      } = drawWorkers(random, 2);
+      const { a, b, work, p, q } = drawWorkerPair(random);
       const days = random.integer(2, 8);
       const remaining = work - days * (p + q);
       return {

@@ -8,8 +8,7 @@ import { drawDistractors } from '../support/numeric-choices.js';
 import { drawCluster } from './support/alphabet.js';
 import {
   LETTER_RULES,
-  applyLetterRule,
-  drawWrongCodes,
+  drawCodeQuestion,
   explainLetterRule,
   type LetterRuleFactory,
 } from './support/letter-rules.js';
@@ -62,11 +61,9 @@ function createLetterAnalogy(createRule: LetterRuleFactory, letterCount: number)
   return (random) => {
     const rule = createRule(random, letterCount);
     const words = Array.from({ length: 3 }, () => drawCluster(random, letterCount));
-    const pairs = words.map((word) => [word, applyLetterRule(rule, word)]);
-    const examples = pairs.slice(0, 2);
-    const [word, answer] = pairs[2];
-    const distractors = drawWrongCodes(random, pairs);
-    if (!distractors) return;
+    const question = drawCodeQuestion(random, rule, words);
+    if (!question) return;
+    const { examples, word, answer, distractors } = question;
     return {
       parameters: { examples, word },
       stem: joinLines(

@@ -9,7 +9,7 @@ import { getPositions, toOppositeLetters } from './support/alphabet.js';
 import {
   LETTER_RULES,
   applyLetterRule,
-  drawWrongCodes,
+  drawCodeQuestion,
   explainLetterRule,
   fitsCommonLetterRule,
   type LetterRuleFactory,
@@ -66,11 +66,9 @@ function createEncoding(createRule: LetterRuleFactory, letterCount: number): Gen
   return (random) => {
     const rule = createRule(random, letterCount);
     const words = drawWords(random, letterCount);
-    const pairs = words.map((word) => [word, applyLetterRule(rule, word)]);
-    const examples = pairs.slice(0, 2);
-    const [word, answer] = pairs[2];
-    const distractors = drawWrongCodes(random, pairs);
-    if (!distractors) return;
+    const question = drawCodeQuestion(random, rule, words);
+    if (!question) return;
+    const { examples, word, answer, distractors } = question;
     return {
       parameters: { examples, word },
       stem: createStem(examples, askForCode(word)),

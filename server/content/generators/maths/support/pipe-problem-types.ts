@@ -3,7 +3,7 @@ import type { ProblemType } from '../../problem-type.js';
 import { buildChoices } from '../../support/numeric-choices.js';
 import { formatHours, formatLitres, formatMinutes } from '../../support/unit-formats.js';
 import { formatEn, formatHi, formatSteps } from './bilingual-template.js';
-import { drawWorkers } from './work-rates.js';
+import { drawWorkerPair, drawWorkers } from './work-rates.js';
 
 export const PIPE_TOPIC_ID = 'pipes-and-cisterns';
 
@@ -12,11 +12,7 @@ const problemTypes: ProblemType[] = [
     id: 'inlet-and-outlet',
     level: 'easy',
     generate(random) {
-      const {
-        times: [a, b],
-        work,
-        rates: [p, q],
-      } = drawWorkers(random, 2);
+      const { a, b, work, p, q } = drawWorkerPair(random);
       if (work / (p - q) > 90) return undefined;
       return {
         parameters: { a, b },
@@ -36,11 +32,7 @@ const problemTypes: ProblemType[] = [
     id: 'pipe-closed-early',
     level: 'medium',
     generate(random) {
-      const {
-        times: [a, b],
-        work,
-        rates: [p, q],
-      } = drawWorkers(random, 2);
+      const { a, b, work, p, q } = drawWorkerPair(random);
       const total = random.integer(Math.ceil(work / (p + q)), a - 1);
       const remaining = work - p * total;
       if (remaining / q >= total) return undefined;
@@ -64,11 +56,7 @@ const problemTypes: ProblemType[] = [
     id: 'tank-capacity',
     level: 'hard',
     generate(random) {
-      const {
-        times: [leak, slowed],
-        work,
-        rates: [p, q],
-      } = drawWorkers(random, 2);
+      const { a: leak, b: slowed, work, p, q } = drawWorkerPair(random);
       const inflow = random.integer(3, 12);
       const hours = work / (p - q);
       if (!isExact(hours) || slowed > 30) return undefined;

@@ -15,3 +15,9 @@ export function drawWorkers(
   if (work > 240) return drawWorkers(random, count);
   return { times, work, rates: times.map((time) => work / time) };
 }
+
+/** Draws two workers, whose durations `a` < `b` give the rates `p` > `q`. */
+export function drawWorkerPair(random: Random): Record<'a' | 'b' | 'work' | 'p' | 'q', number> {
+  const { times, work, rates } = drawWorkers(random, 2);
+  return { a: times[0], b: times[1], work, p: rates[0], q: rates[1] };
+}

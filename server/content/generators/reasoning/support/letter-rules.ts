@@ -157,7 +157,7 @@ function drawMisorderedVariants(random: Random, word: string): string[] {
  * Wrong codes for the last of `pairs`. Returns undefined when a common rule leads to one of them,
  * or when random letters spell something offensive.
  */
-export function drawWrongCodes(random: Random, pairs: string[][]): string[] | undefined {
+function drawWrongCodes(random: Random, pairs: string[][]): string[] | undefined {
   const [word, code] = pairs[pairs.length - 1];
   const isAnagram = word.split('').sort().join() === code.split('').sort().join();
   const wrongCodes =
@@ -167,4 +167,16 @@ export function drawWrongCodes(random: Random, pairs: string[][]): string[] | un
   if (OFFENSIVE_PATTERN.test([...pairs, wrongCodes].join())) return;
   const isAmbiguous = wrongCodes.some((item) => fitsCommonLetterRule(pairs.with(-1, [word, item])));
   return isAmbiguous ? undefined : wrongCodes;
+}
+
+/** Codes three `words` by `rule`: two examples, and the word whose code is asked for. */
+export function drawCodeQuestion(
+  random: Random,
+  rule: LetterRule,
+  words: string[],
+): { examples: string[][]; word: string; answer: string; distractors: string[] } | undefined {
+  const pairs = words.map((word) => [word, applyLetterRule(rule, word)]);
+  const [word, answer] = pairs[2];
+  const distractors = drawWrongCodes(random, pairs);
+  return distractors && { examples: pairs.slice(0, 2), word, answer, distractors };
 }
