@@ -3,7 +3,6 @@ import { ConfigModule } from '@nestjs/config';
 import { AccountModule } from './account/account.module.js';
 import { AnalysisModule } from './analysis/analysis.module.js';
 import { AnswersModule } from './answers/answers.module.js';
-import { AttemptsModule } from './attempts/attempts.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { BookmarksModule } from './bookmarks/bookmarks.module.js';
 import { Clock } from './common/clock.js';
@@ -24,6 +23,7 @@ import { ResultsModule } from './results/results.module.js';
 import { ActivationCodeValidator } from './subscription/activation-code-validator.js';
 import { ReceiptValidator } from './subscription/receipt-validator.js';
 import { SubscriptionModule } from './subscription/subscription.module.js';
+import { TestTakingModule } from './test-taking/test-taking.module.js';
 
 /** What an entry point supplies. Production and dev differ only in these values. */
 export interface AppOptions {
@@ -39,7 +39,6 @@ export interface AppOptions {
     AccountModule,
     AnalysisModule,
     AnswersModule,
-    AttemptsModule,
     AuthModule,
     BookmarksModule,
     DailyTestModule,
@@ -56,6 +55,7 @@ export interface AppOptions {
     ReportsModule,
     ResultsModule,
     SubscriptionModule,
+    TestTakingModule,
   ],
 })
 export class AppModule {

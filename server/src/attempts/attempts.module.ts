@@ -1,12 +1,5 @@
 import { Module } from '@nestjs/common';
-import { PaperCache } from '../snapshots/paper-cache.js';
 import { AttemptLoader } from './attempt-loader.js';
-import { AttemptsController } from './attempts.controller.js';
-import { AttemptsService } from './attempts.service.js';
 
-@Module({
-  controllers: [AttemptsController],
-  providers: [AttemptLoader, AttemptsService, PaperCache],
-  exports: [AttemptLoader],
-})
+@Module({ providers: [AttemptLoader], exports: [AttemptLoader] })
 export class AttemptsModule {}

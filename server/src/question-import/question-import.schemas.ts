@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { slugSchema, timestampOutputSchema } from '../common/schemas.js';
+import { importStateEnum } from '../database/schema/imports.js';
 import { levelSchema, questionContentSchema } from '../questions/question-content.js';
 import { importIssueSchema } from './import-issues.js';
 
@@ -59,13 +60,11 @@ export const importReportSchema = z
   .meta({ id: 'ImportReport' });
 export type ImportReport = z.infer<typeof importReportSchema>;
 
-export const IMPORT_STATES = ['uploaded', 'running', 'completed', 'rejected', 'failed'] as const;
-
 export const questionImportSchema = z
   .object({
     id: z.uuid(),
     state: z
-      .enum(IMPORT_STATES)
+      .enum(importStateEnum.enumValues)
       .describe('`rejected` (the report has errors) and `failed` wrote nothing; commit again.')
       .meta({ id: 'ImportState' }),
     processedRowCount: z.int(),

@@ -14,32 +14,6 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.saveAnswersRequest,
       }),
     }),
-    startAttempt: build.mutation<StartAttemptApiResponse, StartAttemptApiArg>({
-      query: (queryArg) => ({ url: `/attempts`, method: 'POST', body: queryArg }),
-    }),
-    listOpenAttempts: build.query<ListOpenAttemptsApiResponse, ListOpenAttemptsApiArg>({
-      query: () => ({ url: `/attempts` }),
-    }),
-    getAttempt: build.query<GetAttemptApiResponse, GetAttemptApiArg>({
-      query: (queryArg) => ({ url: `/attempts/${encodeURIComponent(String(queryArg))}` }),
-    }),
-    getPaper: build.query<GetPaperApiResponse, GetPaperApiArg>({
-      query: (queryArg) => ({ url: `/attempts/${encodeURIComponent(String(queryArg))}/paper` }),
-    }),
-    finishTimingGroup: build.mutation<FinishTimingGroupApiResponse, FinishTimingGroupApiArg>({
-      query: (queryArg) => ({
-        url: `/attempts/${encodeURIComponent(String(queryArg.id))}/finish-timing-group`,
-        method: 'POST',
-        body: queryArg.finishTimingGroupRequest,
-      }),
-    }),
-    submitAttempt: build.mutation<SubmitAttemptApiResponse, SubmitAttemptApiArg>({
-      query: (queryArg) => ({
-        url: `/attempts/${encodeURIComponent(String(queryArg.id))}/submit`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
-    }),
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
       query: (queryArg) => ({ url: `/auth/code`, method: 'POST', body: queryArg }),
     }),
@@ -396,6 +370,32 @@ const injectedRtkApi = api.injectEndpoints({
     validateReceipt: build.mutation<ValidateReceiptApiResponse, ValidateReceiptApiArg>({
       query: (queryArg) => ({ url: `/entitlements/validate`, method: 'POST', body: queryArg }),
     }),
+    startAttempt: build.mutation<StartAttemptApiResponse, StartAttemptApiArg>({
+      query: (queryArg) => ({ url: `/attempts`, method: 'POST', body: queryArg }),
+    }),
+    listOpenAttempts: build.query<ListOpenAttemptsApiResponse, ListOpenAttemptsApiArg>({
+      query: () => ({ url: `/attempts` }),
+    }),
+    getAttempt: build.query<GetAttemptApiResponse, GetAttemptApiArg>({
+      query: (queryArg) => ({ url: `/attempts/${encodeURIComponent(String(queryArg))}` }),
+    }),
+    getPaper: build.query<GetPaperApiResponse, GetPaperApiArg>({
+      query: (queryArg) => ({ url: `/attempts/${encodeURIComponent(String(queryArg))}/paper` }),
+    }),
+    finishTimingGroup: build.mutation<FinishTimingGroupApiResponse, FinishTimingGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/attempts/${encodeURIComponent(String(queryArg.id))}/finish-timing-group`,
+        method: 'POST',
+        body: queryArg.finishTimingGroupRequest,
+      }),
+    }),
+    submitAttempt: build.mutation<SubmitAttemptApiResponse, SubmitAttemptApiArg>({
+      query: (queryArg) => ({
+        url: `/attempts/${encodeURIComponent(String(queryArg.id))}/submit`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -408,24 +408,6 @@ export type SaveAnswersApiResponse = /** status 200  */ AnswersSaved;
 export type SaveAnswersApiArg = {
   id: string;
   saveAnswersRequest: SaveAnswersRequest;
-};
-export type StartAttemptApiResponse = /** status 200  */ Attempt;
-export type StartAttemptApiArg = StartAttemptRequest;
-export type ListOpenAttemptsApiResponse = /** status 200  */ OpenAttemptList;
-export type ListOpenAttemptsApiArg = void;
-export type GetAttemptApiResponse = /** status 200  */ Attempt;
-export type GetAttemptApiArg = string;
-export type GetPaperApiResponse = /** status 200  */ Paper;
-export type GetPaperApiArg = string;
-export type FinishTimingGroupApiResponse = /** status 200  */ Attempt;
-export type FinishTimingGroupApiArg = {
-  id: string;
-  finishTimingGroupRequest: FinishTimingGroupRequest;
-};
-export type SubmitAttemptApiResponse = /** status 200  */ Attempt;
-export type SubmitAttemptApiArg = {
-  id: string;
-  body: SubmitAttemptRequest;
 };
 export type RequestCodeApiResponse = /** status 200  */ CodeSent;
 export type RequestCodeApiArg = RequestCodeRequest;
@@ -671,6 +653,24 @@ export type ListPlansApiResponse = /** status 200  */ PlanList;
 export type ListPlansApiArg = void;
 export type ValidateReceiptApiResponse = /** status 200  */ Entitlement;
 export type ValidateReceiptApiArg = ValidateReceiptRequest;
+export type StartAttemptApiResponse = /** status 200  */ Attempt;
+export type StartAttemptApiArg = StartAttemptRequest;
+export type ListOpenAttemptsApiResponse = /** status 200  */ OpenAttemptList;
+export type ListOpenAttemptsApiArg = void;
+export type GetAttemptApiResponse = /** status 200  */ Attempt;
+export type GetAttemptApiArg = string;
+export type GetPaperApiResponse = /** status 200  */ Paper;
+export type GetPaperApiArg = string;
+export type FinishTimingGroupApiResponse = /** status 200  */ Attempt;
+export type FinishTimingGroupApiArg = {
+  id: string;
+  finishTimingGroupRequest: FinishTimingGroupRequest;
+};
+export type SubmitAttemptApiResponse = /** status 200  */ Attempt;
+export type SubmitAttemptApiArg = {
+  id: string;
+  body: SubmitAttemptRequest;
+};
 export type ErrorCode =
   | 'invalid_request'
   | 'invalid_code'
@@ -772,121 +772,6 @@ export type AnswerInput = {
 export type SaveAnswersRequest = {
   answers: AnswerInput[];
 };
-export type AttemptKind = 'mock' | 'live' | 'practice' | 'daily' | 'retry';
-export type Level = 'easy' | 'medium' | 'hard' | 'advanced';
-export type AttemptState = 'in_progress' | 'submitted' | 'auto_submitted' | 'ranked';
-export type SavedAnswer = {
-  questionId: string;
-  chosenIndex: number | null;
-  markedForReview: boolean;
-  clientSeq: number;
-  timeSpentMs: number;
-  savedAt: string;
-};
-export type Attempt = {
-  id: string;
-  kind: AttemptKind;
-  refId: string;
-  level: Level | null;
-  title: BilingualText;
-  state: AttemptState;
-  startedAt: string;
-  /** Null for an untimed attempt. */
-  deadline: string | null;
-  timingGroupEnds: string[];
-  sectionChoices: {
-    [key: string]: string;
-  };
-  answers: SavedAnswer[];
-  serverTime: string;
-};
-export type StartAttemptRequest = {
-  kind: AttemptKind;
-  /** The id of the mock, live exam, chapter or attempt to retry; for a daily test, its date. */
-  refId: string;
-  clientId?: string;
-  /** Practice only. Defaults to the highest unlocked level. */
-  level?: Level;
-  /** Practice only. This topic’s questions come first. */
-  topicId?: string;
-  sectionChoices?: {
-    [key: string]: string;
-  };
-};
-export type OpenAttempt = {
-  id: string;
-  kind: AttemptKind;
-  refId: string;
-  level: Level | null;
-  title: BilingualText;
-  state: AttemptState;
-  startedAt: string;
-  deadline: string | null;
-  questionCount: number;
-  answeredCount: number;
-};
-export type OpenAttemptList = {
-  items: OpenAttempt[];
-};
-export type TimingGroup = {
-  durationMin: number;
-};
-export type Section = {
-  id: string;
-  title: BilingualText;
-  shortTitle: BilingualText;
-  questionCount: number;
-  marksCorrect: number;
-  /** Subtracted for a wrong answer; never negative. */
-  marksWrong: number;
-  /** The exact value: 2, 0.5 or 6/7. */
-  marksCorrectText: string;
-  marksWrongText: string;
-  maxScore: number;
-  timingGroupIndex: number;
-};
-export type SourceLang = 'hi' | 'en' | 'both';
-export type LocalizedText = {
-  hi?: string;
-  en?: string;
-};
-export type Stimulus = {
-  passage?: LocalizedText;
-  /** Rows of cells; the first row is the header. */
-  table?: LocalizedText[][];
-  figure?: {
-    /** A complete SVG document with a viewBox, drawn in currentColor. */
-    svg: string;
-    /** Text for screen readers. */
-    description: LocalizedText;
-  };
-};
-export type PaperQuestion = {
-  sourceLang: SourceLang;
-  stimulus?: Stimulus;
-  stem: LocalizedText;
-  options: LocalizedText[];
-  id: string;
-  sectionIndex: number;
-};
-export type Paper = {
-  questionCount: number;
-  maxScore: number;
-  /** Null for a test without a fixed duration. */
-  durationMin: number | null;
-  timingGroups: TimingGroup[];
-  sections: Section[];
-  title: BilingualText;
-  questions: PaperQuestion[];
-};
-export type FinishTimingGroupRequest = {
-  timingGroupIndex: number;
-  finishedAt: string;
-};
-export type SubmitAttemptRequest = {
-  /** When a queued submit was made. */
-  submittedAt?: string;
-};
 export type CodeSent = {
   expiresInSeconds: number;
 };
@@ -905,6 +790,23 @@ export type VerifyCodeRequest = {
   email: string;
   code: string;
 };
+export type SourceLang = 'hi' | 'en' | 'both';
+export type LocalizedText = {
+  hi?: string;
+  en?: string;
+};
+export type Stimulus = {
+  passage?: LocalizedText;
+  /** Rows of cells; the first row is the header. */
+  table?: LocalizedText[][];
+  figure?: {
+    /** A complete SVG document with a viewBox, drawn in currentColor. */
+    svg: string;
+    /** Text for screen readers. */
+    description: LocalizedText;
+  };
+};
+export type Level = 'easy' | 'medium' | 'hard' | 'advanced';
 export type SolvedQuestion = {
   sourceLang: SourceLang;
   stimulus?: Stimulus;
@@ -1434,6 +1336,7 @@ export type ResolveReportsRequest = {
   editorNote?: string;
   question?: UpdateQuestionRequest;
 };
+export type AttemptState = 'in_progress' | 'submitted' | 'auto_submitted' | 'ranked';
 export type LiveExam = {
   id: string;
   mockTestId: string;
@@ -1475,6 +1378,23 @@ export type SectionChoice = {
     id: string;
     title: BilingualText;
   }[];
+};
+export type TimingGroup = {
+  durationMin: number;
+};
+export type Section = {
+  id: string;
+  title: BilingualText;
+  shortTitle: BilingualText;
+  questionCount: number;
+  marksCorrect: number;
+  /** Subtracted for a wrong answer; never negative. */
+  marksWrong: number;
+  /** The exact value: 2, 0.5 or 6/7. */
+  marksCorrectText: string;
+  marksWrongText: string;
+  maxScore: number;
+  timingGroupIndex: number;
 };
 export type TestVariant = {
   questionCount: number;
@@ -1791,6 +1711,7 @@ export type ReportPage = {
   items: Report[];
   nextCursor: string | null;
 };
+export type AttemptKind = 'mock' | 'live' | 'practice' | 'daily' | 'retry';
 export type ResultSummary = {
   id: string;
   kind: AttemptKind;
@@ -1941,16 +1862,89 @@ export type PlanList = {
 export type ValidateReceiptRequest = {
   receipt: string;
 };
+export type SavedAnswer = {
+  questionId: string;
+  chosenIndex: number | null;
+  markedForReview: boolean;
+  clientSeq: number;
+  timeSpentMs: number;
+  savedAt: string;
+};
+export type Attempt = {
+  id: string;
+  kind: AttemptKind;
+  refId: string;
+  level: Level | null;
+  title: BilingualText;
+  state: AttemptState;
+  startedAt: string;
+  /** Null for an untimed attempt. */
+  deadline: string | null;
+  timingGroupEnds: string[];
+  sectionChoices: {
+    [key: string]: string;
+  };
+  answers: SavedAnswer[];
+  serverTime: string;
+};
+export type StartAttemptRequest = {
+  kind: AttemptKind;
+  /** The id of the mock, live exam, chapter or attempt to retry; for a daily test, its date. */
+  refId: string;
+  clientId?: string;
+  /** Practice only. Defaults to the highest unlocked level. */
+  level?: Level;
+  /** Practice only. This topic’s questions come first. */
+  topicId?: string;
+  sectionChoices?: {
+    [key: string]: string;
+  };
+};
+export type OpenAttempt = {
+  id: string;
+  kind: AttemptKind;
+  refId: string;
+  level: Level | null;
+  title: BilingualText;
+  state: AttemptState;
+  startedAt: string;
+  deadline: string | null;
+  questionCount: number;
+  answeredCount: number;
+};
+export type OpenAttemptList = {
+  items: OpenAttempt[];
+};
+export type PaperQuestion = {
+  sourceLang: SourceLang;
+  stimulus?: Stimulus;
+  stem: LocalizedText;
+  options: LocalizedText[];
+  id: string;
+  sectionIndex: number;
+};
+export type Paper = {
+  questionCount: number;
+  maxScore: number;
+  /** Null for a test without a fixed duration. */
+  durationMin: number | null;
+  timingGroups: TimingGroup[];
+  sections: Section[];
+  title: BilingualText;
+  questions: PaperQuestion[];
+};
+export type FinishTimingGroupRequest = {
+  timingGroupIndex: number;
+  finishedAt: string;
+};
+export type SubmitAttemptRequest = {
+  /** When a queued submit was made. */
+  submittedAt?: string;
+};
 export const {
   useDeleteAccountMutation,
   useGetAnalysisQuery,
   useSaveAnswersMutation,
-  useStartAttemptMutation,
-  useListOpenAttemptsQuery,
-  useGetAttemptQuery,
-  useGetPaperQuery,
-  useFinishTimingGroupMutation,
-  useSubmitAttemptMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useSignOutMutation,
@@ -2015,4 +2009,10 @@ export const {
   useListSolutionsQuery,
   useListPlansQuery,
   useValidateReceiptMutation,
+  useStartAttemptMutation,
+  useListOpenAttemptsQuery,
+  useGetAttemptQuery,
+  useGetPaperQuery,
+  useFinishTimingGroupMutation,
+  useSubmitAttemptMutation,
 } = injectedRtkApi;

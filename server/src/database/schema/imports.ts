@@ -9,13 +9,19 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { IMPORT_STATES, type ImportReport } from '../../question-import/question-import.schemas.js';
+import type { ImportReport } from '../../question-import/question-import.schemas.js';
 import { users } from './accounts.js';
 import { timestamptz } from './columns.js';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
-export const importStateEnum = pgEnum('import_state', IMPORT_STATES);
+export const importStateEnum = pgEnum('import_state', [
+  'uploaded',
+  'running',
+  'completed',
+  'rejected',
+  'failed',
+]);
 
 /** An uploaded spreadsheet and the state of its import, which any replica can read. */
 export const questionImports = pgTable(

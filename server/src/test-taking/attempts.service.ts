@@ -1,5 +1,26 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { AttemptLoader } from '../attempts/attempt-loader.js';
+import {
+  createSchedule,
+  endTimingGroupEarly,
+  getAttemptState,
+} from '../attempts/attempt-timing.js';
+import {
+  getOwnAttempt,
+  listOpenAttempts,
+  listSavedAnswers,
+  updateAttempt,
+  type AttemptWithSnapshot,
+} from '../attempts/attempts.repository.js';
+import type {
+  AttemptView,
+  FinishTimingGroupRequest,
+  OpenAttemptList,
+  SavedAnswer,
+  StartAttemptRequest,
+  SubmitAttemptRequest,
+} from '../attempts/attempts.schemas.js';
 import { renewSessions, type Session } from '../auth/sessions.repository.js';
 import { Batcher, type BatchLimits } from '../common/batcher.js';
 import { Clock } from '../common/clock.js';
@@ -14,23 +35,6 @@ import { recordLevelUnlock } from '../practice/level-progress.repository.js';
 import { recordAnswerHistory } from '../scoring/answer-history.repository.js';
 import { scoreAttempts, scoreDueAttemptsOfUser } from '../scoring/scoring.repository.js';
 import { PaperCache, type EncodedPaper } from '../snapshots/paper-cache.js';
-import { AttemptLoader } from './attempt-loader.js';
-import { createSchedule, endTimingGroupEarly, getAttemptState } from './attempt-timing.js';
-import {
-  getOwnAttempt,
-  listOpenAttempts,
-  listSavedAnswers,
-  updateAttempt,
-  type AttemptWithSnapshot,
-} from './attempts.repository.js';
-import type {
-  AttemptView,
-  FinishTimingGroupRequest,
-  OpenAttemptList,
-  SavedAnswer,
-  StartAttemptRequest,
-  SubmitAttemptRequest,
-} from './attempts.schemas.js';
 import { startAttempt } from './start-attempt.js';
 
 /** A batch of entries takes six round trips, so it collects for longer than other batches. */

@@ -1,3 +1,6 @@
+import { createAttemptRow, type AttemptPlanner } from '../attempts/attempt-planner.js';
+import { findReusableAttempt, insertAttempt } from '../attempts/attempts.repository.js';
+import type { AttemptKind, StartAttemptRequest } from '../attempts/attempts.schemas.js';
 import { planDailyAttempt } from '../daily-test/plan-daily-attempt.js';
 import type { Executor } from '../database/database.js';
 import type { Attempt } from '../database/schema/attempts.js';
@@ -7,9 +10,6 @@ import { planMockAttempt } from '../mocks/plan-mock-attempt.js';
 import { planPracticeAttempt } from '../practice/plan-practice-attempt.js';
 import { getAccount } from '../profile/users.repository.js';
 import { planRetryAttempt } from '../results/plan-retry-attempt.js';
-import { createAttemptRow, type AttemptPlanner } from './attempt-planner.js';
-import { findReusableAttempt, insertAttempt } from './attempts.repository.js';
-import type { AttemptKind, StartAttemptRequest } from './attempts.schemas.js';
 
 const PLANNERS: Record<AttemptKind, AttemptPlanner> = {
   mock: planMockAttempt,

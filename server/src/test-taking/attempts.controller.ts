@@ -1,11 +1,6 @@
 import { negotiate } from '@fastify/accept-negotiator';
 import { Body, Controller, Get, Post, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { CurrentSession, CurrentUserId } from '../auth/access.decorators.js';
-import type { Session } from '../auth/sessions.repository.js';
-import { UuidParam } from '../http/id-param.decorator.js';
-import { DocumentsResponse, Responds } from '../http/responds.decorator.js';
-import { paperSchema } from '../snapshots/paper-cache.js';
 import {
   attemptSchema,
   finishTimingGroupSchema,
@@ -17,7 +12,12 @@ import {
   type OpenAttemptList,
   type StartAttemptRequest,
   type SubmitAttemptRequest,
-} from './attempts.schemas.js';
+} from '../attempts/attempts.schemas.js';
+import { CurrentSession, CurrentUserId } from '../auth/access.decorators.js';
+import type { Session } from '../auth/sessions.repository.js';
+import { UuidParam } from '../http/id-param.decorator.js';
+import { DocumentsResponse, Responds } from '../http/responds.decorator.js';
+import { paperSchema } from '../snapshots/paper-cache.js';
 import { AttemptsService } from './attempts.service.js';
 
 @Controller('attempts')
