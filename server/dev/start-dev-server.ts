@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { loadValidBank } from '../content/report/bank-defects.js';
 import { seedBank } from '../content/seed/seed-bank.js';
 import { parseServerConfig } from '../src/config/server-config.js';
@@ -15,7 +16,7 @@ import { createDatabaseIfAbsent, dropDatabase, getLocalDatabaseUrl } from './loc
 const DEFAULT_CONTROL_PORT = 3001;
 
 export interface DevServerOptions {
-  /** A database that is dropped and created again, in place of the one in `DATABASE_URL`. */
+  /** A database that exists only while the server runs, instead of the one in `DATABASE_URL`. */
   scratchDatabaseName?: string;
   host: string;
 }
@@ -39,9 +40,16 @@ export async function startDevServer({
     MAIL_FROM: 'Kasauti <sign-in@kasauti.test>',
   });
   const options = { config, clock, receiptValidator: FakeReceiptValidator, imports: [JobsModule] };
-  const app = await createApp(options, { logger: ['warn', 'error'] });
+  const app = await createApp(options, { logger: ['warn', 'error'], forceCloseConnections: true });
   // The browser preview is served from another port.
   app.enableCors({ methods: '*', exposedHeaders: [SERVER_TIME_HEADER], maxAge: 3600 });
+
+  if (scratchDatabaseName) {
+    runOnTermination(async () => {
+      await app.close();
+      await dropDatabase(databaseUrl);
+    });
+  }
 
   const database = app.get<Database>(DATABASE);
   await migrateDatabase(database);
@@ -56,4 +64,10 @@ export async function startDevServer({
   await app.listen(config.PORT, host);
   console.log(`API on port ${config.PORT}; dev controls on http://127.0.0.1:${controlPort}`);
   console.log(`Sign in with any email, or with ${DEMO_EMAILS.join(' or ')}. The code prints here.`);
+}
+
+/** npm forwards a signal that its process group has also received, so one can arrive twice. */
+function runOnTermination(cleanUp: () => Promise<void>): void {
+  const handleSignal = once(() => void cleanUp().then(() => process.exit(0)));
+  process.on('SIGINT', handleSignal).on('SIGTERM', handleSignal);
 }
