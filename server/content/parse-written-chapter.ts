@@ -12,7 +12,7 @@ import {
   type SourceLang,
 } from '../src/questions/question-content.js';
 import type { ContentChapter, ContentQuestion } from './content-types.js';
-import { placeKey } from './key-placement.js';
+import { orderOptions } from './order-options.js';
 
 const languageBlockSchema = z.strictObject({
   stem: z.string(),
@@ -74,7 +74,7 @@ function toContentQuestion(chapter: WrittenChapter, question: WrittenQuestion): 
     stem: { hi: hi?.stem, en: en?.stem },
     ...(key
       ? { options, correctIndex: OPTION_LETTERS.indexOf(key) }
-      : placeKey(chapter.id, ordinal, options[0], options.slice(1))),
+      : orderOptions(chapter.id, ordinal, options[0], options.slice(1))),
     solution: { hi: hi?.solution, en: en?.solution },
   };
 }

@@ -22,7 +22,7 @@ function verifyCode(code) {
   return guest.send('POST', '/auth/verify', { email, code });
 }
 
-async function failTries(code, tryCount) {
+async function sendWrongCodes(code, tryCount) {
   const wrongCode = code === '000000' ? '000001' : '000000';
   for (let index = 0; index < tryCount; index++) await verifyCode(wrongCode);
 }
@@ -82,7 +82,7 @@ describe('sign-in', () => {
     [5, 429],
   ])('answers the right code after %i wrong tries with %i', async (tryCount, expectedStatus) => {
     const code = await requestCode();
-    await failTries(code, tryCount);
+    await sendWrongCodes(code, tryCount);
 
     expect((await verifyCode(code)).status).toBe(expectedStatus);
   });
@@ -98,7 +98,7 @@ describe('sign-in', () => {
   });
 
   it('refuses even the right code after 20 failed tries in a day', async () => {
-    for (let index = 0; index < 4; index++) await failTries(await requestCode(), 5);
+    for (let index = 0; index < 4; index++) await sendWrongCodes(await requestCode(), 5);
     server.clock.advance(HOUR_MS);
 
     expect((await verifyCode(await requestCode())).body.code).toBe('rate_limited');

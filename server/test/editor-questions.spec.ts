@@ -12,7 +12,7 @@ beforeEach(async () => {
   questionId = chapter.questions[0].id;
 });
 
-function search(parameters) {
+function searchQuestions(parameters) {
   return editor.get(
     `/editor/questions?${new URLSearchParams({ subjectId: chapter.subjectId, ...parameters })}`,
   );
@@ -34,7 +34,7 @@ describe('question form', () => {
     await editor.createQuestion(chapter, { clientId });
     await editor.createQuestion(chapter, { clientId });
 
-    expect((await search({ status: 'draft' })).items).toHaveLength(1);
+    expect((await searchQuestions({ status: 'draft' })).items).toHaveLength(1);
   });
 
   it('adds a version and keeps the earlier one', async () => {
@@ -198,26 +198,28 @@ describe('search', () => {
     const stem = { en: 'Find the compound interest.', hi: 'पाँच हज़ार पर चक्रवृद्धि ब्याज कितना है?' };
     await editor.createQuestion(chapter, { stem });
 
-    expect((await search({ search: text })).items).toHaveLength(expectedCount);
+    expect((await searchQuestions({ search: text })).items).toHaveLength(expectedCount);
   });
 
   it('finds a question by id', async () => {
-    expect((await search({ search: questionId })).items).toMatchObject([{ id: questionId }]);
+    expect((await searchQuestions({ search: questionId })).items).toMatchObject([
+      { id: questionId },
+    ]);
   });
 
   it('finds seeded text', async () => {
-    expect((await search({ search: 'stem hard' })).items).toHaveLength(2);
+    expect((await searchQuestions({ search: 'stem hard' })).items).toHaveLength(2);
   });
 
   it('combines filters', async () => {
     const filter = { topicId: chapter.topics[0].id, level: 'hard', status: 'published' };
 
-    expect((await search(filter)).items).toHaveLength(2);
+    expect((await searchQuestions(filter)).items).toHaveLength(2);
   });
 
   it('pages through every question once', async () => {
-    const first = await search({ limit: 3 });
-    const second = await search({ limit: 3, cursor: first.nextCursor });
+    const first = await searchQuestions({ limit: 3 });
+    const second = await searchQuestions({ limit: 3, cursor: first.nextCursor });
 
     expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(5);
     expect(second.nextCursor).toBeNull();

@@ -11,13 +11,13 @@ beforeEach(async () => {
   user = await server.createUser();
 });
 
-function register() {
+function registerUser() {
   return user.call('POST', `/live/${exam.id}/register`);
 }
 
 describe('registration', () => {
   it('uses one free live exam however often it is repeated, entry included', async () => {
-    await Promise.all(range(5).map(register));
+    await Promise.all(range(5).map(registerUser));
     server.clock.set(exam.startsAt);
     await user.startAttempt('live', exam.id);
 

@@ -7,7 +7,7 @@ import { useTestServer } from './support/test-server.js';
 const server = useTestServer();
 
 /** Enters and saves answers, without submitting. */
-async function participate(exam, outcomes, userValues = {}) {
+async function enterAndAnswer(exam, outcomes, userValues = {}) {
   const user = await server.createUser(userValues);
   const attempt = await user.startAttempt('live', exam.id);
   if (/[cw]/.test(outcomes)) await user.saveOutcomes(attempt, outcomes);
@@ -23,7 +23,7 @@ async function rankAndGetResults(exam, participants) {
 async function runExam(section, outcomesList) {
   const exam = await createLiveExam(server, { sections: [section] });
   const participants = await Promise.all(
-    outcomesList.map((outcomes) => participate(exam, outcomes)),
+    outcomesList.map((outcomes) => enterAndAnswer(exam, outcomes)),
   );
   return rankAndGetResults(exam, participants);
 }
@@ -97,8 +97,8 @@ describe('ranks', () => {
   it('leave out an editor', async () => {
     const exam = await createLiveExam(server);
     const participants = [
-      await participate(exam, 'cc', { isEditor: true }),
-      await participate(exam, 'c'),
+      await enterAndAnswer(exam, 'cc', { isEditor: true }),
+      await enterAndAnswer(exam, 'c'),
     ];
 
     expect(await rankAndGetResults(exam, participants)).toMatchObject([
@@ -116,7 +116,7 @@ describe('timing', () => {
     'a batch received %i s after endsAt leaves %i answers ranked',
     async (delaySeconds, correct) => {
       const exam = await createLiveExam(server, { sections: [{ questionCount: 50 }] });
-      const { user, attempt } = await participate(exam, 'c'.repeat(40));
+      const { user, attempt } = await enterAndAnswer(exam, 'c'.repeat(40));
       const lastAnswer = user.createAnswer(attempt, 40);
       server.clock.set(addMs(exam.endsAt, delaySeconds * SECOND_MS));
       await server.runDueWork();
@@ -131,7 +131,7 @@ describe('timing', () => {
 
   it('discards an answer given during the grace period', async () => {
     const exam = await createLiveExam(server);
-    const { user, attempt } = await participate(exam, '');
+    const { user, attempt } = await enterAndAnswer(exam, '');
     server.clock.set(addMs(exam.endsAt, SECOND_MS));
 
     expect(await user.saveOutcomes(attempt, 'c')).toEqual({ discardedCount: 1 });
@@ -139,7 +139,7 @@ describe('timing', () => {
 
   it('has no rank a second before endsAt + 30 min', async () => {
     const exam = await createLiveExam(server);
-    const { user } = await participate(exam, 'c');
+    const { user } = await enterAndAnswer(exam, 'c');
     server.clock.set(addMs(exam.endsAt, 30 * MINUTE_MS - SECOND_MS));
     await server.runDueWork();
 
@@ -148,7 +148,7 @@ describe('timing', () => {
 
   it('ranks once when several replicas run the job', async () => {
     const exam = await createLiveExam(server);
-    await Promise.all([participate(exam, 'c'), participate(exam, 'w')]);
+    await Promise.all([enterAndAnswer(exam, 'c'), enterAndAnswer(exam, 'w')]);
     server.clock.set(addMs(exam.endsAt, 30 * MINUTE_MS));
 
     await Promise.all(range(4).map(() => server.runDueWork()));

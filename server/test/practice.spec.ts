@@ -11,7 +11,7 @@ beforeEach(async () => {
   user = await server.createUser({ freeMocksUsed: 5 });
 });
 
-function practise(outcomes, fields = {}) {
+function takePracticeSet(outcomes, fields = {}) {
   server.clock.advance(MINUTE_MS);
   return user.takeTest('practice', chapter.id, outcomes, { level: 'easy', ...fields });
 }
@@ -27,9 +27,9 @@ function getQuestionIds({ keys }) {
 
 describe('levels', () => {
   it('acceptance 6: 14 correct of 20 unlock Medium', async () => {
-    await practise('cccccccwww');
+    await takePracticeSet('cccccccwww');
 
-    expect((await practise('cccccccwww')).unlockedLevel).toBe('medium');
+    expect((await takePracticeSet('cccccccwww')).unlockedLevel).toBe('medium');
     expect((await getChapterProgress()).levels.map((level) => level.unlocked)).toEqual([
       true,
       true,
@@ -39,8 +39,8 @@ describe('levels', () => {
   });
 
   it('acceptance 6: 13 correct of 20 leave Medium locked', async () => {
-    await practise('cccccccwww');
-    await practise('ccccccwwww');
+    await takePracticeSet('cccccccwww');
+    await takePracticeSet('ccccccwwww');
 
     const request = { kind: 'practice', refId: chapter.id, level: 'medium' };
     expect(await user.getError('POST', '/attempts', request)).toBe('403 level_locked');
@@ -52,8 +52,8 @@ describe('levels', () => {
   });
 
   it('do not count skipped questions', async () => {
-    await practise('cccccccccc');
-    await practise('ccccccccc-');
+    await takePracticeSet('cccccccccc');
+    await takePracticeSet('ccccccccc-');
 
     expect((await getChapterProgress()).nextUnlock).toMatchObject({
       level: 'medium',
@@ -62,22 +62,22 @@ describe('levels', () => {
   });
 
   it('stay unlocked when accuracy falls', async () => {
-    await practise('cccccccwww');
-    await practise('cccccccwww');
-    await practise('wwwwwwwwww');
+    await takePracticeSet('cccccccwww');
+    await takePracticeSet('cccccccwww');
+    await takePracticeSet('wwwwwwwwww');
 
     expect((await getChapterProgress()).levels[1].unlocked).toBe(true);
   });
 
   it('count a set once when it is submitted twice', async () => {
-    await user.submit(await practise('cccccccccc'));
+    await user.submit(await takePracticeSet('cccccccccc'));
 
     expect((await getChapterProgress()).levels[0].answered).toBe(10);
   });
 
   it('default to the highest unlocked one', async () => {
-    await practise('cccccccccc');
-    await practise('cccccccccc');
+    await takePracticeSet('cccccccccc');
+    await takePracticeSet('cccccccccc');
 
     expect((await user.startAttempt('practice', chapter.id)).level).toBe('medium');
   });
@@ -85,16 +85,19 @@ describe('levels', () => {
 
 describe('question order', () => {
   it('takes unseen questions first', async () => {
-    const [first, second] = [await practise('wwwwwwwwww'), await practise('')];
+    const [first, second] = [await takePracticeSet('wwwwwwwwww'), await takePracticeSet('')];
 
     expect(second.questionCount).toBe(10);
     expect(intersection(getQuestionIds(first), getQuestionIds(second))).toEqual([]);
   });
 
   it('then takes wrong answers, then the least recently seen', async () => {
-    const [first, second] = [await practise('cccccccccc'), await practise('wwwccccccc')];
+    const [first, second] = [
+      await takePracticeSet('cccccccccc'),
+      await takePracticeSet('wwwccccccc'),
+    ];
 
-    const thirdIds = getQuestionIds(await practise(''));
+    const thirdIds = getQuestionIds(await takePracticeSet(''));
 
     expect(new Set(thirdIds.slice(0, 3))).toEqual(new Set(getQuestionIds(second).slice(0, 3)));
     expect(getQuestionIds(first)).toEqual(expect.arrayContaining(thirdIds.slice(3)));
@@ -104,7 +107,7 @@ describe('question order', () => {
     chapter = await createChapter(server, { easy: 10 }, { topicCount: 3 });
     const topicId = chapter.topics[1].id;
 
-    const questionIds = getQuestionIds(await practise('', { topicId }));
+    const questionIds = getQuestionIds(await takePracticeSet('', { topicId }));
 
     expect(questionIds.filter((id) => id.startsWith(topicId))).toHaveLength(10);
   });

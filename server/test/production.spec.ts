@@ -18,11 +18,15 @@ async function issueCodes(commandArguments, environment = {}) {
 describe('the production entry', () => {
   it('has no fake receipt, test login or dev clock', async () => {
     const api = await startProductionServer(server, { NODE_ENV: 'development' });
-    const { headers } = await api.signIn('asha@kasauti.test');
+    const { headers } = await api.signIn('aspirant@kasauti.test');
 
-    const receipt = await api.post('/entitlements/validate', { receipt: 'fake:yearly:1' }, headers);
-    const testLogin = await api.post('/users', { email: 'editor@kasauti.test' }, headers);
-    const clock = await api.post('/clock', { advanceMs: DAY_MS }, headers);
+    const receipt = await api.postJson(
+      '/entitlements/validate',
+      { receipt: 'fake:yearly:1' },
+      headers,
+    );
+    const testLogin = await api.postJson('/users', { email: 'editor@kasauti.test' }, headers);
+    const clock = await api.postJson('/clock', { advanceMs: DAY_MS }, headers);
 
     expect(receipt.body.code).toBe('invalid_receipt');
     expect([testLogin.status, clock.status]).toEqual([404, 404]);
@@ -37,7 +41,7 @@ describe('the production entry', () => {
     ]);
     const { headers } = await api.signIn('bina@kasauti.test');
 
-    const { body } = await api.post('/entitlements/validate', { receipt: lines[1] }, headers);
+    const { body } = await api.postJson('/entitlements/validate', { receipt: lines[1] }, headers);
 
     expect(lines).toHaveLength(2);
     expect(body).toMatchObject({ active: true, plan: 'weekly' });
@@ -126,7 +130,11 @@ describe('the production entry', () => {
   ])('%s', async (_name, trustedProxies, clientIp, expectedRowCount) => {
     const api = await startProductionServer(server, { TRUSTED_PROXIES: trustedProxies });
 
-    await api.post('/auth/code', { email: 'dev@kasauti.test' }, { 'x-forwarded-for': clientIp });
+    await api.postJson(
+      '/auth/code',
+      { email: 'dev@kasauti.test' },
+      { 'x-forwarded-for': clientIp },
+    );
 
     const keyHash = computeSha256(`codes-per-ip:${clientIp}`);
     expect(await server.findTablesContaining(keyHash)).toHaveLength(expectedRowCount);

@@ -13,7 +13,7 @@ async function issueCode(durationDays = 30) {
   return code;
 }
 
-function redeem(user, receipt) {
+function redeemReceipt(user, receipt) {
   return user.call('POST', '/entitlements/validate', { receipt });
 }
 
@@ -39,7 +39,7 @@ describe('activation codes', () => {
   it('activates the plan for its duration', async () => {
     const user = await server.createUser();
 
-    expect(await redeem(user, await issueCode())).toEqual({
+    expect(await redeemReceipt(user, await issueCode())).toEqual({
       active: true,
       plan: 'monthly',
       expiresAt: '2027-03-31T04:30:00.000Z',
@@ -57,12 +57,12 @@ describe('activation codes', () => {
     const codes = await issueActivationCodes(server.database, plan, 200, server.clock.now());
     const code = codes.find((candidate) => candidate.includes('0') && candidate.includes('1'));
 
-    expect((await redeem(await server.createUser(), transform(code))).active).toBe(true);
+    expect((await redeemReceipt(await server.createUser(), transform(code))).active).toBe(true);
   });
 
   it('stores no code in plain text', async () => {
     const code = await issueCode();
-    await redeem(await server.createUser(), code);
+    await redeemReceipt(await server.createUser(), code);
 
     expect(await server.findTablesContaining(code)).toEqual([]);
     expect(await server.findTablesContaining(code.replaceAll('-', ''))).toEqual([]);
@@ -71,7 +71,7 @@ describe('activation codes', () => {
   it('counts a code once when its owner sends it in parallel', async () => {
     const [user, code] = [await server.createUser(), await issueCode()];
 
-    await Promise.all(range(5).map(() => redeem(user, code)));
+    await Promise.all(range(5).map(() => redeemReceipt(user, code)));
 
     expect((await user.get('/profile')).entitlement.expiresAt).toBe('2027-03-31T04:30:00.000Z');
   });
@@ -91,22 +91,24 @@ describe('activation codes', () => {
     const user = await server.createUser();
     const codes = [await issueCode(30), await issueCode(365)];
 
-    await Promise.all(codes.map((code) => redeem(user, code)));
+    await Promise.all(codes.map((code) => redeemReceipt(user, code)));
 
     expect((await user.get('/profile')).entitlement.expiresAt).toBe('2028-03-30T04:30:00.000Z');
   });
 
   it('starts from now when the earlier subscription has expired', async () => {
     const user = await server.createUser();
-    await redeem(user, await issueCode(1));
+    await redeemReceipt(user, await issueCode(1));
     server.clock.advance(10 * DAY_MS);
 
-    expect((await redeem(user, await issueCode(30))).expiresAt).toBe('2027-04-10T04:30:00.000Z');
+    expect((await redeemReceipt(user, await issueCode(30))).expiresAt).toBe(
+      '2027-04-10T04:30:00.000Z',
+    );
   });
 
   it('keeps a code redeemed after its account is deleted', async () => {
     const [user, code] = [await server.createUser(), await issueCode()];
-    await redeem(user, code);
+    await redeemReceipt(user, code);
     await user.call('DELETE', '/account');
 
     const newUser = await server.createUser({ email: user.email });
@@ -127,13 +129,13 @@ describe('activation codes', () => {
 
     expect(await getRedeemError(user, code)).toBe('429 rate_limited');
     server.clock.advance(HOUR_MS);
-    expect((await redeem(user, code)).active).toBe(true);
+    expect((await redeemReceipt(user, code)).active).toBe(true);
   });
 });
 
 describe('entitlement', () => {
   it('is granted by a fake receipt when the dev validator is passed in', async () => {
-    expect(await redeem(await server.createUser(), 'fake:yearly:1')).toMatchObject({
+    expect(await redeemReceipt(await server.createUser(), 'fake:yearly:1')).toMatchObject({
       plan: 'yearly',
       expiresAt: '2028-02-29T04:30:00.000Z',
     });
@@ -142,7 +144,7 @@ describe('entitlement', () => {
   it('expires without ending an attempt in progress', async () => {
     const [mock, otherMock] = [await createMock(server), await createMock(server)];
     const user = await server.createUser({ freeMocksUsed: 5 });
-    await redeem(user, await issueCode(1));
+    await redeemReceipt(user, await issueCode(1));
     server.clock.advance(DAY_MS - MINUTE_MS);
     const attempt = await user.startAttempt('mock', mock.id);
 

@@ -2,7 +2,7 @@ import type { BilingualText } from '../../src/common/localized-text.js';
 import { createSeededRandom } from '../../src/common/seeded-random.js';
 import { LEVELS, OPTION_COUNT, type Level } from '../../src/questions/question-content.js';
 import type { ContentChapter, ContentQuestion } from '../content-types.js';
-import { placeKey } from '../key-placement.js';
+import { orderOptions } from '../order-options.js';
 import type { ChapterGenerator, OptionText, Problem, ProblemType } from './problem-type.js';
 
 const QUESTION_COUNT_PER_LEVEL = 40;
@@ -49,7 +49,7 @@ function generateLevel(
       const { options, correctIndex } =
         'options' in problem
           ? { options: problem.options.map(toBilingualText), correctIndex: problem.correctIndex }
-          : placeKey(
+          : orderOptions(
               `${generator.id}-${level}`,
               questions.length,
               toBilingualText(problem.answer),

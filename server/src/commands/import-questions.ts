@@ -24,7 +24,7 @@ const USAGE = `Usage: npm run questions:import -- FILE [options]
   --subject ID      the subject of created chapters whose rows name none
   --json            print the report as JSON`;
 
-async function runCommand(): Promise<void> {
+async function importQuestions(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
@@ -70,7 +70,7 @@ function printProgress(processedRowCount: number, rowCount: number): void {
 }
 
 try {
-  await runCommand();
+  await importQuestions();
 } catch (error) {
   const cause = unwrapQueryError(error);
   console.error(cause instanceof Error ? cause.message : cause);

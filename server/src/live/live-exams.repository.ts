@@ -115,7 +115,7 @@ export function listUserLiveExams(
 }
 
 /** For a row of `questions`: a mock that holds it and has a scheduled live exam, or null. */
-export const scheduledHolderColumn = sql<string | null>`(
+export const scheduledMockIdColumn = sql<string | null>`(
   select mock_questions.mock_id from mock_questions
   join live_exams on live_exams.mock_test_id = mock_questions.mock_id
   where mock_questions.question_id = questions.id and live_exams.stage = 'scheduled'
@@ -125,6 +125,6 @@ export const scheduledHolderColumn = sql<string | null>`(
 export async function releaseReservedQuestions(executor: Executor, mockId: string): Promise<void> {
   await executor.update(mockTests).set({ isReserved: false }).where(eq(mockTests.id, mockId));
   await executor.execute(sql`
-    update questions set reserved_mock_id = ${scheduledHolderColumn}
+    update questions set reserved_mock_id = ${scheduledMockIdColumn}
     where reserved_mock_id = ${mockId}`);
 }

@@ -49,7 +49,7 @@ export async function startProductionServer(server, environment = {}) {
   });
   const [, baseUrl] = await entry.waitForOutput(/Listening on (http:[^"]+)/);
 
-  async function post(path, payload, headers = {}) {
+  async function postJson(path, payload, headers = {}) {
     const response = await fetch(baseUrl + path, {
       method: 'POST',
       headers: { 'content-type': 'application/json', ...headers },
@@ -59,11 +59,11 @@ export async function startProductionServer(server, environment = {}) {
   }
 
   async function signIn(email) {
-    await post('/auth/code', { email });
+    await postJson('/auth/code', { email });
     const { code } = server.smtpServer.findLatestMail(email);
-    const { token } = (await post('/auth/verify', { email, code })).body;
+    const { token } = (await postJson('/auth/verify', { email, code })).body;
     return { code, token, headers: { authorization: `Bearer ${token}` } };
   }
 
-  return Object.assign(entry, { post, signIn });
+  return Object.assign(entry, { postJson, signIn });
 }

@@ -7,7 +7,7 @@ import {
   drawDiagram,
   findIntersection,
 } from '../support/geometry-diagram.js';
-import { getPolarPoint, interpolate, type Point } from '../support/svg.js';
+import { getPolarPoint, interpolatePoint, type Point } from '../support/svg.js';
 import { formatCentimetres, formatSquareCentimetres } from '../support/unit-formats.js';
 import { createNumericProblem, labelStep } from '../support/worked-problem.js';
 import { CIRCLE_PROBLEM_TYPES, CIRCLE_TOPIC_ID } from './support/circle-problem-types.js';
@@ -94,8 +94,8 @@ const problemTypes: ProblemType[] = [
             D: [1.6, 0],
             P,
             Q: ORIGIN,
-            E: interpolate(ORIGIN, P, 1.55),
-            F: interpolate(ORIGIN, P, -0.4),
+            E: interpolatePoint(ORIGIN, P, 1.55),
+            F: interpolatePoint(ORIGIN, P, -0.4),
           },
           polylines: ['APB', 'CQD', 'EPQF'],
           angles: { EPB: `${angle}°`, PQC: 'x' },
@@ -133,7 +133,7 @@ const problemTypes: ProblemType[] = [
       return createNumericProblem(random, {
         parameters: { ad, db, bc },
         stimulus: drawDiagram({
-          points: { A, B, C, D: interpolate(A, B, share), E: interpolate(A, C, share) },
+          points: { A, B, C, D: interpolatePoint(A, B, share), E: interpolatePoint(A, C, share) },
           polylines: ['ADBCEA', 'DE'],
         }),
         stem: {
@@ -263,7 +263,7 @@ const problemTypes: ProblemType[] = [
       return createNumericProblem(random, {
         parameters: { ab, ac, bc: 2 * half },
         stimulus: drawDiagram({
-          points: { A, B, C, D, G: interpolate(A, D, 2 / 3) },
+          points: { A, B, C, D, G: interpolatePoint(A, D, 2 / 3) },
           polylines: ['ABDCA', 'AGD'],
         }),
         stem: {

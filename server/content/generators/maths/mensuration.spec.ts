@@ -3,14 +3,14 @@ import { verifyCondition, verifyValue } from '../support/equation-verifiers.test
 import { isClose } from '../support/option-parsing.test-support.js';
 import { verifyKeys } from '../verify-keys.test-support.js';
 import generator from './mensuration.js';
-import { findRoot, integrate } from './support/numeric-solving.test-support.js';
+import { findRoot, computeIntegral } from './support/numeric-solving.test-support.js';
 
 const PI = 22 / 7;
 
 const getRevolvedVolume = (getRadius, height) =>
-  integrate((z) => PI * getRadius(z) ** 2, 0, height);
+  computeIntegral((z) => PI * getRadius(z) ** 2, 0, height);
 const getConeArea = (radius, height) =>
-  integrate((r) => 2 * PI * r * Math.hypot(1, height / radius), 0, radius);
+  computeIntegral((r) => 2 * PI * r * Math.hypot(1, height / radius), 0, radius);
 const getProjection = (side, height) => Math.sqrt(side ** 2 - height ** 2);
 
 verifyKeys(generator, {

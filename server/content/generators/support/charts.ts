@@ -7,7 +7,7 @@ import {
   formatPoint,
   getFill,
   getPolarPoint,
-  interpolate,
+  interpolatePoint,
   tracePoints,
   traceRectangle,
   type Drawing,
@@ -121,7 +121,7 @@ function getValueLabelPosition([x, y]: Point, lines: Point[][], otherPoint?: Poi
     points
       .slice(1)
       .flatMap((end, index) =>
-        range(0, 17).map((step) => interpolate(points[index], end, step / 16)),
+        range(0, 17).map((step) => interpolatePoint(points[index], end, step / 16)),
       ),
   );
   const candidates = offsets

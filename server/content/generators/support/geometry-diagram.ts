@@ -9,7 +9,7 @@ import {
   formatPoint,
   getFill,
   getPolarPoint,
-  interpolate,
+  interpolatePoint,
   tracePoints,
   type Point,
 } from './svg.js';
@@ -36,7 +36,7 @@ interface Diagram {
 export function findIntersection(a: Point, b: Point, c: Point, d: Point): Point {
   const getSide = ([x, y]: Point): number =>
     (d[0] - c[0]) * (y - c[1]) - (d[1] - c[1]) * (x - c[0]);
-  return interpolate(a, b, getSide(a) / (getSide(a) - getSide(b)));
+  return interpolatePoint(a, b, getSide(a) / (getSide(a) - getSide(b)));
 }
 
 /** A triangle on the horizontal base BC, with side a opposite A and so on. */

@@ -68,7 +68,7 @@ export function getPolarPoint([x, y]: Point, radius: number, degrees: number): P
   return [x + radius * Math.cos(radians), y - radius * Math.sin(radians)];
 }
 
-export function interpolate([x1, y1]: Point, [x2, y2]: Point, share: number): Point {
+export function interpolatePoint([x1, y1]: Point, [x2, y2]: Point, share: number): Point {
   return [x1 + (x2 - x1) * share, y1 + (y2 - y1) * share];
 }
 

@@ -10,7 +10,7 @@ import {
 } from '../../database/schema/content.js';
 import { liveExams } from '../../database/schema/live.js';
 import { requireFound } from '../../http/api-error.js';
-import { scheduledHolderColumn } from '../../live/live-exams.repository.js';
+import { scheduledMockIdColumn } from '../../live/live-exams.repository.js';
 import {
   sectionCountsColumn,
   type MockWithCounts,
@@ -98,7 +98,7 @@ export async function storeMockSlots(
     const slotIds = slots.map((slot) => slot.id);
     await transaction
       .update(questions)
-      .set({ reservedMockId: scheduledHolderColumn })
+      .set({ reservedMockId: scheduledMockIdColumn })
       .where(and(eq(questions.reservedMockId, mock.id), notInArray(questions.id, slotIds)));
   }
   if (mock.isReserved) await reserveMockQuestions(transaction, mock.id);

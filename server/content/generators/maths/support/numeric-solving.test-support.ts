@@ -14,7 +14,11 @@ export function findRoot(evaluate: (x: number) => number, lower: number, upper: 
 }
 
 /** Simpson's rule, which is exact for a polynomial of degree at most 3. */
-export function integrate(evaluate: (x: number) => number, lower: number, upper: number): number {
+export function computeIntegral(
+  evaluate: (x: number) => number,
+  lower: number,
+  upper: number,
+): number {
   const weightedSum = evaluate(lower) + 4 * evaluate((lower + upper) / 2) + evaluate(upper);
   return ((upper - lower) * weightedSum) / 6;
 }

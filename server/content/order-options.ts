@@ -10,7 +10,7 @@ export interface OrderedOptions<Option> {
  * Orders options deterministically. Each block of four consecutive `ordinal` values in a
  * `seriesId` uses every `correctIndex` once, so keys are balanced and still unpredictable.
  */
-export function placeKey<Option>(
+export function orderOptions<Option>(
   seriesId: string,
   ordinal: number,
   answer: Option,
