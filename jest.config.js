@@ -37,6 +37,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first test of a file loads every route, which Babel must compile when its cache is empty.
   testTimeout: 300_000,
+  // A worker retains each test file's modules, and a heap of 1 GB takes longer to free than Jest waits.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     createProject('android', ['**/*.test.{ts,tsx}']),
     createProject('ios', ['**/routes.test.tsx']),
