@@ -31,9 +31,11 @@ function inspectWords(): string[] {
       for (let element: Element | null = textElement; element; element = element.parentElement) {
         const style = getComputedStyle(element);
         if (['auto', 'scroll'].includes(style[overflow])) break;
-        // Android clips a text to its own bounds, whatever its `overflow`.
+        // Android clips a text to its own bounds, whatever its `overflow`, and limits its width to
+        // that of its parent.
         const isBoundary =
           element === textElement ||
+          (element === textElement.parentElement && start === 'left') ||
           style[overflow] !== 'visible' ||
           style.backgroundColor !== 'rgba(0, 0, 0, 0)';
         if (isBoundary && exceeds(element.getBoundingClientRect())) {

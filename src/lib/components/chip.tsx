@@ -37,7 +37,7 @@ export function Chip({
       style={styles.touchTarget}
     >
       <View style={[styles.pill, pillColors]}>
-        <Text variant="small" bold={selected} color={foreground}>
+        <Text variant="small" bold={selected} color={foreground} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={foreground} />}
@@ -63,7 +63,12 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: radii.pill },
+  touchTarget: {
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   pill: {
     minHeight: 36,
     flexDirection: 'row',
@@ -73,5 +78,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
+  label: { flexShrink: 1 },
   row: { gap: spacing.sm, paddingHorizontal: spacing.md },
 });

@@ -6,6 +6,7 @@ import { Text } from './text';
 
 const LABEL_COLUMN_MIN_WIDTH = 72;
 const DEFAULT_COLUMN_WIDTH = 50;
+const LATIN_LETTER_WIDTH = 7.5;
 
 export interface DataColumn<Item> {
   title: string;
@@ -21,13 +22,22 @@ interface DataTableProps<Item> {
   items: readonly Item[];
 }
 
+/** Returns a width at which no word of `labels` breaks. Devanagari words are shorter. */
+function getLabelColumnWidth(labels: string[]): number {
+  const words = labels.join(' ').match(/[a-z]+/gi) ?? [];
+  return Math.max(LABEL_COLUMN_MIN_WIDTH, ...words.map((word) => word.length * LATIN_LETTER_WIDTH));
+}
+
 /** A table of figures. It scrolls horizontally when a large font makes it wider than its parent. */
 export function DataTable<Item>({ columns, items }: DataTableProps<Item>): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const cellStyles = columns.map(({ width = DEFAULT_COLUMN_WIDTH }, index) =>
+  const cellStyles = columns.map(({ getValue, width = DEFAULT_COLUMN_WIDTH }, index) =>
     index === 0
-      ? { flexGrow: 1, width: LABEL_COLUMN_MIN_WIDTH * fontScale }
+      ? {
+          flexGrow: 1,
+          width: getLabelColumnWidth(items.map((item) => String(getValue(item)))) * fontScale,
+        }
       : { width: width * fontScale, textAlign: 'right' as const },
   );
   return (

@@ -65,7 +65,9 @@ export function Sheet({
             style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             <Row gap="xs" style={styles.header}>
-              <Heading style={styles.title}>{title}</Heading>
+              <Heading maxFontSizeMultiplier={1.5} style={styles.title}>
+                {title}
+              </Heading>
               {titleAccessory}
               <IconButton
                 icon="close"

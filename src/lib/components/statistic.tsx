@@ -3,6 +3,9 @@ import type { ColorName } from '../theme/tokens';
 import { Column } from './layout';
 import { Text } from './text';
 
+/** Four labels fit side by side up to this scale. */
+const MAX_FONT_SCALE = 1.3;
+
 interface StatisticProps {
   value: string;
   label: string;
@@ -13,10 +16,21 @@ interface StatisticProps {
 export function Statistic({ value, label, color }: StatisticProps): ReactElement {
   return (
     <Column fill align="center" accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant="large" bold color={color} align="center">
+      <Text
+        variant="large"
+        bold
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {value}
       </Text>
-      <Text variant="caption" color="textMuted" align="center">
+      <Text
+        variant="caption"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Column>
