@@ -1,7 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
-import { answerQuestions, submitTest } from '@/dev/testing/player-steps';
+import { answerQuestions, getServerAttempt, submitTest } from '@/dev/testing/player-steps';
 import { advanceTime, launchApp, press } from '@/dev/testing/test-app';
-import { DAY_MS } from '@/src/lib/i18n/format';
+import { DAY_MS, HOUR_MS } from '@/src/lib/i18n/format';
+import { attemptRefreshed } from '../attempt/attempts-slice';
 
 async function finishDailyTest() {
   await press("Start today's test");
@@ -11,7 +12,8 @@ async function finishDailyTest() {
 
 test('the card names the topics and the streak', async () => {
   await launchApp('/');
-  expect(await screen.findByText('6 questions, built around Percentage')).toBeOnTheScreen();
+  expect(await screen.findByText('6 questions, built around your weak topics')).toBeOnTheScreen();
+  expect(screen.getByText('Percentage')).toBeOnTheScreen();
   expect(screen.getByText('2-day streak')).toBeOnTheScreen();
 });
 
@@ -51,4 +53,18 @@ test('an expired test is not offered from the cache', async () => {
   await app.restart('/', DAY_MS);
 
   expect(await screen.findByText("Load today's test")).toBeOnTheScreen();
+});
+
+test('a test that passed midnight offline waits on Home to be submitted', async () => {
+  const app = await launchApp('/');
+  await press("Start today's test");
+  // The fake API gives a daily test no deadline.
+  const timingGroupEnds = [new Date(Date.now() + HOUR_MS).toISOString()];
+  const attempt = { ...getServerAttempt(app), answers: [], timingGroupEnds };
+  act(() => app.runtime.store.dispatch(attemptRefreshed(attempt)));
+  act(() => app.device.setOnline(false));
+  await answerQuestions('AB');
+  await app.restart('/', DAY_MS);
+
+  expect(await screen.findByRole('button', { name: /Waiting to be submitted/ })).toBeOnTheScreen();
 });

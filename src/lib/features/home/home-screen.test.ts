@@ -33,6 +33,17 @@ test('a submitted mock appears in the recent results and in the quota', async ()
   expect(await screen.findByText('7 / 48')).toBeOnTheScreen();
   expect(screen.getByText('4 of 5 left')).toBeOnTheScreen();
   expect(screen.queryByText('Resume test')).toBeNull();
+  expect(screen.queryByText('Take your first mock')).toBeNull();
+});
+
+test('the first mock is still offered after a daily test', async () => {
+  await launchApp('/');
+  await press("Start today's test");
+  await submitTest();
+  await press('Back');
+
+  expect(await screen.findByText('Recent results')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Take your first mock' })).toBeOnTheScreen();
 });
 
 describe('under the Test Player', () => {
@@ -45,6 +56,13 @@ describe('under the Test Player', () => {
     act(() => router.dismissAll());
     await press(/Resume test/);
   }
+
+  test('the resume card does not count down', async () => {
+    await resumeMockFromHome();
+    const [detailText] = screen.getByText(/^0 answered/, HIDDEN).children;
+    await advanceTime(5000);
+    expect(screen.getByText(detailText, HIDDEN)).toBeOnTheScreen();
+  });
 
   test('the resume card ignores an answer until Home is focused again', async () => {
     await resumeMockFromHome();

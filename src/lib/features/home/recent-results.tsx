@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useListResultsQuery } from '@/src/lib/api/api';
 import { Banner } from '@/src/lib/components/banner';
 import { Button } from '@/src/lib/components/button';
+import { Column } from '@/src/lib/components/layout';
 import { ListGroup, SectionHeader } from '@/src/lib/components/list';
 import { PromptCard } from '@/src/lib/components/prompt-card';
 import { Skeleton } from '@/src/lib/components/skeleton';
@@ -18,42 +19,49 @@ export function RecentResults(): ReactElement {
 
   if (!data) {
     return error ? (
-      <Banner
-        tone="warning"
-        message={getErrorMessage(t, error)}
-        action={{ label: t('common.retry'), onPress: () => void refetch() }}
-      />
+      <>
+        <SectionHeader title={t('home.recentResults')} />
+        <Banner
+          tone="warning"
+          message={getErrorMessage(t, error)}
+          action={{ label: t('common.retry'), onPress: () => void refetch() }}
+        />
+      </>
     ) : (
       <Skeleton height={180} />
     );
   }
-  if (data.items.length === 0) {
-    return (
-      <PromptCard
-        illustration="answerSheet"
-        title={t('home.emptyTitle')}
-        message={t('home.emptyMessage')}
-        action={{ label: t('home.takeFirstMock'), onPress: () => router.navigate('/mocks') }}
-      />
-    );
-  }
+  const hasNoMock =
+    data.nextCursor === null && data.items.every(({ kind }) => kind !== 'mock' && kind !== 'live');
   return (
     <>
-      <SectionHeader
-        title={t('home.recentResults')}
-        action={
-          <Button
-            variant="text"
-            label={t('history.seeAll')}
-            onPress={() => router.push('/history')}
+      {hasNoMock && (
+        <PromptCard
+          illustration="answerSheet"
+          title={t('home.emptyTitle')}
+          message={t('home.emptyMessage')}
+          action={{ label: t('home.takeFirstMock'), onPress: () => router.navigate('/mocks') }}
+        />
+      )}
+      {data.items.length > 0 && (
+        <Column gap="xs">
+          <SectionHeader
+            title={t('home.recentResults')}
+            action={
+              <Button
+                variant="text"
+                label={t('history.seeAll')}
+                onPress={() => router.push('/history')}
+              />
+            }
           />
-        }
-      />
-      <ListGroup>
-        {data.items.map((result) => (
-          <ResultRow key={result.id} result={result} />
-        ))}
-      </ListGroup>
+          <ListGroup>
+            {data.items.map((result) => (
+              <ResultRow key={result.id} result={result} />
+            ))}
+          </ListGroup>
+        </Column>
+      )}
     </>
   );
 }

@@ -6,8 +6,8 @@ import { Card } from '@/src/lib/components/card';
 import { Icon, IconTile } from '@/src/lib/components/icon';
 import { Column } from '@/src/lib/components/layout';
 import { Text } from '@/src/lib/components/text';
-import { useRemainingMs } from '@/src/lib/hooks/use-server-time';
-import { formatTimer } from '@/src/lib/i18n/format';
+import { useRemainingMs, useServerTime } from '@/src/lib/hooks/use-server-time';
+import { formatTimer, MINUTE_MS } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { useFocusedSelector } from '@/src/lib/store/use-focused-selector';
 import { useTheme } from '@/src/lib/theme/theme';
@@ -29,6 +29,7 @@ interface ResumableAttempt extends Pick<Attempt, 'id' | 'kind' | 'title' | 'leve
 /** The unfinished attempts on this device and on the server, nearest deadline first. */
 export function ResumeCards(): ReactElement {
   const localAttempts = useFocusedSelector(selectLocalAttempts);
+  const nowMs = useServerTime(MINUTE_MS);
   const { data, isFetching, isError } = useListOpenAttemptsQuery();
   // A list that is being replaced, or failed to be, can name an attempt that has just finished.
   const serverAttempts = isFetching || isError ? [] : (data?.items ?? []);
@@ -52,8 +53,9 @@ export function ResumeCards(): ReactElement {
   return (
     <>
       {attempts
-        // The daily test has its own card.
-        .filter((attempt) => attempt.kind !== 'daily' || attempt.isSubmitted)
+        // The daily test has its own card until midnight.
+        .filter(({ kind, deadlineMs }) => kind !== 'daily' || deadlineMs <= nowMs)
+        // Two infinite deadlines differ by NaN.
         .sort((first, second) => first.deadlineMs - second.deadlineMs || 0)
         .slice(0, MAX_CARD_COUNT)
         .map((attempt) => (
@@ -65,7 +67,7 @@ export function ResumeCards(): ReactElement {
 
 function ResumeCard({ attempt }: { attempt: ResumableAttempt }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const language = useLanguage();
   const remainingMs = useRemainingMs(attempt.deadlineMs);
   const isFinished = attempt.isSubmitted || remainingMs === 0;
@@ -80,7 +82,7 @@ function ResumeCard({ attempt }: { attempt: ResumableAttempt }): ReactElement {
       onPress={() => openPlayer(attempt.id)}
       style={[styles.card, { borderColor: colors.primary }]}
     >
-      <IconTile name={isFinished ? 'cloud-upload-outline' : 'play'} />
+      {!hasLargeText && <IconTile name={isFinished ? 'cloud-upload-outline' : 'play'} />}
       <Column fill>
         <Text variant="caption" bold color="primary">
           {t(isFinished ? 'home.waitingToSubmit' : 'attempt.resume')}
