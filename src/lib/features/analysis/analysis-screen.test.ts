@@ -17,7 +17,7 @@ test('19 answers show the progress toward 20', async () => {
 test('20 answers show the accuracy and time of each subject', async () => {
   await openAnalysis({ answeredCount: 20 });
   expect(await screen.findByLabelText('Maths: 66%')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Maths: 48 sec')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Maths: 0:48')).toBeOnTheScreen();
 });
 
 test('the chart has a summary for screen readers', async () => {
@@ -48,4 +48,10 @@ test('Practise starts a set on the weak topic', async () => {
     refId: 'percentage',
     topicId: 'percentage-change',
   });
+});
+
+test('a single mock shows its score without a chart', async () => {
+  await openAnalysis({ trend: FULL_ANALYSIS.trend.slice(0, 1) });
+  expect(await screen.findByText('76 / 200')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Mocks on the chart')).toBeNull();
 });

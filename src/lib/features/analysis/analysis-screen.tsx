@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useGetAnalysisQuery, type Analysis, type SubjectAnalysis } from '@/src/lib/api/api';
 import { BarList } from '@/src/lib/components/bar-list';
+import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { Column } from '@/src/lib/components/layout';
@@ -11,16 +12,23 @@ import { ProgressBar } from '@/src/lib/components/progress';
 import { QueryState } from '@/src/lib/components/query-state';
 import { ScreenContent } from '@/src/lib/components/screen';
 import { Heading, Text } from '@/src/lib/components/text';
-import { formatNumber, formatPercent, MINUTE_MS, SECOND_MS } from '@/src/lib/i18n/format';
+import { formatNumber, formatPercent, formatTimer, MINUTE_MS } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { spacing, type ColorName } from '@/src/lib/theme/tokens';
 import { TopicPracticeList } from '../practice/topic-practice-list';
 import { TabScreen } from '../shell/tab-screen';
 import { TrendCard } from './trend-card';
 
+const MIN_FAIR_ACCURACY = 50;
+const MIN_GOOD_ACCURACY = 70;
+
 function getAccuracyColor(accuracy: number): ColorName {
-  if (accuracy < 50) return 'danger';
-  return accuracy < 70 ? 'warning' : 'success';
+  if (accuracy < MIN_FAIR_ACCURACY) return 'danger';
+  return accuracy < MIN_GOOD_ACCURACY ? 'warning' : 'success';
+}
+
+function openPractice(): void {
+  router.navigate('/practice');
 }
 
 export function AnalysisScreen(): ReactElement {
@@ -56,7 +64,7 @@ function EmptyAnalysis({ analysis }: { analysis: Analysis }): ReactElement {
       illustration="chart"
       title={t('analysis.emptyTitle')}
       message={t('analysis.emptyMessage', { count: requiredAnswerCount - answeredCount })}
-      action={{ label: t('analysis.startPractising'), onPress: () => router.navigate('/practice') }}
+      action={{ label: t('analysis.startPractising'), onPress: openPractice }}
     >
       <Column gap="sm" style={styles.emptyProgress}>
         <ProgressBar label={progressText} progress={answeredCount / requiredAnswerCount} />
@@ -75,9 +83,12 @@ function WeakTopicsCard({ analysis }: { analysis: Analysis }): ReactElement {
     <Card>
       <Heading>{t('analysis.weakTopics')}</Heading>
       {analysis.weakTopics.length === 0 ? (
-        <Text variant="small" color="textMuted">
-          {t('analysis.noWeakTopics', { answerCount: analysis.weakTopicAnswerCount })}
-        </Text>
+        <>
+          <Text variant="small" color="textMuted">
+            {t('analysis.noWeakTopics', { answerCount: analysis.weakTopicAnswerCount })}
+          </Text>
+          <Button variant="secondary" label={t('analysis.keepPractising')} onPress={openPractice} />
+        </>
       ) : (
         <TopicPracticeList
           topics={analysis.weakTopics.map((topic) => ({
@@ -129,7 +140,7 @@ function SubjectTimeCard({ subjects }: { subjects: SubjectAnalysis[] }): ReactEl
           .map(({ title, averageTimeMs }) => ({
             label: title[language],
             progress: averageTimeMs / maxTimeMs,
-            value: t('analysis.seconds', { seconds: Math.round(averageTimeMs / SECOND_MS) }),
+            value: formatTimer(averageTimeMs),
             color: 'textMuted',
           }))}
       />

@@ -9,7 +9,7 @@ import { Row } from '@/src/lib/components/layout';
 import { ListRow } from '@/src/lib/components/list';
 import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { PromptCard } from '@/src/lib/components/prompt-card';
-import { Heading } from '@/src/lib/components/text';
+import { Heading, Text } from '@/src/lib/components/text';
 import { formatDate, formatNumber, formatPercent } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { spacing } from '@/src/lib/theme/tokens';
@@ -25,18 +25,25 @@ export function TrendCard({ points }: { points: TrendPoint[] }): ReactElement {
     return <EmptyTrendCard />;
   }
   const selectedPoint = points.find((point) => point.attemptId === selectedAttemptId) ?? lastPoint;
+  const hasTrend = points.length > 1;
 
   return (
     <Card>
       <Row wrap justify="space-between">
         <Heading>{t('analysis.trendTitle', { count: points.length })}</Heading>
-        {points.length > 1 && <ChangeBadge from={firstPoint.percent} to={lastPoint.percent} />}
+        {hasTrend && <ChangeBadge from={firstPoint.percent} to={lastPoint.percent} />}
       </Row>
-      <TrendChart
-        points={points}
-        selectedPoint={selectedPoint}
-        onSelect={(point) => setSelectedAttemptId(point.attemptId)}
-      />
+      {hasTrend ? (
+        <TrendChart
+          points={points}
+          selectedPoint={selectedPoint}
+          onSelect={(point) => setSelectedAttemptId(point.attemptId)}
+        />
+      ) : (
+        <Text variant="small" color="textMuted">
+          {t('analysis.oneMockMessage')}
+        </Text>
+      )}
       <View style={styles.selection}>
         <ListRow
           title={selectedPoint.title[language]}

@@ -23,7 +23,7 @@ interface TrendChartProps {
   onSelect: (point: TrendPoint) => void;
 }
 
-/** A line chart of scores in percent. The whole column of a point is its touch target. */
+/** A line chart of two or more scores in percent. The whole column of a point is its touch target. */
 export function TrendChart({ points, selectedPoint, onSelect }: TrendChartProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -81,7 +81,7 @@ function TrendPlot({ width, fractions, selectedIndex }: TrendPlotProps): ReactEl
   const { colors } = useTheme();
   const lastIndex = fractions.length - 1;
   const getX = (index: number): number =>
-    lastIndex === 0 ? width / 2 : PLOT_INSET + (index / lastIndex) * (width - 2 * PLOT_INSET);
+    PLOT_INSET + (index / lastIndex) * (width - 2 * PLOT_INSET);
   const getY = (fraction: number): number => PLOT_BOTTOM - fraction * (PLOT_BOTTOM - PLOT_INSET);
   const linePoints = fractions.map((value, index) => `${getX(index)},${getY(value)}`).join(' ');
   const baselinePoints = `${getX(lastIndex)},${PLOT_BOTTOM} ${getX(0)},${PLOT_BOTTOM}`;

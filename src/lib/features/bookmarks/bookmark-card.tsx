@@ -39,7 +39,7 @@ export const BookmarkCard = memo(function BookmarkCard({
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.header}>
+      <Row gap="xs" style={styles.header}>
         <Icon
           name={getChapterIcon(question.chapterId, question.subjectId)}
           size={20}
@@ -89,7 +89,7 @@ export const BookmarkCard = memo(function BookmarkCard({
             {getLocalizedText(question.stem, language)}
           </Text>
           {question.stimulus?.passage && (
-            <Text variant="small" color="textMuted" numberOfLines={2}>
+            <Text variant="small" color="textMuted" numberOfLines={2} style={styles.passage}>
               {getLocalizedText(question.stimulus.passage, language)}
             </Text>
           )}
@@ -108,8 +108,9 @@ export const BookmarkCard = memo(function BookmarkCard({
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   header: { paddingLeft: spacing.md },
-  caption: { paddingVertical: spacing.sm },
+  caption: { paddingVertical: spacing.sm, paddingLeft: spacing.xs },
   body: { paddingHorizontal: spacing.md },
+  passage: { marginTop: spacing.xs },
   expandHint: { minHeight: MIN_TOUCH_SIZE - spacing.sm },
   collapseButton: { marginLeft: -spacing.sm },
 });

@@ -19,7 +19,7 @@ export function BookmarksScreen(): ReactElement {
   const { removeWithUndo } = useBookmarkActions();
   const [selectedSubjectId, setSelectedSubjectId] = useState<string>();
   const unfiltered = useBookmarkPages();
-  const { subjects } = unfiltered;
+  const { subjects, totalCount } = unfiltered;
   // Removing the last bookmark of the selected subject clears the filter.
   const subjectId = subjects.find(({ id }) => id === selectedSubjectId)?.id;
   const filtered = useBookmarkPages(subjectId);
@@ -33,7 +33,12 @@ export function BookmarksScreen(): ReactElement {
   return (
     <Screen header={<TopBar title={t('bookmarks.title')} />}>
       {subjects.length > 0 && (
-        <SubjectFilter subjects={subjects} selectedId={subjectId} onSelect={setSelectedSubjectId} />
+        <SubjectFilter
+          subjects={subjects}
+          totalCount={totalCount}
+          selectedId={subjectId}
+          onSelect={setSelectedSubjectId}
+        />
       )}
       <QueryState
         query={{ ...filtered.query, currentData: bookmarks }}
@@ -67,14 +72,19 @@ export function BookmarksScreen(): ReactElement {
 
 interface SubjectFilterProps {
   subjects: BookmarkSubject[];
+  totalCount: number;
   selectedId: string | undefined;
   onSelect: (subjectId: string | undefined) => void;
 }
 
-function SubjectFilter({ subjects, selectedId, onSelect }: SubjectFilterProps): ReactElement {
+function SubjectFilter({
+  subjects,
+  totalCount,
+  selectedId,
+  onSelect,
+}: SubjectFilterProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const totalCount = subjects.reduce((sum, subject) => sum + subject.bookmarkCount, 0);
   return (
     <ChipRow>
       <Chip

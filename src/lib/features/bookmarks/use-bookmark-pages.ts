@@ -13,6 +13,8 @@ interface BookmarkPages {
   bookmarks: Bookmark[] | undefined;
   /** The subjects that have a bookmark. */
   subjects: BookmarkSubject[];
+  /** The number of bookmarks of all subjects. */
+  totalCount: number;
 }
 
 /** Returns the loaded bookmarks of `subjectId`, or of all subjects, with the queued changes. */
@@ -24,11 +26,14 @@ export function useBookmarkPages(subjectId?: string): BookmarkPages {
     createNextState(query.currentData.pages, (draft) => {
       for (const change of Object.values(changes)) applyBookmarkChange(draft, subjectId, change);
     });
-  return {
-    query,
-    bookmarks: pages
-      ?.flatMap((page) => page.items)
-      .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
-    subjects: pages?.[0]?.subjects.filter(({ bookmarkCount }) => bookmarkCount > 0) ?? [],
-  };
+  const bookmarks = pages
+    ?.flatMap((page) => page.items)
+    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  const subjects = pages?.[0]?.subjects.filter(({ bookmarkCount }) => bookmarkCount > 0) ?? [];
+  // The first bookmark of a subject is in no subject's count until the server has it.
+  const totalCount = Math.max(
+    subjects.reduce((sum, subject) => sum + subject.bookmarkCount, 0),
+    bookmarks?.length ?? 0,
+  );
+  return { query, bookmarks, subjects, totalCount };
 }

@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { PracticeSubject } from '@/src/lib/api/api';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { screenListProps } from '@/src/lib/components/screen';
 import { SearchField } from '@/src/lib/components/search-field';
+import { useBackHandler } from '@/src/lib/hooks/use-back-handler';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { spacing } from '@/src/lib/theme/tokens';
 import { ChapterCard } from './chapter-card';
-import { isChapterStarted } from './format-progress';
+import { isChapterStarted } from './chapter-progress';
 import { searchChapters } from './search-chapters';
 
 interface ChapterBrowserProps {
@@ -31,6 +33,8 @@ export function ChapterBrowser({
   const [searchText, setSearchText] = useState('');
   const trimmedText = searchText.trim();
   const chapters = searchChapters(subjects, trimmedText);
+  const clearSearch = (): void => setSearchText('');
+  useBackHandler(useIsFocused() && searchText !== '', clearSearch);
   return (
     <>
       <View style={styles.search}>
@@ -56,7 +60,7 @@ export function ChapterBrowser({
               illustration="search"
               title={t('practice.noMatchTitle', { searchText: trimmedText })}
               message={t('practice.noMatchMessage')}
-              action={{ label: t('practice.showAll'), onPress: () => setSearchText('') }}
+              action={{ label: t('practice.showAll'), onPress: clearSearch }}
             />
           }
         />

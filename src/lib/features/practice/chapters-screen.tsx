@@ -29,7 +29,7 @@ export function ChaptersScreen(): ReactElement {
             <ScreenContent>
               <EmptyState
                 illustration="search"
-                title={t('errors.not_found')}
+                title={t('practice.subjectMissing')}
                 action={{ label: t('practice.showSubjects'), onPress: navigateBack }}
               />
             </ScreenContent>

@@ -9,7 +9,7 @@ import { Text } from '@/src/lib/components/text';
 import { Touchable } from '@/src/lib/components/touchable';
 import { useTheme } from '@/src/lib/theme/theme';
 import { MIN_TOUCH_SIZE, radii, spacing, textVariants } from '@/src/lib/theme/tokens';
-import { formatLevelAccuracy } from './format-progress';
+import { formatLevelAccuracy } from './chapter-progress';
 
 const appearances = {
   locked: { foreground: 'textMuted', background: 'surface', border: 'border' },

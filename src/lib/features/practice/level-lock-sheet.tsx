@@ -4,14 +4,14 @@ import type { Level, PracticeChapter } from '@/src/lib/api/api';
 import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
 import { Icon } from '@/src/lib/components/icon';
-import { Column, Row } from '@/src/lib/components/layout';
+import { Row } from '@/src/lib/components/layout';
 import { ProgressBar } from '@/src/lib/components/progress';
 import { Sheet } from '@/src/lib/components/sheet';
 import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { Text } from '@/src/lib/components/text';
 import { formatPercent } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
-import { formatLevelAccuracy } from './format-progress';
+import { formatLevelAccuracy } from './chapter-progress';
 
 interface LevelLockSheetProps {
   chapter: PracticeChapter;
@@ -105,15 +105,15 @@ function Requirement({
   const isMet = shortfall === null;
   return (
     <Card>
-      <Row>
-        <Icon
-          name={isMet ? 'check-circle' : 'bullseye-arrow'}
-          size={20}
-          color={isMet ? 'success' : 'textMuted'}
-        />
-        <Column fill>
+      <Row wrap justify="space-between">
+        <Row>
+          <Icon
+            name={isMet ? 'check-circle' : 'bullseye-arrow'}
+            size={20}
+            color={isMet ? 'success' : 'textMuted'}
+          />
           <Text bold>{label}</Text>
-        </Column>
+        </Row>
         <ValueWithSuffix value={value} suffix={`/ ${target}`} />
       </Row>
       <ProgressBar label={label} progress={progress} color={isMet ? 'success' : 'primary'} />

@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useGetPracticeCatalogQuery, type Level, type ScoredResult } from '@/src/lib/api/api';
@@ -9,14 +10,17 @@ import { Illustration } from '@/src/lib/components/illustration';
 import { Column, Row } from '@/src/lib/components/layout';
 import { Heading, Text } from '@/src/lib/components/text';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { useTheme } from '@/src/lib/theme/theme';
+import { spacing } from '@/src/lib/theme/tokens';
 import { useStartAttempt } from '../attempt/use-start-attempt';
-import { ChapterSummary } from './chapter-card';
+import { ChapterSummary } from './chapter-summary';
 import { listChapters } from './search-chapters';
 
 /** Celebrates the level that a practice set unlocked. */
 export function UnlockCard({ result }: { result: ScoredResult }): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { hasLargeText } = useTheme();
   const { unlockedLevel } = result;
 
   useEffect(() => {
@@ -29,9 +33,11 @@ export function UnlockCard({ result }: { result: ScoredResult }): ReactElement |
   return (
     <Card tone="success">
       <Row gap="md">
-        <Animated.View entering={ZoomIn.springify()}>
-          <Illustration name="unlocked" width={96} height={96} color="success" />
-        </Animated.View>
+        {!hasLargeText && (
+          <Animated.View entering={ZoomIn.springify()}>
+            <Illustration name="unlocked" width={96} height={96} color="success" />
+          </Animated.View>
+        )}
         <Column fill>
           <Heading variant="title" color="success">
             {t('practice.unlockedTitle', { level: t(`common.levels.${unlockedLevel}`) })}
@@ -56,7 +62,7 @@ export function NextSetCard({ result }: { result: ScoredResult }): ReactElement 
     return null;
   }
   return (
-    <Card>
+    <Card style={styles.card}>
       <ChapterSummary chapter={chapter} />
       <NextSetButton
         chapterId={refId}
@@ -88,3 +94,5 @@ function NextSetButton({ chapterId, level, variant }: NextSetButtonProps): React
     />
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

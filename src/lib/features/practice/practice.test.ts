@@ -5,9 +5,9 @@ import {
   launchMock,
   submitTest,
 } from '@/dev/testing/player-steps';
-import { launchApp, press, typeText } from '@/dev/testing/test-app';
+import { launchApp, press, pressAndroidBack, typeText } from '@/dev/testing/test-app';
 import { getChapterIcon } from './catalog-icons';
-import { formatLevelAccuracy } from './format-progress';
+import { formatLevelAccuracy } from './chapter-progress';
 
 const EASY_CHIP = 'Percentage, Easy, 64%';
 
@@ -29,6 +29,13 @@ test('the search on the subjects screen finds a chapter of any subject', async (
   await typeText('Search all chapters', 'gram');
   expect(screen.getByRole('heading', { name: 'Grammar' })).toBeOnTheScreen();
   expect(screen.queryByText('Percentage')).toBeNull();
+});
+
+test('Android Back clears the search before it leaves the tab', async () => {
+  await launchApp('/practice');
+  await typeText('Search all chapters', 'gram');
+  await pressAndroidBack();
+  expect(screen.getByText('For your exams')).toBeOnTheScreen();
 });
 
 test('a search without a match offers to show every chapter', async () => {

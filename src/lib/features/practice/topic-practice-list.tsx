@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/lib/components/button';
 import { Column, Divider, Row } from '@/src/lib/components/layout';
 import { Text } from '@/src/lib/components/text';
+import { useTheme } from '@/src/lib/theme/theme';
 import { spacing, type ColorName } from '@/src/lib/theme/tokens';
 import { useStartAttempt } from '../attempt/use-start-attempt';
 
@@ -32,11 +33,12 @@ export function TopicPracticeList({ topics }: { topics: TopicFigure[] }): ReactE
 
 function TopicRow({ topic }: { topic: TopicFigure }): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const { startAttempt, isStarting } = useStartAttempt();
   const { topicId, chapterId, title, detail, value, color } = topic;
   return (
-    <Row gap="xs">
-      <Row fill accessible style={styles.labels}>
+    <Row gap="xs" style={hasLargeText && styles.stackedRow}>
+      <Row accessible fill={!hasLargeText} style={styles.labels}>
         <Text bold color={color} style={styles.value}>
           {value}
         </Text>
@@ -55,15 +57,17 @@ function TopicRow({ topic }: { topic: TopicFigure }): ReactElement {
         aria-label={t('practice.practiseTopic', { topic: title })}
         loading={isStarting}
         onPress={() => void startAttempt({ kind: 'practice', refId: chapterId, topicId })}
-        style={styles.button}
+        style={hasLargeText ? styles.stackedButton : styles.button}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginVertical: -spacing.xs },
-  labels: { paddingVertical: spacing.xs },
+  list: { marginVertical: -spacing.sm },
+  labels: { paddingVertical: spacing.sm },
   value: { minWidth: 40 },
-  button: { maxWidth: '40%', marginRight: -spacing.sm },
+  button: { marginRight: -spacing.sm },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  stackedButton: { alignSelf: 'flex-end' },
 });

@@ -12,13 +12,17 @@ export function isChapterStarted({ levels }: PracticeChapter): boolean {
 }
 
 /** Returns one line that names what the next level of `chapter` still needs. */
-export function formatChapterStatus(t: TFunction, chapter: PracticeChapter): string {
+export function formatChapterStatus(
+  t: TFunction,
+  chapter: PracticeChapter,
+  hasUnfinishedSet: boolean,
+): string {
   const { nextUnlock, levels } = chapter;
   if (!nextUnlock) {
     return t(levels.every(({ passed }) => passed) ? 'practice.allCleared' : 'practice.allUnlocked');
   }
   if (!isChapterStarted(chapter)) {
-    return t('practice.notStarted');
+    return t(hasUnfinishedSet ? 'practice.setInProgress' : 'practice.notStarted');
   }
   const level = t(`common.levels.${nextUnlock.level}`);
   return nextUnlock.missingAnswerCount > 0
