@@ -12,8 +12,9 @@ import { Row } from '@/src/lib/components/layout';
 import { Text } from '@/src/lib/components/text';
 import { getErrorMessage } from '@/src/lib/i18n/error-message';
 import { useAppDispatch, useAppSelector } from '@/src/lib/store/hooks';
-import { CodeForm } from './code-form';
+import { CodeFields } from './code-fields';
 import { endSession } from './session-thunks';
+import { useCodeForm } from './use-code-form';
 import { useCodeRequest } from './use-code-request';
 
 /** Renews an expired session above the current screen, so that a running test is not left. */
@@ -44,11 +45,13 @@ export function ReloginPrompt(): ReactElement | null {
 function ReloginForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const codeRequest = useCodeRequest();
+  const codeForm = useCodeForm(email, codeRequest);
   if (codeRequest.recipient) {
     return (
       <>
         <Text color="textMuted">{t('auth.codeSentTo', { email })}</Text>
-        <CodeForm email={email} codeRequest={codeRequest} />
+        <CodeFields form={codeForm} />
+        <Button {...codeForm.submitButtonProps} />
       </>
     );
   }

@@ -61,3 +61,9 @@ test('a new code can be requested after 30 seconds', async () => {
   await advanceTime(30_500);
   expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
 });
+
+test.each(['/sign-in', '/sources'])('Back from a link to %s opens Welcome', async (url) => {
+  await launchApp(url, null);
+  await press('Back');
+  expect(screen).toHavePathname('/welcome');
+});

@@ -27,7 +27,7 @@ export function WelcomeScreen(): ReactElement {
           <AppLanguageToggle />
         </Row>
         <Column gap="lg" style={styles.introduction}>
-          <Illustration name="logo" width={80} height={80} />
+          <Illustration name="logo" width={72} height={72} />
           <Column>
             <Heading variant="display">{t('common.appName')}</Heading>
             <Text variant="large" color="textMuted">
@@ -61,6 +61,6 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  introduction: { flexGrow: 1, paddingVertical: spacing.lg },
+  introduction: { flexGrow: 1, justifyContent: 'center' },
   button: { marginHorizontal: spacing.xs },
 });

@@ -67,10 +67,10 @@ function ConfirmationFooter(): ReactElement {
 
   return (
     <ScreenFooter>
+      {error && <Banner tone="danger" message={getErrorMessage(t, error)} />}
       <TextField
         label={t('settings.deletion.confirmLabel', { word: CONFIRMATION_WORD })}
         value={typedText}
-        error={error && getErrorMessage(t, error)}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -23,7 +23,7 @@ export function LicenseScreen(): ReactElement {
         <ListGroup>
           <ListRow
             title={t('settings.licenses.website')}
-            subtitle={entry.license}
+            subtitle={`${entry.license} · ${new URL(entry.url).hostname}`}
             accessory="open-in-new"
             onPress={() => openLink(entry.url)}
           />

@@ -13,7 +13,7 @@ import licenses from './generated-licenses.json';
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
+  const normalizedText = searchText.trim().toLowerCase();
   return (
     <Screen header={<TopBar title={t('settings.licenses.title')} />}>
       <View style={styles.search}>
@@ -24,9 +24,10 @@ export function LicensesScreen(): ReactElement {
         />
       </View>
       <FlatList
-        data={licenses.packages.filter(({ name }) => name.toLowerCase().includes(query))}
+        data={licenses.packages.filter(({ name }) => name.toLowerCase().includes(normalizedText))}
         keyExtractor={({ name }) => name}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         initialNumToRender={12}
         {...screenListProps}
         renderItem={({ item: { name, license } }) => (

@@ -32,7 +32,7 @@ export function TargetExamsRow(): ReactElement {
 export function LanguageRow({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const { saveChanges } = useProfileUpdate(profile);
+  const { saveChanges, isSaving } = useProfileUpdate(profile);
   const saveLanguage = async (language: Language): Promise<void> => {
     const error = await saveChanges({ language });
     if (error !== undefined) showSnackbar({ message: getErrorMessage(t, error) });
@@ -43,6 +43,7 @@ export function LanguageRow({ profile }: { profile: Profile }): ReactElement {
       title={t('common.language')}
       choices={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
       value={useLanguage()}
+      isSaving={isSaving}
       onChange={(language) => void saveLanguage(language)}
     />
   );
@@ -70,17 +71,24 @@ interface ChoiceRowProps<Value> {
   title: string;
   choices: Choice<Value>[];
   value: Value;
+  isSaving?: boolean;
   onChange: (value: Value) => void;
 }
 
-function ChoiceRow<Value extends string>({ icon, ...props }: ChoiceRowProps<Value>): ReactElement {
+function ChoiceRow<Value extends string>({
+  icon,
+  isSaving = false,
+  ...props
+}: ChoiceRowProps<Value>): ReactElement {
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const valueLabel = props.choices.find((choice) => choice.value === props.value)?.label;
   return (
     <>
       <ListRow
         icon={icon}
         title={props.title}
-        subtitle={props.choices.find((choice) => choice.value === props.value)?.label}
+        subtitle={isSaving ? t('settings.saving') : valueLabel}
         onPress={() => setIsOpen(true)}
       />
       <ChoiceSheet {...props} visible={isOpen} onClose={() => setIsOpen(false)} />

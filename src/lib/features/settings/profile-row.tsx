@@ -48,6 +48,7 @@ function NameForm({ profile, onClose }: { profile: Profile; onClose: () => void 
         control={control}
         name="displayName"
         label={t('settings.name')}
+        isLabelHidden
         hint={t('settings.nameHint')}
         maxLength={MAX_NAME_LENGTH}
         autoFocus

@@ -9,25 +9,27 @@ import { Screen, ScreenContent } from '@/src/lib/components/screen';
 import { Skeleton } from '@/src/lib/components/skeleton';
 import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
-import { getErrorMessage } from '@/src/lib/i18n/error-message';
+import { getErrorMessage, isConnectivityError } from '@/src/lib/i18n/error-message';
 import { NonGovernmentNotice } from '../profile/non-government-notice';
 import { SubscriptionRow } from '../subscription/subscription-row';
+import { DeleteAccountRow } from './delete-account-row';
 import { ColorSchemeRow, LanguageRow, TargetExamsRow } from './preference-rows';
 import { ProfileRow } from './profile-row';
 import { SignOutRow } from './sign-out-row';
-import { DeleteAccountRow } from './stored-data-screen';
 
 /** Rows that need no profile stay usable when it cannot be loaded. */
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: profile, error, refetch } = useGetProfileQuery();
+  const isOffline = isConnectivityError(error);
   return (
     <Screen header={<TopBar title={t('settings.title')} />}>
       <ScreenContent>
         {error && (
           <Banner
             tone="warning"
-            message={getErrorMessage(t, error)}
+            icon={isOffline ? 'wifi-off' : undefined}
+            message={profile && isOffline ? t('common.offlineCached') : getErrorMessage(t, error)}
             action={{ label: t('common.retry'), onPress: () => void refetch() }}
           />
         )}

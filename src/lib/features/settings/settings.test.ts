@@ -49,6 +49,16 @@ test('the language changes the profile and the UI', async () => {
   expect([...app.api.state.profiles.values()][0].language).toBe('hi');
 });
 
+test('the language row shows that a slow change is being saved', async () => {
+  const app = await launchApp('/settings');
+  await press(/Language/);
+  app.api.latencyMs = 5000;
+
+  await press('हिंदी', 'radio');
+
+  expect(screen.getByText('Saving…')).toBeOnTheScreen();
+});
+
 test('the colour scheme survives a restart', async () => {
   const app = await launchApp('/settings');
   await press(/Theme/);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { BulletList } from '@/src/lib/components/bullet-list';
-import { ListGroup, ListRow } from '@/src/lib/components/list';
+import { ListGroup } from '@/src/lib/components/list';
 import { Screen, ScreenContent } from '@/src/lib/components/screen';
 import { TopBar } from '@/src/lib/components/top-bar';
+import { DeleteAccountRow } from './delete-account-row';
 
 const SERVER_ITEMS = ['profile', 'tests', 'activity', 'subscription', 'address'] as const;
 const PHONE_ITEMS = ['session', 'unsent', 'cache'] as const;
@@ -32,17 +32,5 @@ export function StoredDataScreen(): ReactElement {
         </ListGroup>
       </ScreenContent>
     </Screen>
-  );
-}
-
-export function DeleteAccountRow(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      icon="delete-outline"
-      title={t('settings.deletion.title')}
-      titleColor="danger"
-      onPress={() => router.push('/settings/delete-account')}
-    />
   );
 }

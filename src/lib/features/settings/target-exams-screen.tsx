@@ -1,13 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetProfileQuery, useListExamsQuery, type Profile } from '@/src/lib/api/api';
-import { Banner } from '@/src/lib/components/banner';
-import { Button } from '@/src/lib/components/button';
+import { useGetProfileQuery, type Profile } from '@/src/lib/api/api';
 import { QueryState } from '@/src/lib/components/query-state';
-import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
+import { Screen } from '@/src/lib/components/screen';
 import { navigateBack, TopBar } from '@/src/lib/components/top-bar';
-import { getErrorMessage } from '@/src/lib/i18n/error-message';
-import { ExamChecklist } from '../profile/exam-checklist';
+import { TargetExamsForm } from '../profile/target-exams-form';
 import { useProfileUpdate } from './use-profile-update';
 
 export function TargetExamsScreen(): ReactElement {
@@ -18,38 +15,25 @@ export function TargetExamsScreen(): ReactElement {
   return (
     <Screen header={<TopBar title={t('settings.targetExams')} />}>
       <QueryState query={{ ...profileQuery, error }}>
-        {(profile) => <TargetExamsForm profile={profile} />}
+        {(profile) => <ProfileExamsForm profile={profile} />}
       </QueryState>
     </Screen>
   );
 }
 
-function TargetExamsForm({ profile }: { profile: Profile }): ReactElement {
+function ProfileExamsForm({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const { saveChanges, isSaving, error } = useProfileUpdate(profile);
-  const [targetExamIds, setTargetExamIds] = useState(profile.targetExamIds);
-  const hasSelection = targetExamIds.length > 0;
-  const save = async (): Promise<void> => {
+  const saveExams = async (targetExamIds: string[]): Promise<void> => {
     if ((await saveChanges({ targetExamIds })) === undefined) navigateBack();
   };
   return (
-    <QueryState query={useListExamsQuery()}>
-      {({ items: exams }) => (
-        <>
-          <ScreenContent>
-            <ExamChecklist exams={exams} selectedIds={targetExamIds} onChange={setTargetExamIds} />
-          </ScreenContent>
-          <ScreenFooter>
-            {error !== undefined && <Banner tone="danger" message={getErrorMessage(t, error)} />}
-            <Button
-              label={t(hasSelection ? 'settings.save' : 'profile.chooseExam')}
-              disabled={!hasSelection}
-              loading={isSaving}
-              onPress={() => void save()}
-            />
-          </ScreenFooter>
-        </>
-      )}
-    </QueryState>
+    <TargetExamsForm
+      initialExamIds={profile.targetExamIds}
+      submitLabel={t('settings.save')}
+      isSaving={isSaving}
+      error={error}
+      onSubmit={(targetExamIds) => void saveExams(targetExamIds)}
+    />
   );
 }
