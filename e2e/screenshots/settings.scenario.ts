@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/player';
+import { disconnectApi, stallApi } from '../support/study';
 
 test('settings', async ({ page, signIn, t, capture }) => {
   const openRow = (title: string): Promise<void> => getButton(page, new RegExp(title)).click();
@@ -49,7 +50,32 @@ test('settings', async ({ page, signIn, t, capture }) => {
   await openRow(t('settings.licenses.title'));
   await expect(page.getByText('OFL-1.1')).toBeVisible();
   await capture('settings-licenses');
+  await page.getByRole('searchbox').fill('xyz');
+  await capture('settings-licenses-no-match');
+  await page.getByRole('searchbox').fill('portal');
   await openRow('@gorhom/portal');
   await expect(page.getByText(/Permission is hereby granted/)).toBeVisible();
   await capture('settings-license');
+});
+
+test('settings while loading and offline', async ({ page, signIn, t, capture }) => {
+  await signIn({ isEditor: true });
+  await stallApi(page);
+  await page.goto('/settings');
+  await expect(page.getByText(t('settings.preferences'))).toBeVisible();
+  await capture('settings-loading');
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByText(t('settings.addName'))).toBeVisible();
+  await disconnectApi(page);
+  await page.reload();
+  await expect(page.getByText(t('common.offlineCached')).last()).toBeVisible();
+  await capture('settings-offline');
+
+  await page.goto('/settings/delete-account');
+  await page.getByRole('textbox').fill('DELETE');
+  await getButton(page, t('settings.deletion.action')).click();
+  await expect(page.getByText(t('errors.network_error'))).toBeVisible();
+  await capture('settings-delete-failed');
 });
