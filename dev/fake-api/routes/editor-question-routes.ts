@@ -11,10 +11,11 @@ import type {
   StatusChange,
   UpdateQuestionRequest,
 } from '@/src/lib/api/generated-endpoints';
+import { createPage } from '../create-page';
 import { FakeApiError, type FakeState, type RouteContext, type Routes } from '../fake-api-types';
 import { TIMED_PAPER } from '../fixtures';
 
-const PAGE_SIZE = 5;
+const PAGE_SIZE = '5';
 const PUBLISHED_COUNT = 2;
 
 const QUESTION_FIELDS = {
@@ -105,14 +106,11 @@ export const editorQuestionRoutes: Routes = {
       subjects: [{ id: subjectId, title: { en: 'Maths', hi: 'गणित' }, questionCount, chapters }],
     };
   },
-  'GET /editor/questions': ({ state, query }): QuestionPage => {
-    const questions = searchQuestions(state, query);
-    const endIndex = Number(query.get('cursor')) + PAGE_SIZE;
-    return {
-      items: questions.slice(endIndex - PAGE_SIZE, endIndex),
-      nextCursor: endIndex < questions.length ? String(endIndex) : null,
-    };
-  },
+  'GET /editor/questions': ({ state, query }): QuestionPage =>
+    createPage(
+      searchQuestions(state, query),
+      new URLSearchParams([...query, ['limit', PAGE_SIZE]]),
+    ),
   'GET /editor/questions/count': ({ state, query }): QuestionCount => ({
     matchCount: searchQuestions(state, query).length,
     isBulkAllowed: true,

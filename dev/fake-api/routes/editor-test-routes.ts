@@ -6,11 +6,12 @@ import type {
   EditorMock,
   EditorMockList,
   EditorOverview,
+  MockStatusRequest,
   PatternPreview,
   QuestionPage,
   QuestionSummary,
 } from '@/src/lib/api/generated-endpoints';
-import type { Routes } from '../fake-api-types';
+import type { RouteContext, Routes } from '../fake-api-types';
 import { EXAM, MOCK_ID, MOCK_TITLE } from '../fixtures';
 
 const AUDIT = { updatedAt: '2027-01-05T10:00:00.000Z', updatedByName: null };
@@ -128,6 +129,10 @@ export const editorTestRoutes: Routes = {
   'POST /editor/exams/:id/preview': (): PatternPreview => PREVIEW,
   'GET /editor/mocks': (): EditorMockList => ({ items: [MOCK] }),
   'GET /editor/mocks/:id': (): EditorMock => MOCK,
+  'PUT /editor/mocks/:id/status': ({ body }: RouteContext<MockStatusRequest>): EditorMock => ({
+    ...MOCK,
+    ...body,
+  }),
   'GET /editor/mocks/:id/sections/:sectionId/candidates': (): QuestionPage => ({
     items: [QUESTION],
     nextCursor: null,

@@ -1,1 +1,1 @@
-export { NewMockScreen as default } from '@/src/lib/features/editor/mocks/mock-form-screens';
+export { NewMockScreen as default } from '@/src/lib/features/editor/mocks/new-mock-screen';

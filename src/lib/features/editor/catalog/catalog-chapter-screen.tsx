@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import {
   useCreateTopicMutation,
@@ -12,7 +12,9 @@ import {
 } from '@/src/lib/api/api';
 import { Button, IconButton } from '@/src/lib/components/button';
 import { EmptyState } from '@/src/lib/components/empty-state';
-import { SectionHeader } from '@/src/lib/components/list';
+import { IconTile } from '@/src/lib/components/icon';
+import { Column } from '@/src/lib/components/layout';
+import { ListGroup, ListRow, SectionHeader } from '@/src/lib/components/list';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, screenListProps, ScreenFooter } from '@/src/lib/components/screen';
 import { TopBar } from '@/src/lib/components/top-bar';
@@ -75,7 +77,7 @@ function TopicList({ chapter }: { chapter: CatalogChapter }): ReactElement {
         data={chapter.topics}
         {...screenListProps}
         ListHeaderComponent={
-          chapter.topics.length > 0 ? <SectionHeader title={t('editorCatalog.topics')} /> : null
+          chapter.topics.length > 0 ? <TopicListHeader chapter={chapter} /> : null
         }
         renderItem={({ item }) => (
           <CatalogEntryRow
@@ -113,5 +115,24 @@ function TopicList({ chapter }: { chapter: CatalogChapter }): ReactElement {
         />
       )}
     </>
+  );
+}
+
+function TopicListHeader({ chapter }: { chapter: CatalogChapter }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md">
+      <ListGroup>
+        <ListRow
+          leading={<IconTile name="help-box-multiple-outline" />}
+          title={t('editorCatalog.openQuestions')}
+          subtitle={t('common.questionCount', { count: chapter.questionCount })}
+          onPress={() =>
+            router.push({ pathname: '/editor/questions', params: { chapterId: chapter.id } })
+          }
+        />
+      </ListGroup>
+      <SectionHeader title={t('editorCatalog.topics')} />
+    </Column>
   );
 }

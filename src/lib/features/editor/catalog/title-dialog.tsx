@@ -1,14 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TitleInput } from '@/src/lib/api/api';
 import { Banner } from '@/src/lib/components/banner';
 import { Button } from '@/src/lib/components/button';
 import { Dialog, DialogActions } from '@/src/lib/components/dialog';
-import { FormTextField } from '@/src/lib/components/form-text-field';
 import { getErrorMessage } from '@/src/lib/i18n/error-message';
-
-const MAX_TITLE_LENGTH = 120;
+import { TitleFields } from '../title-fields';
 
 interface TitleFormProps {
   defaultTitle?: TitleInput;
@@ -37,41 +35,23 @@ function TitleForm({
   onDirtyChange,
 }: TitleFormProps & { onDirtyChange: (isDirty: boolean) => void }): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    defaultValues: defaultTitle,
-  });
-  const { isDirty, isSubmitting, errors } = formState;
-  const rules = { validate: (text: string) => text.trim() !== '' || t('editor.required') };
-  const fieldProps = { control, rules, maxLength: MAX_TITLE_LENGTH };
+  const form = useForm({ defaultValues: { title: defaultTitle } });
+  const { isDirty, isSubmitting, errors } = form.formState;
 
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
-  const submitTitle = handleSubmit(async (title) => {
+  const submitTitle = form.handleSubmit(async ({ title }) => {
     try {
       await onSave(title);
       onClose();
     } catch (error) {
-      setError('root', { message: getErrorMessage(t, error) });
+      form.setError('root', { message: getErrorMessage(t, error) });
     }
   });
 
   return (
-    <>
-      <FormTextField
-        {...fieldProps}
-        name="en"
-        label={t('editorPatterns.fields.title.en')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('hi')}
-      />
-      <FormTextField
-        {...fieldProps}
-        name="hi"
-        label={t('editorPatterns.fields.title.hi')}
-        enterKeyHint="done"
-        onSubmitEditing={() => void submitTitle()}
-      />
+    <FormProvider {...form}>
+      <TitleFields onSubmit={() => void submitTitle()} />
       {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
       <DialogActions>
         <Button
@@ -88,6 +68,6 @@ function TitleForm({
           onPress={() => void submitTitle()}
         />
       </DialogActions>
-    </>
+    </FormProvider>
   );
 }

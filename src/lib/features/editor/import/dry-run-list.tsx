@@ -130,7 +130,7 @@ function PreviewItem({
   const [language, setLanguage] = useState(useLanguage());
   return (
     <Column>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text bold>{t('editorMocks.questionNumber', { number })}</Text>
         <QuestionLanguageControl
           sourceLang={question.sourceLang}

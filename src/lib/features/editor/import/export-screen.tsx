@@ -13,7 +13,7 @@ import { SelectField } from '@/src/lib/components/select-field';
 import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { formatNumber } from '@/src/lib/i18n/format';
-import { LEVELS, QUESTION_STATUSES, useQuestionChoices } from '../questions/question-choices';
+import { useQuestionChoices } from '../questions/question-choices';
 import { DownloadButtons } from './download-buttons';
 
 export function ExportScreen(): ReactElement {
@@ -31,7 +31,7 @@ export function ExportScreen(): ReactElement {
 function ExportForm(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<CountQuestionsApiArg>({});
-  const matchCount = useCountQuestionsQuery(filter).data?.matchCount;
+  const matchCount = useCountQuestionsQuery(filter).currentData?.matchCount;
   const choices = useQuestionChoices(filter.subjectId);
   return (
     <>
@@ -54,16 +54,11 @@ function ExportForm(): ReactElement {
           label={t('editorQuestions.fields.level')}
           choices={choices.level}
           value={filter.level}
-          onChange={(level) =>
-            setFilter({ ...filter, level: LEVELS.find((known) => known === level) })
-          }
+          onChange={(level) => setFilter({ ...filter, level })}
         />
         <FilterField
           label={t('editorQuestions.fields.status')}
-          choices={QUESTION_STATUSES.map((value) => ({
-            value,
-            label: t(`editorQuestions.status.${value}`),
-          }))}
+          choices={choices.status}
           value={filter.status}
           onChange={(status) => setFilter({ ...filter, status })}
         />

@@ -10,7 +10,13 @@ import { ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { spacing } from '@/src/lib/theme/tokens';
 import { ImportCounts } from './import-counts';
 
-export function ImportCompletedView({ report }: { report: ImportReport }): ReactElement {
+export function ImportCompletedView({
+  importId,
+  report,
+}: {
+  importId: string;
+  report: ImportReport;
+}): ReactElement {
   const { t } = useTranslation();
   const hasDrafts = report.createdCount + report.updatedCount > report.updatedPublishedCount;
   return (
@@ -32,7 +38,12 @@ export function ImportCompletedView({ report }: { report: ImportReport }): React
         {hasDrafts && (
           <Button
             label={t('editorImport.completed.openDrafts')}
-            onPress={() => router.replace('/editor/questions?status=draft')}
+            onPress={() =>
+              router.replace({
+                pathname: '/editor/questions',
+                params: { importId, status: 'draft' },
+              })
+            }
           />
         )}
         <Button

@@ -5,7 +5,7 @@ import { Card } from '@/src/lib/components/card';
 import { QueryState } from '@/src/lib/components/query-state';
 import { SelectField } from '@/src/lib/components/select-field';
 import { Heading, Text } from '@/src/lib/components/text';
-import { LEVELS, useQuestionChoices } from '../questions/question-choices';
+import { useQuestionChoices } from '../questions/question-choices';
 
 interface ImportDefaultsCardProps {
   report: ImportReport;
@@ -66,9 +66,7 @@ export function ImportDefaultsCard({
           placeholder={t('editor.choose')}
           choices={choices.level}
           value={options.defaultLevel}
-          onChange={(level) =>
-            onChange({ ...options, defaultLevel: LEVELS.find((known) => known === level) })
-          }
+          onChange={(defaultLevel) => onChange({ ...options, defaultLevel })}
         />
       )}
     </Card>

@@ -38,7 +38,7 @@ export function ImportReviewScreen(): ReactElement {
       <QueryState query={importQuery}>
         {(questionImport) =>
           questionImport.state === 'completed' && questionImport.report ? (
-            <ImportCompletedView report={questionImport.report} />
+            <ImportCompletedView importId={importId} report={questionImport.report} />
           ) : (
             <>
               <DryRunView

@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/src/lib/components/banner';
-import { Button, type ButtonVariant } from '@/src/lib/components/button';
+import { Button } from '@/src/lib/components/button';
 import { useFileUpload, type UploadedFile } from './use-file-upload';
 
 interface PickFileButtonProps {
   label: string;
-  variant?: ButtonVariant;
   onUpload: (file: UploadedFile) => void;
 }
 
 /** Picks and uploads a spreadsheet, and shows a failure above itself. */
-export function PickFileButton({ label, variant, onUpload }: PickFileButtonProps): ReactElement {
+export function PickFileButton({ label, onUpload }: PickFileButtonProps): ReactElement {
   const { pickAndUploadFile, isUploading, errorMessage } = useFileUpload();
   return (
     <>
       {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
       <Button
-        variant={variant}
         icon="file-upload-outline"
         label={label}
         loading={isUploading}

@@ -1,3 +1,4 @@
+import { screen } from 'expo-router/testing-library';
 import { launchApp, press, typeText } from '@/dev/testing/test-app';
 
 function findBody(app, route) {
@@ -22,4 +23,12 @@ test('moving the start, in IST, keeps the duration', async () => {
     startsAt: '2030-01-05T04:30:00.000Z',
     endsAt: '2030-01-05T05:30:00.000Z',
   });
+});
+
+test('an end before the start is marked at once', async () => {
+  await launchApp('/editor/live/live-1', { isEditor: true });
+  await press(/^End time/);
+  await typeText('HH:MM', '10:00');
+  await press('Continue');
+  expect(screen.getByText('The exam must last more than 10 minutes.')).toBeOnTheScreen();
 });

@@ -1,28 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EditorMock, LiveWindowRequest } from '@/src/lib/api/api';
+import type { EditorMock } from '@/src/lib/api/api';
 import { Banner } from '@/src/lib/components/banner';
-import { Column, Row } from '@/src/lib/components/layout';
+import { Column } from '@/src/lib/components/layout';
 import { PickerField } from '@/src/lib/components/select-field';
 import { Text } from '@/src/lib/components/text';
 import { formatDateWithYear, formatDuration, formatTime, MINUTE_MS } from '@/src/lib/i18n/format';
 import { useServices } from '@/src/lib/services/services';
 import { getErrorDetails } from '../get-error-details';
-
-export interface LiveWindow {
-  startMs: number;
-  /** Undefined for the mock's own duration. Moving the start keeps the duration. */
-  durationMs?: number;
-}
+import { WrappingRow } from '../wrapping-row';
+import type { LiveWindow } from './live-window';
 
 const WINDOW_ERROR_CODES = ['in_past', 'duration_fixed', 'too_short', 'too_long'] as const;
-
-export function createWindowRequest({ startMs, durationMs }: LiveWindow): LiveWindowRequest {
-  return {
-    startsAt: new Date(startMs).toISOString(),
-    endsAt: durationMs === undefined ? undefined : new Date(startMs + durationMs).toISOString(),
-  };
-}
 
 interface LiveWindowFieldsProps {
   mock: EditorMock;
@@ -57,17 +46,19 @@ export function LiveWindowFields({
         <DateTimeFields
           edge="end"
           valueMs={endMs}
-          error={getFieldError('endsAt')}
+          error={durationMs > 0 ? getFieldError('endsAt') : t('editorLive.errors.too_short')}
           onChange={(nextMs) => onChange({ startMs, durationMs: nextMs - startMs })}
         />
       )}
-      <Banner
-        icon="timer-outline"
-        message={t(mock.isDurationFixed ? 'editorLive.fixedDuration' : 'editorLive.duration', {
-          duration: formatDuration(t, durationMs),
-          endTime: formatTime(t, endMs),
-        })}
-      />
+      {durationMs > 0 && (
+        <Banner
+          icon="timer-outline"
+          message={t(mock.isDurationFixed ? 'editorLive.fixedDuration' : 'editorLive.duration', {
+            duration: formatDuration(t, durationMs),
+            endTime: formatTime(t, endMs),
+          })}
+        />
+      )}
     </>
   );
 }
@@ -85,24 +76,20 @@ function DateTimeFields({ edge, valueMs, error, onChange }: DateTimeFieldsProps)
   const [openMode, setOpenMode] = useState<'date' | 'time'>();
   return (
     <Column gap="xs">
-      <Row align="flex-start">
-        <Column fill>
-          <PickerField
-            icon="calendar-outline"
-            label={t(`editorLive.${edge}.date`)}
-            valueText={formatDateWithYear(t, valueMs)}
-            onPress={() => setOpenMode('date')}
-          />
-        </Column>
-        <Column fill>
-          <PickerField
-            icon="clock-outline"
-            label={t(`editorLive.${edge}.time`)}
-            valueText={formatTime(t, valueMs)}
-            onPress={() => setOpenMode('time')}
-          />
-        </Column>
-      </Row>
+      <WrappingRow minItemWidth={136}>
+        <PickerField
+          icon="calendar-outline"
+          label={t(`editorLive.${edge}.date`)}
+          valueText={formatDateWithYear(t, valueMs)}
+          onPress={() => setOpenMode('date')}
+        />
+        <PickerField
+          icon="clock-outline"
+          label={t(`editorLive.${edge}.time`)}
+          valueText={formatTime(t, valueMs)}
+          onPress={() => setOpenMode('time')}
+        />
+      </WrappingRow>
       {error ? (
         <Text variant="small" color="danger" role="alert">
           {error}

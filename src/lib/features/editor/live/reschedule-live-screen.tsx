@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import {
   useGetEditorLiveExamQuery,
   useGetEditorMockQuery,
-  useRescheduleLiveExamMutation,
   type EditorLiveExam,
 } from '@/src/lib/api/api';
+import { useRescheduleLiveExamMutation } from '@/src/lib/api/editor-endpoints';
 import { Banner } from '@/src/lib/components/banner';
 import { Button } from '@/src/lib/components/button';
 import { QueryState } from '@/src/lib/components/query-state';
@@ -16,7 +16,10 @@ import { navigateBack, TopBar } from '@/src/lib/components/top-bar';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { AuditNote } from '../audit-note';
 import { useEditorRequest } from '../use-editor-request';
-import { createWindowRequest, LiveWindowFields, type LiveWindow } from './live-window-fields';
+import { createWindowRequest, type LiveWindow } from './live-window';
+import { LiveWindowFields } from './live-window-fields';
+
+const SKELETON_HEIGHTS = [32, 72, 56];
 
 export function RescheduleLiveScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +27,7 @@ export function RescheduleLiveScreen(): ReactElement {
   const examQuery = useGetEditorLiveExamQuery(liveExamId);
   return (
     <Screen header={<TopBar title={t('editorLive.reschedule')} />}>
-      <QueryState query={examQuery} skeletonHeights={[32, 72, 56]}>
+      <QueryState query={examQuery} skeletonHeights={SKELETON_HEIGHTS}>
         {(exam) => <RescheduleForm key={exam.updatedAt} exam={exam} />}
       </QueryState>
     </Screen>
@@ -43,7 +46,7 @@ function RescheduleForm({ exam }: { exam: EditorLiveExam }): ReactElement {
     durationMs: Date.parse(exam.endsAt) - startMs,
   });
 
-  const reschedule = async (): Promise<void> => {
+  const saveWindow = async (): Promise<void> => {
     const request = rescheduleLiveExam({
       id: exam.id,
       liveWindowRequest: createWindowRequest(liveWindow),
@@ -52,7 +55,7 @@ function RescheduleForm({ exam }: { exam: EditorLiveExam }): ReactElement {
   };
 
   return (
-    <QueryState query={mockQuery} skeletonHeights={[32, 72, 56]}>
+    <QueryState query={mockQuery} skeletonHeights={SKELETON_HEIGHTS}>
       {(mock) => (
         <>
           <ScreenContent>
@@ -61,7 +64,10 @@ function RescheduleForm({ exam }: { exam: EditorLiveExam }): ReactElement {
               mock={mock}
               value={liveWindow}
               error={rescheduling.error}
-              onChange={setLiveWindow}
+              onChange={(nextWindow) => {
+                rescheduling.reset();
+                setLiveWindow(nextWindow);
+              }}
             />
             {exam.registeredCount > 0 && (
               <Banner
@@ -76,7 +82,7 @@ function RescheduleForm({ exam }: { exam: EditorLiveExam }): ReactElement {
             <Button
               label={t('editor.save')}
               loading={rescheduling.isLoading}
-              onPress={() => void reschedule()}
+              onPress={() => void saveWindow()}
             />
           </ScreenFooter>
         </>

@@ -11,6 +11,7 @@ import {
 import { Banner } from '@/src/lib/components/banner';
 import { Button } from '@/src/lib/components/button';
 import { ConfirmationDialog } from '@/src/lib/components/dialog';
+import { EmptyState } from '@/src/lib/components/empty-state';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { SelectField } from '@/src/lib/components/select-field';
@@ -19,7 +20,8 @@ import { useServerClock } from '@/src/lib/services/server-clock';
 import { DAY_MS, getIstDayStartMs, HOUR_MS } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { useEditorRequest } from '../use-editor-request';
-import { createWindowRequest, LiveWindowFields, type LiveWindow } from './live-window-fields';
+import { createWindowRequest, type LiveWindow } from './live-window';
+import { LiveWindowFields } from './live-window-fields';
 
 /** 7:00 pm IST tomorrow, counted from the start of today. */
 const DEFAULT_START_OFFSET_MS = DAY_MS + 19 * HOUR_MS;
@@ -60,7 +62,12 @@ function ScheduleForm({ mocks }: { mocks: EditorMockSummary[] }): ReactElement {
       description: t(isReserved ? 'editorMocks.reserved' : `editorMocks.status.${status}`),
     }));
 
-  const schedule = async (): Promise<void> => {
+  const changeWindow = (nextWindow: LiveWindow): void => {
+    scheduling.reset();
+    setLiveWindow(nextWindow);
+  };
+
+  const scheduleMock = async (): Promise<void> => {
     if (!mock) return;
     setIsConfirming(false);
     const request = scheduleLiveExam({
@@ -71,6 +78,37 @@ function ScheduleForm({ mocks }: { mocks: EditorMockSummary[] }): ReactElement {
     if (await runRequest(request, t('editorLive.scheduled'))) router.dismissTo('/editor/live');
   };
 
+  // Also reached when the server scheduled the exam and its response was lost.
+  if (mock?.liveExamId) {
+    return (
+      <ScreenContent>
+        <EmptyState
+          illustration="success"
+          title={mock.title[language]}
+          message={t('editorLive.alreadyScheduled')}
+          action={{
+            label: t('editorLive.openList'),
+            onPress: () => router.dismissTo('/editor/live'),
+          }}
+        />
+      </ScreenContent>
+    );
+  }
+  if (choices.length === 0) {
+    return (
+      <ScreenContent>
+        <EmptyState
+          illustration="answerSheet"
+          title={t('editorLive.noMocks')}
+          message={t('editorLive.noMocksMessage')}
+          action={{
+            label: t('editorMocks.create'),
+            onPress: () => router.replace('/editor/mocks/new'),
+          }}
+        />
+      </ScreenContent>
+    );
+  }
   return (
     <>
       <ScreenContent>
@@ -81,7 +119,7 @@ function ScheduleForm({ mocks }: { mocks: EditorMockSummary[] }): ReactElement {
           value={mockId}
           onChange={(id) => {
             setMockId(id);
-            setLiveWindow({ startMs: liveWindow.startMs });
+            changeWindow({ startMs: liveWindow.startMs });
           }}
         />
         {mockId === undefined ? (
@@ -93,7 +131,7 @@ function ScheduleForm({ mocks }: { mocks: EditorMockSummary[] }): ReactElement {
                 mock={loadedMock}
                 value={liveWindow}
                 error={scheduling.error}
-                onChange={setLiveWindow}
+                onChange={changeWindow}
               />
             )}
           </QueryState>
@@ -107,7 +145,7 @@ function ScheduleForm({ mocks }: { mocks: EditorMockSummary[] }): ReactElement {
           label={t('editorLive.confirmSchedule')}
           disabled={!mock}
           loading={scheduling.isLoading}
-          onPress={() => (exposedCount > 0 ? setIsConfirming(true) : void schedule())}
+          onPress={() => (exposedCount > 0 ? setIsConfirming(true) : void scheduleMock())}
         />
       </ScreenFooter>
       <ConfirmationDialog
@@ -115,7 +153,7 @@ function ScheduleForm({ mocks }: { mocks: EditorMockSummary[] }): ReactElement {
         title={t('editorLive.exposedTitle')}
         message={`${t('editorLive.exposed', { count: exposedCount })} ${t('editorLive.exposedEffect')}`}
         confirmLabel={t('editorLive.scheduleAnyway')}
-        onConfirm={() => void schedule()}
+        onConfirm={() => void scheduleMock()}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,43 +1,44 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { router, type Href } from 'expo-router';
-import { Controller, useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useListExamsQuery, type CreateMockRequest } from '@/src/lib/api/api';
 import { Button } from '@/src/lib/components/button';
-import { DiscardGuard } from '@/src/lib/components/discard-guard';
-import { FormTextField } from '@/src/lib/components/form-text-field';
 import { ListGroup, SelectionRow } from '@/src/lib/components/list';
 import { ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { SelectField } from '@/src/lib/components/select-field';
+import { type FormExit, FormExitGuard } from '../form-exit-guard';
+import { TitleFields } from '../title-fields';
 
 interface MockFormProps {
   defaultValues: CreateMockRequest;
   /** The exam and the reservation are fixed once the mock exists. */
   isNew: boolean;
-  /** Resolves with the screen to show next, or with undefined when the save failed. */
-  onSave: (values: CreateMockRequest) => Promise<Href | undefined>;
+  /** Resolves with the path to show next, or with undefined when the save failed. */
+  onSave: (values: CreateMockRequest) => Promise<string | undefined>;
 }
 
 export function MockForm({ defaultValues, isNew, onSave }: MockFormProps): ReactElement {
   const { t } = useTranslation();
   const { data: exams } = useListExamsQuery();
-  const { control, handleSubmit, formState } = useForm({ defaultValues });
-  const [nextHref, setNextHref] = useState<Href>();
-  const rules = { validate: (text: unknown) => String(text).trim() !== '' || t('editor.required') };
+  const form = useForm({ defaultValues });
+  const { control, formState } = form;
+  const [exit, setExit] = useState<FormExit>();
 
-  // Navigates after the render in which `DiscardGuard` stops blocking.
-  useEffect(() => {
-    if (nextHref) router.dismissTo(nextHref);
-  }, [nextHref]);
+  const submitForm = form.handleSubmit(async (values) => {
+    Keyboard.dismiss();
+    const href = await onSave(values);
+    if (href) setExit({ method: 'dismissTo', href });
+  });
 
   return (
-    <>
+    <FormProvider {...form}>
       <ScreenContent>
         {isNew && (
           <Controller
             control={control}
             name="examId"
-            rules={rules}
+            rules={{ required: t('editorQuestions.chooseOne') }}
             render={({ field, fieldState }) => (
               <SelectField
                 label={t('editorMocks.exam')}
@@ -50,16 +51,7 @@ export function MockForm({ defaultValues, isNew, onSave }: MockFormProps): React
             )}
           />
         )}
-        {(['title.en', 'title.hi'] as const).map((name) => (
-          <FormTextField
-            key={name}
-            control={control}
-            name={name}
-            rules={rules}
-            maxLength={120}
-            label={t(`editorPatterns.fields.${name}`)}
-          />
-        ))}
+        <TitleFields />
         <ListGroup>
           {(isNew ? (['isFree', 'isReserved'] as const) : (['isFree'] as const)).map((name) => (
             <Controller
@@ -83,10 +75,10 @@ export function MockForm({ defaultValues, isNew, onSave }: MockFormProps): React
         <Button
           label={t(isNew ? 'editorMocks.createAndFill' : 'editor.save')}
           loading={formState.isSubmitting}
-          onPress={() => void handleSubmit(async (values) => setNextHref(await onSave(values)))()}
+          onPress={() => void submitForm()}
         />
       </ScreenFooter>
-      <DiscardGuard hasChanges={formState.isDirty && !nextHref} />
-    </>
+      <FormExitGuard hasChanges={formState.isDirty} exit={exit} />
+    </FormProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import {
   useListEditorMocksQuery,
@@ -11,20 +11,18 @@ import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
 import { Chip, ChipRow } from '@/src/lib/components/chip';
 import { EmptyState } from '@/src/lib/components/empty-state';
-import { Column, Row } from '@/src/lib/components/layout';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, screenListProps, ScreenFooter } from '@/src/lib/components/screen';
-import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { useLanguage } from '@/src/lib/i18n/use-language';
-import { MockBadges } from './mock-badges';
+import { MockSummaryRow } from './mock-summary-row';
 
 export function EditorMockListScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: exams } = useListExamsQuery();
-  const [examId, setExamId] = useState<string>();
+  const [examId, setExamId] = useState(useLocalSearchParams<{ examId?: string }>().examId);
   const mocksQuery = useListEditorMocksQuery(examId);
   const refreshProps = useRefresh(mocksQuery.refetch);
   return (
@@ -39,7 +37,7 @@ export function EditorMockListScreen(): ReactElement {
         {({ items }) => (
           <FlatList
             data={[...items].sort(
-              (first, second) => getAttentionRank(first) - getAttentionRank(second),
+              (first, second) => getSortPriority(first) - getSortPriority(second),
             )}
             keyExtractor={(mock) => mock.id}
             {...screenListProps}
@@ -67,7 +65,7 @@ export function EditorMockListScreen(): ReactElement {
 }
 
 /** Flagged mocks come first, then drafts. */
-function getAttentionRank(mock: EditorMockSummary): number {
+function getSortPriority(mock: EditorMockSummary): number {
   if (mock.isFlagged) return 0;
   return mock.status === 'draft' ? 1 : 2;
 }
@@ -76,13 +74,9 @@ function MockCard({ mock }: { mock: EditorMockSummary }): ReactElement {
   const language = useLanguage();
   return (
     <Card onPress={() => router.push(`/editor/mocks/${mock.id}`)}>
-      <Row>
-        <Column fill gap="xs">
-          <Text bold>{mock.title[language]}</Text>
-          <MockBadges mock={mock} />
-        </Column>
-        <ValueWithSuffix value={String(mock.questionCount)} suffix={`/ ${mock.expectedCount}`} />
-      </Row>
+      <MockSummaryRow mock={mock}>
+        <Text bold>{mock.title[language]}</Text>
+      </MockSummaryRow>
     </Card>
   );
 }

@@ -8,18 +8,18 @@ import { Card } from '@/src/lib/components/card';
 import { Chip, ChipRow } from '@/src/lib/components/chip';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { Icon } from '@/src/lib/components/icon';
-import { Column, Row } from '@/src/lib/components/layout';
+import { Column } from '@/src/lib/components/layout';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, screenListProps } from '@/src/lib/components/screen';
-import { ValueWithSuffix } from '@/src/lib/components/statistic';
 import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { AuditNote } from '../audit-note';
 import { QuestionSummaryCard } from '../question-summary-card';
-import { MockFooter, MockMenu } from './mock-actions';
-import { MockBadges } from './mock-badges';
+import { MockFooter } from './mock-footer';
+import { MockMenu } from './mock-menu';
 import { MockQuestionSheet } from './mock-question-sheet';
+import { MockSummaryRow } from './mock-summary-row';
 
 export function EditorMockScreen(): ReactElement {
   const language = useLanguage();
@@ -56,10 +56,10 @@ function MockQuestions({ mock }: { mock: EditorMock }): ReactElement {
   return (
     <>
       <ChipRow>
-        {mock.sections.map(({ id, title, questions, expectedCount }) => (
+        {mock.sections.map(({ id, shortTitle, questions, expectedCount }) => (
           <Chip
             key={id}
-            label={`${title[language]} ${questions.length}/${expectedCount}`}
+            label={`${shortTitle[language]} ${questions.length}/${expectedCount}`}
             selected={id === section?.id}
             onPress={() => setSectionId(id)}
           />
@@ -109,16 +109,12 @@ function MockOverview({ mock }: { mock: EditorMock }): ReactElement {
   return (
     <Column gap="sm">
       <Card>
-        <Row>
-          <Column fill gap="xs">
-            <Text variant="small" color="textMuted">
-              {`${mock.examShortName} · ${t('format.minutes', { count: mock.durationMin })}`}
-            </Text>
-            <MockBadges mock={mock} />
-            <AuditNote record={mock} />
-          </Column>
-          <ValueWithSuffix value={String(mock.questionCount)} suffix={`/ ${mock.expectedCount}`} />
-        </Row>
+        <MockSummaryRow mock={mock}>
+          <Text bold>
+            {`${mock.examShortName} · ${t('format.minutes', { count: mock.durationMin })}`}
+          </Text>
+        </MockSummaryRow>
+        <AuditNote record={mock} />
       </Card>
       {mock.isFrozen && <Banner icon="lock-outline" message={t('editorMocks.frozen')} />}
       {mock.missingCount > 0 && (

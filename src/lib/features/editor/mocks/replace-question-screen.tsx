@@ -1,64 +1,48 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useReplaceMockQuestionMutation } from '@/src/lib/api/api';
 import { useListMockCandidatePagesInfiniteQuery } from '@/src/lib/api/editor-endpoints';
+import { PAGED_QUERY_OPTIONS } from '@/src/lib/api/paging';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { Icon } from '@/src/lib/components/icon';
 import { PagedList } from '@/src/lib/components/paged-list';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen } from '@/src/lib/components/screen';
-import { SearchField } from '@/src/lib/components/search-field';
-import { navigateBack, TopBar } from '@/src/lib/components/top-bar';
-import { useDebouncedValue } from '@/src/lib/hooks/use-debounced-value';
-import { spacing } from '@/src/lib/theme/tokens';
+import { TopBar } from '@/src/lib/components/top-bar';
+import { QuestionSearchField, useSearchParameter } from '../question-search-field';
 import { QuestionSummaryCard } from '../question-summary-card';
-import { useEditorRequest } from '../use-editor-request';
+import { CandidateSheet } from './candidate-sheet';
 
 export function ReplaceQuestionScreen(): ReactElement {
   const { t } = useTranslation();
-  const runRequest = useEditorRequest();
   const { mockId, sectionId, questionId } = useLocalSearchParams<{
     mockId: string;
     sectionId: string;
     questionId: string;
   }>();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
-  const candidatesQuery = useListMockCandidatePagesInfiniteQuery({ id: mockId, sectionId, search });
-  const [replaceQuestion, replacement] = useReplaceMockQuestionMutation();
-
-  const replace = async (replacementId: string): Promise<void> => {
-    if (replacement.isLoading) return;
-    const request = replaceQuestion({
-      id: mockId,
-      replaceMockQuestionRequest: { questionId, replacementId },
-    });
-    if (await runRequest(request, t('editorMocks.replaced'))) navigateBack();
-  };
+  const search = useSearchParameter(searchText);
+  const candidatesQuery = useListMockCandidatePagesInfiniteQuery(
+    { id: mockId, sectionId, search },
+    PAGED_QUERY_OPTIONS,
+  );
+  const [candidateId, setCandidateId] = useState<string>();
 
   return (
     <Screen header={<TopBar title={t('editorMocks.chooseReplacement')} />}>
-      <View style={styles.search}>
-        <SearchField
-          label={t('editorMocks.searchCandidates')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
+      <QuestionSearchField value={searchText} onChangeText={setSearchText} />
       <QueryState query={candidatesQuery} skeletonHeights={[88, 88, 88, 88, 88]}>
         {({ pages }) => (
           <PagedList
             query={candidatesQuery}
-            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
             data={pages.flatMap((page) => page.items)}
             keyExtractor={(question) => question.id}
             renderItem={({ item }) => (
               <QuestionSummaryCard
                 question={item}
-                trailing={<Icon name="swap-horizontal" color="primary" />}
-                onPress={() => void replace(item.id)}
+                trailing={<Icon name="chevron-right" size={20} color="textMuted" />}
+                onPress={() => setCandidateId(item.id)}
               />
             )}
             ListEmptyComponent={
@@ -71,10 +55,14 @@ export function ReplaceQuestionScreen(): ReactElement {
           />
         )}
       </QueryState>
+      {candidateId && (
+        <CandidateSheet
+          mockId={mockId}
+          questionId={questionId}
+          candidateId={candidateId}
+          onClose={() => setCandidateId(undefined)}
+        />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-});

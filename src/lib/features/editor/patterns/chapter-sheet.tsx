@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useGetCatalogQuery } from '@/src/lib/api/api';
 import { Chip } from '@/src/lib/components/chip';
@@ -8,6 +8,7 @@ import { SelectionRow } from '@/src/lib/components/list';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Sheet } from '@/src/lib/components/sheet';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { SheetList } from '../sheet-list';
 
 interface ChapterSheetProps {
   selectedIds: string[];
@@ -31,7 +32,12 @@ export function ChapterSheet({ selectedIds, onToggle, onClose }: ChapterSheetPro
             subjects[0];
           return (
             <View>
-              <Row wrap gap="xs">
+              <Row
+                wrap
+                role="radiogroup"
+                aria-label={t('editorQuestions.fields.subjectId')}
+                style={styles.subjects}
+              >
                 {subjects.map(({ id, title }) => (
                   <Chip
                     key={id}
@@ -41,19 +47,21 @@ export function ChapterSheet({ selectedIds, onToggle, onClose }: ChapterSheetPro
                   />
                 ))}
               </Row>
-              {subject?.chapters.map((chapter) => (
-                <SelectionRow
-                  key={chapter.id}
-                  role="checkbox"
-                  title={chapter.title[language]}
-                  subtitle={t('common.questionCount', { count: chapter.questionCount })}
-                  selected={selectedIds.includes(chapter.id)}
-                  onPress={() => {
-                    setSubjectId(subject.id);
-                    onToggle(chapter.id);
-                  }}
-                />
-              ))}
+              <SheetList>
+                {subject?.chapters.map((chapter) => (
+                  <SelectionRow
+                    key={chapter.id}
+                    role="checkbox"
+                    title={chapter.title[language]}
+                    subtitle={t('common.questionCount', { count: chapter.questionCount })}
+                    selected={selectedIds.includes(chapter.id)}
+                    onPress={() => {
+                      setSubjectId(subject.id);
+                      onToggle(chapter.id);
+                    }}
+                  />
+                ))}
+              </SheetList>
             </View>
           );
         }}
@@ -61,3 +69,5 @@ export function ChapterSheet({ selectedIds, onToggle, onClose }: ChapterSheetPro
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ subjects: { rowGap: 0 } });

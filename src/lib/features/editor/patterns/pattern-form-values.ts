@@ -5,6 +5,7 @@ import type {
   ExamPattern,
   PatternSection,
   QuestionSource,
+  UpdateExamRequest,
 } from '@/src/lib/api/api';
 
 /** A section as typed. A timing group is a section with its own timer and those that follow it. */
@@ -81,6 +82,14 @@ export function createPattern(storedPattern: ExamPattern, values: PatternValues)
       isOrderedBySource: section.isOrderedBySource,
     })),
   };
+}
+
+export function createExamInput(
+  storedPattern: ExamPattern,
+  values: PatternValues,
+): Omit<UpdateExamRequest, 'revision'> {
+  const { conductingBody, officialUrl } = values;
+  return { conductingBody, officialUrl, pattern: createPattern(storedPattern, values) };
 }
 
 export function listChapterIds(sources: QuestionSource[]): string[] {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useListEditorExamsQuery } from '@/src/lib/api/api';
-import { Badge } from '@/src/lib/components/badge';
 import { Banner } from '@/src/lib/components/banner';
+import { Icon } from '@/src/lib/components/icon';
 import { ListGroup, ListRow } from '@/src/lib/components/list';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenContent } from '@/src/lib/components/screen';
@@ -24,15 +24,16 @@ export function PatternListScreen(): ReactElement {
                 <ListRow
                   key={exam.id}
                   title={exam.name}
-                  subtitle={`${exam.patternYear} · ${formatTestSize(t, exam)}`}
+                  subtitle={[
+                    exam.patternYear,
+                    formatTestSize(t, exam),
+                    exam.misfitMockCount > 0 &&
+                      t('editorPatterns.misfitCount', { count: exam.misfitMockCount }),
+                  ]
+                    .filter(Boolean)
+                    .join(' · ')}
                   trailing={
-                    exam.misfitMockCount > 0 && (
-                      <Badge
-                        tone="danger"
-                        icon="alert-outline"
-                        label={String(exam.misfitMockCount)}
-                      />
-                    )
+                    exam.misfitMockCount > 0 && <Icon name="alert-outline" color="danger" />
                   }
                   onPress={() => router.push(`/editor/patterns/${exam.id}`)}
                 />

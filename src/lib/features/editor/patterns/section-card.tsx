@@ -9,6 +9,7 @@ import { PickerField } from '@/src/lib/components/select-field';
 import { Text } from '@/src/lib/components/text';
 import { formatNumber } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { WrappingRow } from '../wrapping-row';
 import { ChapterSheet } from './chapter-sheet';
 import { PatternField } from './pattern-field';
 import { listChapterIds, toggleChapter, type PatternValues } from './pattern-form-values';
@@ -26,7 +27,7 @@ interface SectionCardProps {
   onRemove: (() => void) | undefined;
 }
 
-const DIRTY = { shouldDirty: true };
+const MARK_DIRTY = { shouldDirty: true };
 
 export function SectionCard({
   index,
@@ -51,11 +52,11 @@ export function SectionCard({
         <Row>
           <Column fill>
             <Text bold>{title}</Text>
-            {maxScore !== undefined && (
-              <Text variant="caption" color="textMuted">
-                {t('editorPatterns.sectionMarks', { marks: formatNumber(maxScore) })}
-              </Text>
-            )}
+            <Text variant="caption" color="textMuted">
+              {t('editorPatterns.sectionMarks', {
+                marks: maxScore === undefined ? '–' : formatNumber(maxScore),
+              })}
+            </Text>
           </Column>
           <IconButton
             icon={isExpanded ? 'chevron-up' : 'chevron-down'}
@@ -65,19 +66,20 @@ export function SectionCard({
             onPress={() => setIsOpened(!isExpanded)}
           />
         </Row>
-        <Row align="flex-start">
+        <WrappingRow minItemWidth={76}>
           {(['questionCount', 'marksCorrect', 'marksWrong'] as const).map((field) => (
-            <Column key={field} fill>
-              <PatternField
-                name={`${path}.${field}`}
-                label={t(`editorPatterns.fields.${field}`)}
-                // A fraction needs "/", which no numeric keypad has on both platforms.
-                inputMode={field === 'questionCount' ? 'numeric' : 'text'}
-                error={hasError(field) ? t(`editorPatterns.errors.${field}`) : undefined}
-              />
-            </Column>
+            <PatternField
+              key={field}
+              name={`${path}.${field}`}
+              label={t(`editorPatterns.fields.${field}`)}
+              // A fraction needs "/", which no numeric keypad has on both platforms.
+              inputMode={field === 'questionCount' ? 'numeric' : 'text'}
+              autoCapitalize="none"
+              autoCorrect={false}
+              error={hasError(field) ? t(`editorPatterns.errors.${field}`) : undefined}
+            />
           ))}
-        </Row>
+        </WrappingRow>
         {index > 0 && (
           <SegmentedControl
             fill
@@ -87,7 +89,7 @@ export function SectionCard({
               { value: 'own', label: t('editorPatterns.ownTimer') },
               { value: 'shared', label: t('editorPatterns.sharedTimer') },
             ]}
-            onChange={(value) => setValue(`${path}.hasOwnTimer`, value === 'own', DIRTY)}
+            onChange={(value) => setValue(`${path}.hasOwnTimer`, value === 'own', MARK_DIRTY)}
           />
         )}
         {(index === 0 || section.hasOwnTimer) && (
@@ -101,8 +103,8 @@ export function SectionCard({
         {isExpanded && (
           <>
             <Divider />
-            <SectionDetails index={index} hasError={hasError} onFocus={() => setIsOpened(true)} />
-            <Row justify="space-between">
+            <SectionDetails index={index} hasError={hasError} onEdit={() => setIsOpened(true)} />
+            <Row wrap justify="space-between">
               <Button
                 variant="text"
                 icon="arrow-up"
@@ -128,11 +130,12 @@ export function SectionCard({
 function SectionDetails({
   index,
   hasError,
-  onFocus,
+  onEdit,
 }: {
   index: number;
   hasError: HasError;
-  onFocus: () => void;
+  /** Keeps the details open once an edit clears the error that opened them. */
+  onEdit: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   const { setValue } = useFormContext<PatternValues>();
@@ -148,7 +151,7 @@ function SectionDetails({
           name={`sections.${index}.${field}`}
           label={t(`editorPatterns.fields.${field}`)}
           error={hasError(field) ? t('editor.required') : undefined}
-          onFocus={onFocus}
+          onFocus={onEdit}
         />
       ))}
       <PickerField
@@ -156,14 +159,16 @@ function SectionDetails({
         valueText={t('editorPatterns.chapterCount', { count: chapterIds.length })}
         error={hasError('sources') ? t('editorPatterns.errors.sources') : undefined}
         onPress={() => {
-          onFocus();
+          onEdit();
           setIsChoosingChapters(true);
         }}
       />
       {isChoosingChapters && (
         <ChapterSheet
           selectedIds={chapterIds}
-          onToggle={(chapterId) => setValue(sourcesPath, toggleChapter(sources, chapterId), DIRTY)}
+          onToggle={(chapterId) =>
+            setValue(sourcesPath, toggleChapter(sources, chapterId), MARK_DIRTY)
+          }
           onClose={() => setIsChoosingChapters(false)}
         />
       )}

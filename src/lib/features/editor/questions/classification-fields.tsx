@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { useGetCatalogQuery, type SourceLang } from '@/src/lib/api/api';
 import { Banner } from '@/src/lib/components/banner';
 import { Card } from '@/src/lib/components/card';
-import { Column, Row } from '@/src/lib/components/layout';
+import { Column } from '@/src/lib/components/layout';
 import { SegmentedControl } from '@/src/lib/components/segmented-control';
 import { SelectField } from '@/src/lib/components/select-field';
 import { Text } from '@/src/lib/components/text';
 import { getErrorMessage } from '@/src/lib/i18n/error-message';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/src/lib/i18n/language';
+import { WrappingRow } from '../wrapping-row';
 import { useQuestionChoices, DEPENDENT_FIELDS } from './question-choices';
-import type { QuestionFormValues } from './question-form-values';
+import type { Classification, QuestionFormValues } from './question-form-values';
 
 const SOURCE_LANGUAGES: SourceLang[] = ['both', ...LANGUAGES];
 
@@ -26,13 +27,13 @@ export function ClassificationFields({
   const [subjectId, chapterId] = useWatch({ control, name: ['subjectId', 'chapterId'] });
   const choices = useQuestionChoices(subjectId, chapterId);
 
-  const renderField = (name: keyof typeof choices): ReactElement => (
+  const renderField = (name: keyof Classification): ReactElement => (
     <Controller
       control={control}
       name={name}
       rules={{ required: t('editorQuestions.chooseOne') }}
       render={({ field, fieldState }) => (
-        <SelectField
+        <SelectField<string>
           label={t(`editorQuestions.fields.${name}`)}
           placeholder={t('editor.choose')}
           choices={choices[name]}
@@ -57,10 +58,10 @@ export function ClassificationFields({
           action={{ label: t('common.retry'), onPress: () => void catalogQuery.refetch() }}
         />
       )}
-      <Row align="flex-start">
-        <Column fill>{renderField('subjectId')}</Column>
-        <Column fill>{renderField('level')}</Column>
-      </Row>
+      <WrappingRow minItemWidth={120}>
+        {renderField('subjectId')}
+        {renderField('level')}
+      </WrappingRow>
       {subjectId !== '' && renderField('chapterId')}
       {chapterId !== '' && renderField('topicId')}
       {catalogQuery.data && chapterId !== '' && choices.topicId.length === 0 && (
@@ -69,7 +70,7 @@ export function ClassificationFields({
           message={t('editorQuestions.noTopics')}
           action={{
             label: t('editorQuestions.addTopic'),
-            onPress: () => router.push('/editor/catalog'),
+            onPress: () => router.push(`/editor/catalog/${chapterId}`),
           }}
         />
       )}

@@ -11,13 +11,25 @@ import { useLanguage } from '@/src/lib/i18n/use-language';
 export const LEVELS: Level[] = ['easy', 'medium', 'hard', 'advanced'];
 export const QUESTION_STATUSES: QuestionStatus[] = ['draft', 'published', 'withdrawn'];
 
-type ChoiceName = 'subjectId' | 'chapterId' | 'topicId' | 'level';
+/** The fields that lose their value when the key's field changes. */
+export const DEPENDENT_FIELDS = {
+  subjectId: ['chapterId', 'topicId'],
+  chapterId: ['topicId'],
+  topicId: [],
+  level: [],
+  status: [],
+} as const;
 
-/** Returns the choices of each classification field, narrowed by the chosen subject and chapter. */
-export function useQuestionChoices(
-  subjectId?: string,
-  chapterId?: string,
-): Record<ChoiceName, Choice<string>[]> {
+interface QuestionChoices {
+  subjectId: Choice<string>[];
+  chapterId: Choice<string>[];
+  topicId: Choice<string>[];
+  level: Choice<Level>[];
+  status: Choice<QuestionStatus>[];
+}
+
+/** Returns the choices of each field, narrowed by the chosen subject and chapter. */
+export function useQuestionChoices(subjectId?: string, chapterId?: string): QuestionChoices {
   const { t } = useTranslation();
   const language = useLanguage();
   const subjects = useGetCatalogQuery().data?.subjects ?? [];
@@ -33,15 +45,10 @@ export function useQuestionChoices(
     subjectId: subjects.map(createChoice),
     chapterId: chapters.map(createChoice),
     topicId: topics.map(createChoice),
-    level: LEVELS.map((level) => ({ value: level, label: t(`common.levels.${level}`) })),
+    level: LEVELS.map((value) => ({ value, label: t(`common.levels.${value}`) })),
+    status: QUESTION_STATUSES.map((value) => ({
+      value,
+      label: t(`editorQuestions.status.${value}`),
+    })),
   };
 }
-
-/** The fields that lose their value when the key's field changes. */
-export const DEPENDENT_FIELDS = {
-  subjectId: ['chapterId', 'topicId'],
-  chapterId: ['topicId'],
-  topicId: [],
-  level: [],
-  status: [],
-} as const;

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CountQuestionsApiArg } from '@/src/lib/api/api';
 import { Chip, ChipRow } from '@/src/lib/components/chip';
-import { ChoiceSheet, type Choice } from '@/src/lib/components/choice-sheet';
-import { QUESTION_STATUSES, useQuestionChoices, DEPENDENT_FIELDS } from './question-choices';
-
-export type QuestionFilter = Omit<CountQuestionsApiArg, 'search'>;
+import { ChoiceSheet } from '@/src/lib/components/choice-sheet';
+import { useQuestionChoices, DEPENDENT_FIELDS } from './question-choices';
+import type { QuestionFilter } from './question-filter';
 
 const FILTER_NAMES = ['status', 'subjectId', 'chapterId', 'topicId', 'level'] as const;
 
@@ -20,13 +18,7 @@ export function QuestionFilterChips({
 }): ReactElement {
   const { t } = useTranslation();
   const [openName, setOpenName] = useState<FilterName>();
-  const choices: Record<FilterName, Choice<string>[]> = {
-    ...useQuestionChoices(filter.subjectId, filter.chapterId),
-    status: QUESTION_STATUSES.map((status) => ({
-      value: status,
-      label: t(`editorQuestions.status.${status}`),
-    })),
-  };
+  const choices = useQuestionChoices(filter.subjectId, filter.chapterId);
 
   const changeFilter = (name: FilterName, value: string | null): void => {
     const nextFilter = { ...filter, [name]: value ?? undefined };
@@ -37,6 +29,15 @@ export function QuestionFilterChips({
   return (
     <>
       <ChipRow>
+        {filter.importId !== undefined && (
+          <Chip
+            selected
+            role="checkbox"
+            trailingIcon="close"
+            label={t('editorQuestions.fromImport')}
+            onPress={() => onChange({ ...filter, importId: undefined })}
+          />
+        )}
         {FILTER_NAMES.filter((name) => choices[name].length > 0).map((name) => (
           <Chip
             key={name}

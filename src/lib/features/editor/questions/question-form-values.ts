@@ -9,6 +9,8 @@ import type {
 import { LANGUAGES, type BilingualText, type Language } from '@/src/lib/i18n/language';
 import { OPTION_LETTERS } from '../../questions/option-row';
 
+export type Table = BilingualText[][];
+
 /** Field paths equal those of the API, so that the server's error details address the fields. */
 export interface QuestionFormValues {
   subjectId: string;
@@ -16,7 +18,7 @@ export interface QuestionFormValues {
   topicId: string;
   level: Level;
   sourceLang: SourceLang;
-  stimulus: { passage: BilingualText; table: BilingualText[][] };
+  stimulus: { passage: BilingualText; table: Table };
   stem: BilingualText;
   options: BilingualText[];
   correctIndex: number;
@@ -25,6 +27,9 @@ export interface QuestionFormValues {
   editorNote: string;
 }
 
+export type Classification = Partial<
+  Pick<QuestionFormValues, 'subjectId' | 'chapterId' | 'topicId' | 'level'>
+>;
 export type QuestionControl = Control<QuestionFormValues>;
 export type QuestionInput = Omit<CreateQuestionRequest, 'clientId'>;
 
@@ -35,16 +40,29 @@ export function getSourceLanguages(sourceLang: SourceLang): readonly Language[] 
   return sourceLang === 'both' ? LANGUAGES : [sourceLang];
 }
 
-export function createFormText(text?: LocalizedText): BilingualText {
+function createFormText(text?: LocalizedText): BilingualText {
   return { hi: text?.hi ?? '', en: text?.en ?? '' };
 }
 
-export function createFormValues(question?: EditorQuestion): QuestionFormValues {
+/** Returns `table` cut or padded with empty cells to the given size. */
+export function resizeTable(table: Table, rowCount: number, columnCount: number): Table {
+  return Array.from({ length: rowCount }, (_row, rowIndex) =>
+    Array.from({ length: columnCount }, (_cell, columnIndex) =>
+      createFormText(table[rowIndex]?.[columnIndex]),
+    ),
+  );
+}
+
+/** `classification` prefills a new question. */
+export function createFormValues(
+  question: EditorQuestion | undefined,
+  classification: Classification = question ?? {},
+): QuestionFormValues {
   return {
-    subjectId: question?.subjectId ?? '',
-    chapterId: question?.chapterId ?? '',
-    topicId: question?.topicId ?? '',
-    level: question?.level ?? 'medium',
+    subjectId: classification.subjectId ?? '',
+    chapterId: classification.chapterId ?? '',
+    topicId: classification.topicId ?? '',
+    level: classification.level ?? 'medium',
     sourceLang: question?.sourceLang ?? 'both',
     stimulus: {
       passage: createFormText(question?.stimulus?.passage),

@@ -126,3 +126,71 @@ test('leaving with changes asks first', async () => {
   await press('Discard');
   expect(await screen.findByText('Stem 3')).toBeOnTheScreen();
 });
+
+test('a save whose response is lost is recognized, and is no conflict', async () => {
+  const app = await launchDraft();
+  await typeText('Question, English', 'My stem');
+  app.api.failure = 'lostResponse';
+  await press('Save');
+  app.api.failure = null;
+  await press('Try again');
+  expect(screen.getByText('Your changes are saved.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeOnTheScreen();
+});
+
+test('text typed after a lost response is saved without a conflict', async () => {
+  const app = await launchDraft();
+  await typeText('Question, English', 'My stem');
+  app.api.failure = 'lostResponse';
+  await press('Save');
+  app.api.failure = null;
+  await typeText('Question, English', 'My longer stem');
+  await press('Save');
+  expect(getFakeQuestion(app.api.state, 'q3').stem.en).toBe('My longer stem');
+});
+
+test('text typed after a lost response survives the refetch', async () => {
+  const app = await launchDraft();
+  await typeText('Question, English', 'My stem');
+  app.api.failure = 'lostResponse';
+  await press('Save');
+  app.api.failure = null;
+  await typeText('Question, English', 'My longer stem');
+  await press('Try again');
+  expect(screen.getByDisplayValue('My longer stem')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
+test('a status change does not conflict with unsaved text', async () => {
+  const app = await launchDraft();
+  await typeText('Question, English', 'My stem');
+  await press('Withdraw');
+  await press('Withdraw');
+  await press('Save');
+  expect(getFakeQuestion(app.api.state, 'q3')).toMatchObject({
+    status: 'withdrawn',
+    stem: { en: 'My stem' },
+  });
+});
+
+test('removing a table row that has text asks first', async () => {
+  await launchDraft();
+  await press('Add a table');
+  await typeText('Row 3, column 1', '450');
+  await press('Remove the last row');
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('450')).toBeOnTheScreen();
+});
+
+test('the next question starts in the same topic', async () => {
+  await launchDraft();
+  await press('New question in this topic');
+  expect(screen.getByRole('button', { name: 'Topic: Percentage change' })).toBeOnTheScreen();
+});
+
+test('a new question starts in the chapter that the list shows', async () => {
+  await launchApp('/editor/questions?chapterId=percentage', EDITOR);
+  await press('New question');
+  expect(screen.getByRole('button', { name: 'Subject: Maths' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Chapter: Percentage' })).toBeOnTheScreen();
+});

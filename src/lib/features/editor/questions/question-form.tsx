@@ -1,16 +1,15 @@
-import { useState, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
-import { router } from 'expo-router';
+import { useState, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/src/lib/components/banner';
 import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
-import { ConfirmationDialog } from '@/src/lib/components/dialog';
-import { DiscardGuard } from '@/src/lib/components/discard-guard';
 import { Row } from '@/src/lib/components/layout';
 import { ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { Sheet } from '@/src/lib/components/sheet';
-import { Heading, Text } from '@/src/lib/components/text';
+import { Heading } from '@/src/lib/components/text';
+import { ConflictDialog } from '../conflict-dialog';
+import { type FormExit, FormExitGuard } from '../form-exit-guard';
 import { BilingualField } from './bilingual-field';
 import { ClassificationFields } from './classification-fields';
 import { OptionFields } from './option-fields';
@@ -23,9 +22,8 @@ export const FORM_SKELETON_HEIGHTS = [72, 280, 300];
 
 interface QuestionFormProps extends QuestionFormOptions {
   saveLabel: string;
-  /** Once set, the form stops guarding its input and navigates to `href`. */
-  exit?: { method: 'replace' | 'dismissTo'; href: string };
-  renderHeader?: (hasChanges: boolean) => ReactNode;
+  exit?: FormExit;
+  header?: ReactNode;
   renderExtraFields?: (control: QuestionControl) => ReactNode;
   /** Offered in place of Save while nothing is changed. A defect is shown instead of calling it. */
   onPublish?: () => void;
@@ -33,29 +31,29 @@ interface QuestionFormProps extends QuestionFormOptions {
 
 /** A new question starts with its classification, and a stored one with its text. */
 export function QuestionForm({
-  question,
   saveLabel,
-  onSave,
-  refetch,
   exit,
-  renderHeader,
+  header,
   renderExtraFields,
   onPublish,
+  ...options
 }: QuestionFormProps): ReactElement {
   const { t } = useTranslation();
+  const { question } = options;
   const scrollRef = useRef<ScrollView>(null);
   const [preview, setPreview] = useState<PreviewQuestion>();
-  const { form, isOutdated, hasDefects, isConflictVisible, dismissConflict, save, showDefects } =
-    useQuestionForm({ question, onSave, refetch }, () =>
-      question ? scrollRef.current?.scrollToEnd() : scrollRef.current?.scrollTo({ y: 0 }),
-    );
+  const {
+    form,
+    isOutdated,
+    hasDefects,
+    isConflictVisible,
+    dismissConflict,
+    submitForm,
+    showDefects,
+  } = useQuestionForm(options, () =>
+    question ? scrollRef.current?.scrollToEnd() : scrollRef.current?.scrollTo({ y: 0 }),
+  );
   const { control, formState } = form;
-
-  // Navigates after the render in which `DiscardGuard` stops blocking.
-  const { method: exitMethod, href: exitHref } = exit ?? {};
-  useEffect(() => {
-    if (exitMethod && exitHref) router[exitMethod](exitHref);
-  }, [exitMethod, exitHref]);
 
   const showPreview = (): void => {
     const input = createQuestionInput(form.getValues());
@@ -72,8 +70,11 @@ export function QuestionForm({
           action={{ label: t('editorQuestions.seeTheirs'), onPress: () => setPreview(question) }}
         />
       )}
-      <ScreenContent ref={scrollRef}>
-        {renderHeader?.(formState.isDirty)}
+      <ScreenContent
+        ref={scrollRef}
+        contentContainerStyle={formState.isSubmitting && styles.locked}
+      >
+        {header}
         {!question && <ClassificationFields form={form} />}
         <StimulusFields control={control} question={question} />
         <Card>
@@ -117,33 +118,27 @@ export function QuestionForm({
               fill
               label={saveLabel}
               loading={formState.isSubmitting}
-              onPress={() => void save()}
+              onPress={() => void submitForm()}
             />
           )}
         </Row>
       </ScreenFooter>
       {preview && (
         <Sheet visible title={t('editorQuestions.preview')} onClose={() => setPreview(undefined)}>
-          <QuestionPreview
-            question={preview}
-            heading={
-              <Text variant="small" color="textMuted">
-                {t('editorQuestions.previewHint')}
-              </Text>
-            }
-          />
+          <QuestionPreview question={preview} />
         </Sheet>
       )}
-      <ConfirmationDialog
+      <ConflictDialog
         visible={isConflictVisible}
-        title={t('editor.conflict.title')}
-        message={t('editor.conflict.message')}
-        confirmLabel={t('editor.conflict.confirm')}
-        cancelLabel={t('editor.discard.cancel')}
-        onConfirm={() => void save({ overwrite: true })}
+        onOverwrite={() => void submitForm({ overwrite: true })}
         onClose={dismissConflict}
       />
-      <DiscardGuard hasChanges={formState.isDirty && !exit} />
+      <FormExitGuard hasChanges={formState.isDirty} exit={exit} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A save can close the form, which would discard anything typed while it was pending.
+  locked: { pointerEvents: 'none' },
+});

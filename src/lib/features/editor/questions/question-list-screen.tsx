@@ -1,45 +1,27 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCountQuestionsQuery } from '@/src/lib/api/api';
 import { useSearchQuestionPagesInfiniteQuery } from '@/src/lib/api/editor-endpoints';
+import { PAGED_QUERY_OPTIONS } from '@/src/lib/api/paging';
 import { Button, IconButton } from '@/src/lib/components/button';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { Column, Row } from '@/src/lib/components/layout';
 import { PagedList } from '@/src/lib/components/paged-list';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenFooter } from '@/src/lib/components/screen';
-import { SearchField } from '@/src/lib/components/search-field';
 import { Text } from '@/src/lib/components/text';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { useBackHandler } from '@/src/lib/hooks/use-back-handler';
-import { useDebouncedValue } from '@/src/lib/hooks/use-debounced-value';
 import { formatNumber } from '@/src/lib/i18n/format';
 import { MIN_TOUCH_SIZE, spacing } from '@/src/lib/theme/tokens';
+import { QuestionSearchField, useSearchParameter } from '../question-search-field';
 import { QuestionSummaryCard } from '../question-summary-card';
 import { type QuestionSelection, BulkStatusFooter } from './bulk-status-footer';
 import { QuestionBadges } from './question-badges';
-import { LEVELS, QUESTION_STATUSES } from './question-choices';
-import { type QuestionFilter, QuestionFilterChips } from './question-filter-chips';
-
-const MAX_SEARCH_LENGTH = 200;
-
-function parseFilter({
-  subjectId,
-  chapterId,
-  topicId,
-  level,
-  status,
-}: Partial<Record<keyof QuestionFilter, string>>): QuestionFilter {
-  return {
-    subjectId,
-    chapterId,
-    topicId,
-    level: LEVELS.find((candidate) => candidate === level),
-    status: QUESTION_STATUSES.find((candidate) => candidate === status),
-  };
-}
+import { parseFilter, type QuestionFilter } from './question-filter';
+import { QuestionFilterChips } from './question-filter-chips';
 
 /** The route parameters give the initial filter. */
 export function QuestionListScreen(): ReactElement {
@@ -47,9 +29,9 @@ export function QuestionListScreen(): ReactElement {
   const [filter, setFilter] = useState(parseFilter(useLocalSearchParams()));
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<QuestionSelection>();
-  const search = useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH)) || undefined;
+  const search = useSearchParameter(searchText);
   const criteria = { ...filter, search };
-  const questionsQuery = useSearchQuestionPagesInfiniteQuery(criteria);
+  const questionsQuery = useSearchQuestionPagesInfiniteQuery(criteria, PAGED_QUERY_OPTIONS);
   const { currentData: count } = useCountQuestionsQuery(criteria);
   const questions = questionsQuery.currentData?.pages.flatMap((page) => page.items) ?? [];
   const selectedCount = (selection === 'all' ? count?.matchCount : selection?.length) ?? 0;
@@ -64,7 +46,7 @@ export function QuestionListScreen(): ReactElement {
     setSearchText(nextSearchText);
     setSelection(selection && []);
   };
-  const pressQuestion = (questionId: string): void => {
+  const handleQuestionPress = (questionId: string): void => {
     if (!selectedIds) router.push(`/editor/questions/${questionId}`);
     else if (selectedIds.includes(questionId))
       setSelection(selectedIds.filter((id) => id !== questionId));
@@ -84,13 +66,10 @@ export function QuestionListScreen(): ReactElement {
 
   return (
     <Screen header={header}>
-      <View style={styles.search}>
-        <SearchField
-          label={t('editorMocks.searchCandidates')}
-          value={searchText}
-          onChangeText={(text) => changeCriteria(filter, text)}
-        />
-      </View>
+      <QuestionSearchField
+        value={searchText}
+        onChangeText={(text) => changeCriteria(filter, text)}
+      />
       <QuestionFilterChips
         filter={filter}
         onChange={(nextFilter) => changeCriteria(nextFilter, searchText)}
@@ -126,7 +105,6 @@ export function QuestionListScreen(): ReactElement {
           {() => (
             <PagedList
               query={questionsQuery}
-              keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"
               data={questions}
               keyExtractor={(question) => question.id}
@@ -135,7 +113,7 @@ export function QuestionListScreen(): ReactElement {
                   question={item}
                   isSelected={selectedIds?.includes(item.id)}
                   details={<QuestionBadges question={item} />}
-                  onPress={() => pressQuestion(item.id)}
+                  onPress={() => handleQuestionPress(item.id)}
                 />
               )}
               ListEmptyComponent={
@@ -169,7 +147,7 @@ export function QuestionListScreen(): ReactElement {
           <Button
             icon="plus"
             label={t('editorQuestions.create')}
-            onPress={() => router.push('/editor/questions/new')}
+            onPress={() => router.push({ pathname: '/editor/questions/new', params: filter })}
           />
         </ScreenFooter>
       )}
@@ -178,7 +156,6 @@ export function QuestionListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   summary: { minHeight: MIN_TOUCH_SIZE, paddingLeft: spacing.lg, paddingRight: spacing.xs },
   count: { flexShrink: 1 },
 });

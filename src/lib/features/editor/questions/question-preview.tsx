@@ -1,7 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 import type { EditorQuestion } from '@/src/lib/api/api';
 import { Row } from '@/src/lib/components/layout';
+import { Text } from '@/src/lib/components/text';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { spacing } from '@/src/lib/theme/tokens';
 import { QuestionLanguageControl } from '../../questions/question-language-control';
@@ -19,13 +21,19 @@ export function QuestionPreview({
   heading,
 }: {
   question: PreviewQuestion;
-  heading: ReactNode;
+  /** Replaces the default caption. */
+  heading?: ReactNode;
 }): ReactElement {
+  const { t } = useTranslation();
   const [language, setLanguage] = useState(useLanguage());
   return (
     <>
       <Row wrap justify="space-between" style={styles.header}>
-        {heading}
+        {heading ?? (
+          <Text variant="small" color="textMuted">
+            {t('editorQuestions.previewHint')}
+          </Text>
+        )}
         <QuestionLanguageControl
           sourceLang={question.sourceLang}
           language={language}

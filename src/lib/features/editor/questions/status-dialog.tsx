@@ -1,25 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { QuestionStatus, StatusChange } from '@/src/lib/api/api';
 import { ConfirmationDialog } from '@/src/lib/components/dialog';
 import { useSnackbar } from '@/src/lib/components/snackbar';
-import type { Language } from '@/src/lib/i18n/language';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { useEditorRequest } from '../use-editor-request';
-
-/** Describes what a status change did to the mocks; empty when it affected none. */
-export function formatMockChanges(
-  t: TFunction,
-  language: Language,
-  { replacedCount, shortMocks }: Pick<StatusChange, 'replacedCount' | 'shortMocks'>,
-): string[] {
-  const titles = shortMocks.map(({ title }) => title[language]).join(', ');
-  return [
-    replacedCount > 0 && t('editorQuestions.replaced', { count: replacedCount }),
-    shortMocks.length > 0 && t('editorQuestions.shortMocks', { titles }),
-  ].filter((sentence) => sentence !== false);
-}
+import { formatStatusChange } from './format-status-change';
 
 interface StatusDialogProps {
   status: QuestionStatus;
@@ -48,13 +34,7 @@ export function StatusDialog({
     const change = (await runRequest(sendRequest()))?.data;
     onClose();
     if (!change) return;
-    const sentences = [
-      t(`editorQuestions.change.${status}.done`, { count: change.changedCount }),
-      change.incompleteCount > 0 &&
-        t('editorQuestions.leftIncomplete', { count: change.incompleteCount }),
-      ...formatMockChanges(t, language, change),
-    ];
-    showSnackbar({ message: sentences.filter(Boolean).join(' ') });
+    showSnackbar({ message: formatStatusChange(t, language, status, change) });
     onChanged?.();
   };
 

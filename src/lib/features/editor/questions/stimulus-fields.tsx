@@ -13,8 +13,8 @@ import { useLanguage } from '@/src/lib/i18n/use-language';
 import { MIN_TOUCH_SIZE, spacing } from '@/src/lib/theme/tokens';
 import { StimulusView } from '../../questions/stimulus-view';
 import { BilingualField } from './bilingual-field';
-import type { QuestionControl } from './question-form-values';
-import { resizeTable, TableField } from './table-field';
+import { resizeTable, type QuestionControl } from './question-form-values';
+import { TableField } from './table-field';
 
 const INITIAL_TABLE_SIZE = 3;
 

@@ -3,27 +3,23 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { SourceLang } from '@/src/lib/api/api';
 import { IconButton } from '@/src/lib/components/button';
+import { DiscardDialog } from '@/src/lib/components/discard-guard';
 import { LanguageToggle } from '@/src/lib/components/language-toggle';
 import { Column, Row } from '@/src/lib/components/layout';
 import { Text } from '@/src/lib/components/text';
 import { TextField } from '@/src/lib/components/text-field';
 import type { BilingualText } from '@/src/lib/i18n/language';
 import { useLanguage } from '@/src/lib/i18n/use-language';
-import { createFormText } from './question-form-values';
+import { resizeTable, type Table } from './question-form-values';
 
 const MAX_ROW_COUNT = 50;
 const MAX_COLUMN_COUNT = 20;
 const CELL_WIDTH = 100;
 
-type Table = BilingualText[][];
+type Dimension = 'rows' | 'columns';
 
-/** Returns `table` cut or padded with empty cells to the given size. */
-export function resizeTable(table: Table, rowCount: number, columnCount: number): Table {
-  return Array.from({ length: rowCount }, (_row, rowIndex) =>
-    Array.from({ length: columnCount }, (_cell, columnIndex) =>
-      createFormText(table[rowIndex]?.[columnIndex]),
-    ),
-  );
+function countFilledCells(table: Table): number {
+  return table.flat().filter((cell) => cell.hi || cell.en).length;
 }
 
 /** A grid of inputs that shows one language at a time. */
@@ -41,6 +37,15 @@ export function TableField({
   const [preferredLanguage, setPreferredLanguage] = useState(useLanguage());
   const language = sourceLang === 'both' ? preferredLanguage : sourceLang;
   const columnCount = table[0]?.length ?? 0;
+  const [pendingResize, setPendingResize] = useState<{ dimension: Dimension; table: Table }>();
+
+  const changeSize = (dimension: Dimension, resizedTable: Table): void => {
+    if (countFilledCells(resizedTable) < countFilledCells(table)) {
+      setPendingResize({ dimension, table: resizedTable });
+    } else {
+      onChange(resizedTable);
+    }
+  };
 
   const changeCell = (changedCell: BilingualText, text: string): void =>
     onChange(
@@ -91,21 +96,33 @@ export function TableField({
           dimension="rows"
           count={table.length}
           maxCount={MAX_ROW_COUNT}
-          onChange={(count) => onChange(resizeTable(table, count, columnCount))}
+          onChange={(count) => changeSize('rows', resizeTable(table, count, columnCount))}
         />
         <SizeStepper
           dimension="columns"
           count={columnCount}
           maxCount={MAX_COLUMN_COUNT}
-          onChange={(count) => onChange(resizeTable(table, table.length, count))}
+          onChange={(count) => changeSize('columns', resizeTable(table, table.length, count))}
         />
       </Column>
+      {pendingResize && (
+        <DiscardDialog
+          visible
+          title={t(`editorQuestions.table.${pendingResize.dimension}.remove`)}
+          message={t('editorQuestions.table.shrinkMessage')}
+          onClose={() => setPendingResize(undefined)}
+          onConfirm={() => {
+            setPendingResize(undefined);
+            onChange(pendingResize.table);
+          }}
+        />
+      )}
     </>
   );
 }
 
 interface SizeStepperProps {
-  dimension: 'rows' | 'columns';
+  dimension: Dimension;
   count: number;
   maxCount: number;
   onChange: (count: number) => void;

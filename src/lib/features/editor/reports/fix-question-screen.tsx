@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import {
-  useUpdateQuestionMutation,
-  useGetReportedQuestionQuery,
-  useResolveReportsMutation,
-} from '@/src/lib/api/api';
+import { useUpdateQuestionMutation, useGetReportedQuestionQuery } from '@/src/lib/api/api';
+import { useResolveReportsMutation } from '@/src/lib/api/editor-endpoints';
 import { Banner } from '@/src/lib/components/banner';
 import { Card } from '@/src/lib/components/card';
 import { FormTextField } from '@/src/lib/components/form-text-field';
@@ -13,6 +10,7 @@ import { QueryState } from '@/src/lib/components/query-state';
 import { Screen } from '@/src/lib/components/screen';
 import { useSnackbar } from '@/src/lib/components/snackbar';
 import { TopBar } from '@/src/lib/components/top-bar';
+import { getErrorCode } from '@/src/lib/i18n/error-message';
 import { MAX_NOTE_LENGTH } from '../../reports/report-sheet';
 import { FORM_SKELETON_HEIGHTS, QuestionForm } from '../questions/question-form';
 import type { SaveQuestion } from '../questions/use-question-form';
@@ -27,15 +25,16 @@ export function FixQuestionScreen(): ReactElement {
   const [updateQuestion, update] = useUpdateQuestionMutation();
   const hasOpenReports = reportedQuery.currentData?.reportCount !== 0;
 
-  // When another editor has resolved the reports meanwhile, the typed fix can still be saved.
   const saveFix: SaveQuestion = async (question, editorNote) => {
-    if (hasOpenReports) {
+    try {
       const { resolvedCount } = await resolveReports({
         questionId,
         resolveReportsRequest: { action: 'fix', question, editorNote },
       }).unwrap();
       showSnackbar({ message: t('editorReports.fix.done', { count: resolvedCount }) });
-    } else {
+    } catch (error) {
+      if (getErrorCode(error) !== 'edit_conflict') throw error;
+      // Either no report is open, and the fix alone is saved, or this request conflicts as well.
       await updateQuestion({ id: questionId, updateQuestionRequest: question }).unwrap();
       showSnackbar({ message: t('editorQuestions.saved') });
     }
@@ -50,17 +49,17 @@ export function FixQuestionScreen(): ReactElement {
             question={question}
             saveLabel={t(hasOpenReports ? 'editorReports.fix.confirm' : 'editor.save')}
             onSave={saveFix}
-            refetch={reportedQuery.refetch}
+            fetchQuestion={async () => (await reportedQuery.refetch().unwrap()).question}
             exit={
               resolution.isSuccess || update.isSuccess
                 ? { method: 'dismissTo', href: '/editor/reports' }
                 : undefined
             }
-            renderHeader={() =>
+            header={
               hasOpenReports ? (
                 <ReportNotes reports={reports} />
               ) : (
-                <Banner tone="warning" message={t('editorReports.alreadyResolved')} />
+                <Banner tone="success" message={t('editorReports.alreadyResolved')} />
               )
             }
             renderExtraFields={(control) =>

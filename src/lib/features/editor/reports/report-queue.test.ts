@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { getFakeQuestion } from '@/dev/fake-api/routes/editor-question-routes';
 import { createFakeReport } from '@/dev/fake-api/routes/report-routes';
-import { launchApp, press, typeText, type TestApp } from '@/dev/testing/test-app';
+import { advanceTime, launchApp, press, typeText, type TestApp } from '@/dev/testing/test-app';
 
 let app: TestApp;
 
@@ -35,7 +35,6 @@ test('a fix can still be saved after another editor resolved the reports', async
   await press('Option B: Correct', 'radio');
   app.api.state.reports.length = 0;
   await press('Save and accept');
-  await press('Save mine');
   expect(getFakeQuestion(app.api.state, 'q1').correctIndex).toBe(1);
 });
 
@@ -53,4 +52,12 @@ test('a rejection needs a reply', async () => {
   await typeText('Reply', 'A is right.');
   await press('Reject and reply');
   expect(app.api.state.reports).toMatchObject([{ status: 'rejected', editorNote: 'A is right.' }]);
+});
+
+test('a resolved question leaves the queue before the queue is refetched', async () => {
+  await press('Withdraw');
+  app.api.latencyMs = 5000;
+  await press('Accept and withdraw');
+  await advanceTime(5000);
+  expect(screen.getByText('All reports are cleared')).toBeOnTheScreen();
 });

@@ -22,7 +22,6 @@ export function ReportedQuestionScreen(): ReactElement {
   const { t } = useTranslation();
   const { questionId } = useLocalSearchParams<{ questionId: string }>();
   const reportedQuery = useGetReportedQuestionQuery(questionId);
-  const [action, setAction] = useState<ResolveAction>();
   return (
     <Screen header={<TopBar title={t('editorReports.review')} />}>
       <QueryState query={reportedQuery} skeletonHeights={[28, 140, 170, 96, 52, 52]}>
@@ -49,31 +48,46 @@ export function ReportedQuestionScreen(): ReactElement {
               />
               <AuditNote record={question} />
             </ScreenContent>
-            {reportCount > 0 && (
-              <ScreenFooter>
-                <Row wrap gap="xs">
-                  <Button
-                    variant="text"
-                    label={t('editorReports.reject.action')}
-                    onPress={() => setAction('reject')}
-                  />
-                  <Button
-                    variant="text"
-                    label={t('editorQuestions.change.withdrawn.action')}
-                    onPress={() => setAction('withdraw')}
-                  />
-                  <Button
-                    icon="pencil-outline"
-                    label={t('editorReports.fix.action')}
-                    style={styles.grow}
-                    onPress={() => router.push(`/editor/reports/${questionId}/fix`)}
-                  />
-                </Row>
-              </ScreenFooter>
-            )}
+            <ScreenFooter>
+              {reportCount > 0 ? (
+                <ResolveButtons questionId={questionId} />
+              ) : (
+                <Button
+                  label={t('editorReports.backToQueue')}
+                  onPress={() => router.dismissTo('/editor/reports')}
+                />
+              )}
+            </ScreenFooter>
           </>
         )}
       </QueryState>
+    </Screen>
+  );
+}
+
+function ResolveButtons({ questionId }: { questionId: string }): ReactElement {
+  const { t } = useTranslation();
+  const [action, setAction] = useState<ResolveAction>();
+  return (
+    <>
+      <Row wrap gap="xs">
+        <Button
+          variant="text"
+          label={t('editorReports.reject.action')}
+          onPress={() => setAction('reject')}
+        />
+        <Button
+          variant="text"
+          label={t('editorQuestions.change.withdrawn.action')}
+          onPress={() => setAction('withdraw')}
+        />
+        <Button
+          icon="pencil-outline"
+          label={t('editorReports.fix.action')}
+          style={styles.grow}
+          onPress={() => router.push(`/editor/reports/${questionId}/fix`)}
+        />
+      </Row>
       {action && (
         <ResolveSheet
           questionId={questionId}
@@ -81,7 +95,7 @@ export function ReportedQuestionScreen(): ReactElement {
           onClose={() => setAction(undefined)}
         />
       )}
-    </Screen>
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useResolveReportsMutation } from '@/src/lib/api/api';
+import { useResolveReportsMutation } from '@/src/lib/api/editor-endpoints';
 import { Banner } from '@/src/lib/components/banner';
 import { Button } from '@/src/lib/components/button';
 import { FormSheet } from '@/src/lib/components/form-sheet';
@@ -12,7 +12,7 @@ import { Text } from '@/src/lib/components/text';
 import { getErrorCode, getErrorMessage } from '@/src/lib/i18n/error-message';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { MAX_NOTE_LENGTH } from '../../reports/report-sheet';
-import { formatMockChanges } from '../questions/status-dialog';
+import { formatMockChanges } from '../questions/format-status-change';
 
 export type ResolveAction = 'withdraw' | 'reject';
 

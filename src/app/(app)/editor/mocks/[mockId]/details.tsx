@@ -1,1 +1,1 @@
-export { MockDetailsScreen as default } from '@/src/lib/features/editor/mocks/mock-form-screens';
+export { MockDetailsScreen as default } from '@/src/lib/features/editor/mocks/mock-details-screen';

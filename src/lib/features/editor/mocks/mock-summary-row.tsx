@@ -1,10 +1,27 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EditorMockSummary } from '@/src/lib/api/api';
 import { Badge } from '@/src/lib/components/badge';
-import { Row } from '@/src/lib/components/layout';
+import { Column, Row } from '@/src/lib/components/layout';
+import { ValueWithSuffix } from '@/src/lib/components/statistic';
 
-export function MockBadges({ mock }: { mock: EditorMockSummary }): ReactElement {
+/** Shows `children` as a heading, with the mock's badges and its question count. */
+export function MockSummaryRow({
+  mock,
+  children,
+}: PropsWithChildren<{ mock: EditorMockSummary }>): ReactElement {
+  return (
+    <Column gap="xs">
+      <Row>
+        <Column fill>{children}</Column>
+        <ValueWithSuffix value={String(mock.questionCount)} suffix={`/ ${mock.expectedCount}`} />
+      </Row>
+      <MockBadges mock={mock} />
+    </Column>
+  );
+}
+
+function MockBadges({ mock }: { mock: EditorMockSummary }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row wrap gap="xs">
