@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/player';
 
-test('the pattern form shows totals, field errors and misfit mocks while typing', async ({
+test('the pattern form shows totals, field errors and misfit mocks without moving the field', async ({
   page,
   signIn,
 }) => {
@@ -9,9 +9,14 @@ test('the pattern form shows totals, field errors and misfit mocks while typing'
   await page.goto('/editor/patterns/agniveer-army-gd');
   const section = page.getByRole('group', { name: 'Logical Reasoning' });
 
-  await section.getByLabel('Questions', { exact: true }).fill('10');
+  const countField = section.getByLabel('Questions', { exact: true });
+  await countField.fill('10');
+  const fieldBounds = await countField.boundingBox();
   await expect(page.getByRole('group', { name: 'Total marks: 110' })).toBeVisible();
+  await getButton(page, /6 mocks do not fit/).click();
   await expect(page.getByText(/^6 mocks do not fit this pattern/)).toBeVisible();
+  await getButton(page, 'Close').click();
+  expect(await countField.boundingBox()).toEqual(fieldBounds);
 
   await section.getByLabel('Penalty').fill('one third');
   await expect(section.getByText('Like 0, 0.25 or 1/3')).toBeVisible();

@@ -40,7 +40,6 @@ test('an editor goes from a spreadsheet to a live exam that an aspirant enters',
   });
 
   await test.step('publish them in bulk', async () => {
-    await page.getByRole('searchbox').fill('tamarinds');
     await expect(page.getByText('60 questions', { exact: true })).toBeVisible();
     await getButton(page, 'Select').click();
     await getButton(page, 'Select all').click();
@@ -65,6 +64,7 @@ test('an editor goes from a spreadsheet to a live exam that an aspirant enters',
     await getButton(page, /^What is 1% of \d+ tamarinds/)
       .first()
       .click();
+    await getButton(page, 'Use this question').click();
     await expect(getButton(page, /^1 What is 1% of \d+ tamarinds/)).toBeVisible();
   });
 

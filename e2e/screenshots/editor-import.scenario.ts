@@ -40,7 +40,7 @@ test('import of 2,000 questions', async ({ page, t, capture, language }) => {
   await selectChoice(page, t('editorQuestions.fields.level'), t('common.levels.easy'));
   const commitButton = getButton(page, t('editorImport.commit', { count: 2000, number: '2,000' }));
   await expect(commitButton).toBeEnabled();
-  await capture('editor-import-valid');
+  await capture('editor-import-valid', { narrow: true });
 
   // A real commit ends too soon to capture, and its drafts would fill the other scenarios' lists.
   let progress: object = { state: 'running', rowCount: 2000, processedRowCount: 1250 };
@@ -58,10 +58,17 @@ test('import of 2,000 questions', async ({ page, t, capture, language }) => {
   await capture('editor-import-completed', { narrow: true });
 });
 
+test('an expired upload', async ({ page, t, capture }) => {
+  await page.goto('/editor/import/00000000-0000-4000-8000-000000000000');
+  await expect(page.getByText(t('editorImport.expiredTitle'))).toBeVisible();
+  await capture('editor-import-expired');
+});
+
 test('export and catalog', async ({ page, t, capture }) => {
   await page.goto('/editor/export');
   await selectChoice(page, t('editorQuestions.fields.subjectId'), /^(Maths|गणित)$/);
-  await capture('editor-export');
+  await expect(page.getByText(/\d,\d{3}/)).toBeVisible();
+  await capture('editor-export', { narrow: true });
 
   await page.goto('/editor/catalog');
   const chapterRow = getButton(page, /^(Percentage|प्रतिशत)/);

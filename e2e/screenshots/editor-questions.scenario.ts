@@ -13,6 +13,10 @@ test('the question list', async ({ page, signIn, t, capture }) => {
   await page.getByRole('checkbox').first().click();
   await capture('editor-questions-selection', { narrow: true });
 
+  await getButton(page, t('editorQuestions.change.withdrawn.action')).click();
+  await capture('editor-questions-withdraw');
+  await getButton(page, t('common.cancel')).click();
+
   await getButton(page, t('editorQuestions.endSelection')).click();
   await page.getByRole('searchbox').fill('zzzz');
   await expect(page.getByText(t('editorQuestions.emptyTitle'))).toBeVisible();
@@ -20,7 +24,10 @@ test('the question list', async ({ page, signIn, t, capture }) => {
 
   await getButton(page, t('editorQuestions.create')).click();
   await expect(getButton(page, t('editorQuestions.saveDraft'))).toBeVisible();
-  await capture('editor-questions-new');
+  await capture('editor-questions-new', { narrow: true });
+  await getButton(page, t('editorQuestions.saveDraft')).click();
+  await expect(page.getByText(t('editorQuestions.chooseTopic'))).toBeVisible();
+  await capture('editor-questions-invalid');
 });
 
 test('the question form', async ({ page, signIn, t, capture }) => {
@@ -42,7 +49,7 @@ test('the question form', async ({ page, signIn, t, capture }) => {
       name: `${t('editorQuestions.option', { letter: 'B' })}: ${t('common.correct')}`,
     })
     .click();
-  await capture('editor-questions-options');
+  await capture('editor-questions-options', { narrow: true });
 
   await getButton(page, t('editorQuestions.preview')).click();
   await expect(page.getByText(t('editorQuestions.previewHint'))).toBeInViewport();
