@@ -118,13 +118,13 @@ describe('report queue', () => {
     });
   });
 
-  it('splits the answers of the latest 1,000 attempts', async () => {
+  it('splits the answers of the latest 500 attempts', async () => {
     // The copies are older than the attempt, and have no answers.
-    await copyResult(server.database, result.id, 1005);
+    await copyResult(server.database, result.id, 505);
 
     expect((await editor.get(`/editor/reports/${questionId}`)).answerSplit).toMatchObject({
       answeredCount: 1,
-      skippedCount: 999,
+      skippedCount: 499,
     });
   });
 });

@@ -9,8 +9,8 @@ import type { ReportQueueItem } from './report-queue.schemas.js';
 
 const MAX_QUEUE_LENGTH = 100;
 
-/** Each attempt costs a random read of `answers`. This many give each share within 3 points. */
-const MAX_SPLIT_ATTEMPT_COUNT = 1000;
+/** Each attempt costs a random read of `answers`. This many give each share within 5 points. */
+const MAX_SPLIT_ATTEMPT_COUNT = 500;
 
 const isOpen = eq(reports.status, 'open');
 

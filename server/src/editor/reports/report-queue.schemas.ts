@@ -39,7 +39,7 @@ const answerSplitSchema = z
       .array(z.object({ answerCount: z.int(), percent: z.number() }))
       .describe('In the order of the current options; percent is of answeredCount.'),
   })
-  .meta({ id: 'AnswerSplit', description: 'Of the latest 1,000 scored attempts.' });
+  .meta({ id: 'AnswerSplit', description: 'Of the latest 500 scored attempts.' });
 export type AnswerSplit = z.infer<typeof answerSplitSchema>;
 
 export const reportedQuestionSchema = z
