@@ -22,6 +22,13 @@ function sendReplacement(mock, request) {
   return editor.send('POST', `/editor/mocks/${mock.id}/replace-question`, request);
 }
 
+it('lists a question of a mock as the search does', async () => {
+  const mock = await createMock(server);
+  const [question] = (await editor.getMock(mock.id)).sections[0].questions;
+
+  expect((await editor.get(`/editor/questions?search=${question.id}`)).items).toEqual([question]);
+});
+
 it('creates one mock for a repeated clientId', async () => {
   const { examId } = await createMock(server);
   const request = { examId, isFree: true, isReserved: false, clientId: randomUUID() };

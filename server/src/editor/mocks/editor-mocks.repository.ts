@@ -2,10 +2,12 @@ import { and, eq, getTableColumns, isNull, notInArray, or, sql, type SQL } from 
 import type { Executor } from '../../database/database.js';
 import { attempts } from '../../database/schema/attempts.js';
 import {
+  chapters,
   exams,
   mockQuestions,
   mockTests,
   questions,
+  questionVersions,
   topics,
 } from '../../database/schema/content.js';
 import { liveExams } from '../../database/schema/live.js';
@@ -17,7 +19,10 @@ import {
   type MockWithPattern,
 } from '../../mocks/mocks.repository.js';
 import type { MockCandidate } from '../../mocks/select-mock-questions.js';
+import type { SourceLang } from '../../questions/question-content.js';
+import { isCurrentVersion, stemColumn } from '../../questions/questions.repository.js';
 import { selectEditorName } from '../editor-name.js';
+import type { QuestionSummary } from '../questions/editor-questions.schemas.js';
 
 export interface EditorMockRow extends MockWithPattern, MockWithCounts {
   examShortName: string;
@@ -85,6 +90,35 @@ export function listMockSlots(executor: Executor, mockId: string): Promise<MockS
     .orderBy(mockQuestions.position);
 }
 
+export function listMockQuestions(
+  executor: Executor,
+  mockId: string,
+): Promise<(QuestionSummary & { sectionId: string })[]> {
+  const { id, level, status, updatedAt } = questions;
+  return executor
+    .select({
+      id,
+      level,
+      status,
+      updatedAt,
+      sectionId: mockQuestions.sectionId,
+      stem: stemColumn,
+      sourceLang: sql<SourceLang>`${questionVersions.content} ->> 'sourceLang'`,
+      chapterTitle: chapters.title,
+      topicTitle: topics.title,
+      isReserved: sql<boolean>`${questions.reservedMockId} is not null`,
+      // A mock holds only published questions, so their content need not be read and checked.
+      isComplete: sql<boolean>`true`,
+    })
+    .from(mockQuestions)
+    .innerJoin(questions, eq(id, mockQuestions.questionId))
+    .innerJoin(questionVersions, isCurrentVersion)
+    .innerJoin(topics, eq(topics.id, questions.topicId))
+    .innerJoin(chapters, eq(chapters.id, topics.chapterId))
+    .where(eq(mockQuestions.mockId, mockId))
+    .orderBy(mockQuestions.position);
+}
+
 /** Makes `slots` the questions of the mock, and moves its reservation to them. */
 export async function storeMockSlots(
   transaction: Executor,
@@ -140,7 +174,7 @@ export async function reserveMockQuestions(transaction: Executor, mockId: string
     .where(and(matchMockQuestions(mockId), isNull(questions.reservedMockId)));
 }
 
-export function matchMockQuestions(mockId: string): SQL {
+function matchMockQuestions(mockId: string): SQL {
   return sql`${questions.id} in (select question_id from mock_questions where mock_id = ${mockId})`;
 }
 

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
-import { keyBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { Database, Executor } from '../../database/database.js';
 import { InjectDatabase } from '../../database/database.module.js';
@@ -12,15 +11,15 @@ import { EditRunner, type EditContext } from '../edit-runner.js';
 import { getPatternDuration } from '../live/live-window.js';
 import { getEditorExam } from '../patterns/patterns.repository.js';
 import type { QuestionPage } from '../questions/editor-questions.schemas.js';
-import { listQuestionSummaries, searchQuestions } from '../questions/question-search.repository.js';
+import { searchQuestions } from '../questions/question-search.repository.js';
 import { fillMock, replaceInMock, saveComposition } from './compose-mock.js';
 import {
   canDeleteMock,
   countExposedQuestions,
   getEditorMock,
   listEditorMocks,
+  listMockQuestions,
   listMockSlots,
-  matchMockQuestions,
   storeMockSlots,
   updateMock,
   type EditorMockRow,
@@ -196,9 +195,7 @@ async function replaceWithCandidate(
 
 async function loadMockView(transaction: Executor, mockId: string): Promise<EditorMock> {
   const mock = await getEditorMock(transaction, mockId);
-  const slots = await listMockSlots(transaction, mockId);
-  const summaries = await listQuestionSummaries(transaction, matchMockQuestions(mockId));
-  const summariesById = keyBy(summaries, (question) => question.id);
+  const mockQuestions = await listMockQuestions(transaction, mockId);
   return {
     ...mock,
     ...createMockSummary(mock),
@@ -210,9 +207,7 @@ async function loadMockView(transaction: Executor, mockId: string): Promise<Edit
       title,
       shortTitle,
       expectedCount: questionCount,
-      questions: slots
-        .filter((slot) => slot.sectionId === id)
-        .map((slot) => summariesById[slot.id]),
+      questions: mockQuestions.filter((question) => question.sectionId === id),
     })),
   };
 }

@@ -51,6 +51,7 @@ export const questionSummarySchema = z
     updatedAt: timestampOutputSchema,
   })
   .meta({ id: 'QuestionSummary' });
+export type QuestionSummary = z.input<typeof questionSummarySchema>;
 
 export const questionPageSchema = z
   .object({

@@ -94,10 +94,7 @@ async function findPageIds(
 }
 
 /** Returns the questions that match `condition`, last changed first. */
-export async function listQuestionSummaries(
-  executor: Executor,
-  condition: SQL,
-): Promise<QuestionRow[]> {
+async function listQuestionSummaries(executor: Executor, condition: SQL): Promise<QuestionRow[]> {
   const { id, externalId, groupId, topicId, level, status, version, revision, updatedAt } =
     questions;
   const rows = await executor
