@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/lib/components/button';
+import { ButtonRow } from '@/src/lib/components/button-row';
 import { Row } from '@/src/lib/components/layout';
 import { Sheet } from '@/src/lib/components/sheet';
 import { Text } from '@/src/lib/components/text';
@@ -91,12 +92,12 @@ export function PaletteSheet({
           );
         })}
       </NumberGrid>
-      <Row align="stretch">
+      <ButtonRow>
         <Button fill variant="secondary" label={t('attempt.submitTest')} onPress={onSubmit} />
         {onFinishGroup && (
           <Button fill label={t('attempt.finishSection')} onPress={onFinishGroup} />
         )}
-      </Row>
+      </ButtonRow>
     </Sheet>
   );
 }

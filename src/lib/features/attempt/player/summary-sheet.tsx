@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/lib/components/button';
+import { ButtonRow } from '@/src/lib/components/button-row';
 import { DataTable } from '@/src/lib/components/data-table';
-import { Row } from '@/src/lib/components/layout';
 import { Sheet } from '@/src/lib/components/sheet';
 import { Text } from '@/src/lib/components/text';
 import { useLanguage } from '@/src/lib/i18n/use-language';
@@ -75,10 +75,10 @@ export function SummarySheet({
       <Text variant="small" color="textMuted">
         {message}
       </Text>
-      <Row align="stretch">
+      <ButtonRow>
         <Button fill variant="secondary" label={t('attempt.keepGoing')} onPress={onClose} />
         <Button fill label={confirmLabel} onPress={onConfirm} />
-      </Row>
+      </ButtonRow>
     </Sheet>
   );
 }
