@@ -84,7 +84,7 @@ test('acceptance 5: five answers given offline reach the server with their clien
 
   await context.setOffline(true);
   await answerQuestions(page, t, [0, 1, 2, 3, 0]);
-  await expect(page.getByText('No connection. Keep going')).toBeVisible();
+  await expect(page.getByText(t('attempt.offline'))).toBeVisible();
   expect((await getOpenAttempt(user)).answers).toEqual([]);
   await context.setOffline(false);
 

@@ -7,6 +7,7 @@ import { Column } from '@/src/lib/components/layout';
 import { Text } from '@/src/lib/components/text';
 import { useRemainingMs, useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { DAY_MS, formatTimer, HOUR_MS } from '@/src/lib/i18n/format';
+import { useTheme } from '@/src/lib/theme/theme';
 import type { ColorName } from '@/src/lib/theme/tokens';
 import { useLivePhase } from './live-phase';
 
@@ -37,13 +38,14 @@ export function Countdown({
   inverse = false,
 }: CountdownProps): ReactElement {
   const { t } = useTranslation();
+  const compactAlignment = useTheme().hasLargeText ? 'flex-start' : 'flex-end';
   const time = useServerTimeSelector((timeMs) => formatCountdown(t, Date.parse(endsAt) - timeMs));
   return (
     <Column
       accessible
       role="timer"
       aria-label={`${label} ${time}`}
-      align={large ? 'center' : 'flex-end'}
+      align={large ? 'center' : compactAlignment}
       style={!large && styles.compact}
     >
       <Text

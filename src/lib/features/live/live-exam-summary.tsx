@@ -8,6 +8,7 @@ import { Text } from '@/src/lib/components/text';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { formatDateTime } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { useTheme } from '@/src/lib/theme/theme';
 import { formatTestSize } from '../mocks/format-test-size';
 import { ExamCountdown } from './countdown';
 import { useLivePhase } from './live-phase';
@@ -16,6 +17,7 @@ import { useLivePhase } from './live-phase';
 export function LiveExamSummary({ exam }: { exam: LiveExam }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { hasLargeText } = useTheme();
   const isUpcoming = useLivePhase(exam) === 'upcoming';
   const startTime = useServerTimeSelector((timeMs) => formatDateTime(t, exam.startsAt, timeMs));
   return (
@@ -33,8 +35,8 @@ export function LiveExamSummary({ exam }: { exam: LiveExam }): ReactElement {
         </Row>
         {exam.isRegistered && isUpcoming && <Badge tone="success" label={t('live.registered')} />}
       </Row>
-      <Row>
-        <Column fill>
+      <Row wrap={hasLargeText}>
+        <Column fill={!hasLargeText} style={hasLargeText && styles.fullWidth}>
           <Text bold>{exam.title[language]}</Text>
           <Text variant="small" color="textMuted">
             {formatTestSize(t, exam)}
@@ -46,4 +48,4 @@ export function LiveExamSummary({ exam }: { exam: LiveExam }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, fullWidth: { width: '100%' } });

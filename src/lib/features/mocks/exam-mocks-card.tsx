@@ -33,7 +33,7 @@ export function ExamMocksCard({ examName, mocks, isSelected }: ExamMocksCardProp
   return (
     <ListGroup>
       <Column gap="sm" style={styles.header}>
-        <Row wrap justify="space-between" gap="xs">
+        <Row wrap justify="space-between">
           <Heading style={styles.title}>{examName ?? t('mocks.tab')}</Heading>
           <Text variant="small" color="textMuted">
             {progressLabel}

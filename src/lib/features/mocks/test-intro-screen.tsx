@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetMockQuery, type MockDetail } from '@/src/lib/api/api';
 import { Banner } from '@/src/lib/components/banner';
 import { Button } from '@/src/lib/components/button';
-import { Row } from '@/src/lib/components/layout';
+import { ButtonRow } from '@/src/lib/components/button-row';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { TopBar } from '@/src/lib/components/top-bar';
@@ -57,7 +57,7 @@ function TestIntro({ mock }: { mock: MockDetail }): ReactElement {
         <TestFormatView format={mock.format} setup={setup} onChangeSetup={setSetup} />
       </ScreenContent>
       <ScreenFooter>
-        <Row align="stretch">
+        <ButtonRow>
           {lastResult && (
             <Button
               fill
@@ -67,7 +67,7 @@ function TestIntro({ mock }: { mock: MockDetail }): ReactElement {
             />
           )}
           <StartMockButton mock={mock} setup={setup} />
-        </Row>
+        </ButtonRow>
       </ScreenFooter>
     </>
   );

@@ -6,6 +6,7 @@ import { Column, Row } from '@/src/lib/components/layout';
 import { Heading, Text } from '@/src/lib/components/text';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { formatDateTime } from '@/src/lib/i18n/format';
+import { useTheme } from '@/src/lib/theme/theme';
 import { getResultTimestamp } from './result-timestamp';
 
 const MIN_HIGH_SCORE_SHARE = 0.75;
@@ -22,6 +23,7 @@ export function getVerdict(score: number, maxScore: number): keyof typeof verdic
 /** An illustrated verdict on the score, with the date of the attempt. */
 export function ResultHeadline({ result }: { result: ScoredResult }): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const verdict = getVerdict(result.score, result.maxScore);
   const dateTime = useServerTimeSelector((timeMs) =>
     formatDateTime(t, getResultTimestamp(result), timeMs),
@@ -34,7 +36,7 @@ export function ResultHeadline({ result }: { result: ScoredResult }): ReactEleme
           {dateTime}
         </Text>
       </Column>
-      <Illustration name={verdictIllustrations[verdict]} width={72} />
+      {!hasLargeText && <Illustration name={verdictIllustrations[verdict]} width={72} />}
     </Row>
   );
 }

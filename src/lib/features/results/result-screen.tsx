@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useGetResultQuery, type ScoredResult } from '@/src/lib/api/api';
 import { Button } from '@/src/lib/components/button';
-import { Row } from '@/src/lib/components/layout';
+import { ButtonRow } from '@/src/lib/components/button-row';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { TopBar } from '@/src/lib/components/top-bar';
@@ -78,14 +78,14 @@ function ScoredResultView({
         <ResultInsightCard result={result} />
       </ScreenContent>
       <ScreenFooter>
-        <Row align="stretch">
+        <ButtonRow>
           <RetryMistakesButton result={result} />
           <Button
             fill
             label={t('results.viewSolutions')}
             onPress={() => router.push(`/result/${result.id}/solutions`)}
           />
-        </Row>
+        </ButtonRow>
       </ScreenFooter>
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { ScoredResult } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
@@ -8,13 +8,12 @@ import { ProgressRing } from '@/src/lib/components/progress';
 import { Statistic, ValueWithSuffix } from '@/src/lib/components/statistic';
 import { Text } from '@/src/lib/components/text';
 import { formatDuration, formatNumber, formatPercent } from '@/src/lib/i18n/format';
+import { useTheme } from '@/src/lib/theme/theme';
 import { spacing } from '@/src/lib/theme/tokens';
 import { ResultHeadline } from './result-headline';
 
 /** A longer score does not fit inside the ring at display size. */
 const MAX_DISPLAY_SCORE_LENGTH = 4;
-/** Below this width, measured in font-scaled dp, four labels do not fit in one row. */
-const MIN_SINGLE_ROW_WIDTH = 260;
 
 export function ScoreCard({ result }: { result: ScoredResult }): ReactElement {
   const { t } = useTranslation();
@@ -65,8 +64,8 @@ export function ScoreCard({ result }: { result: ScoredResult }): ReactElement {
 
 function OutcomeFigures({ result }: { result: ScoredResult }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const pairStyle = width / fontScale >= MIN_SINGLE_ROW_WIDTH ? styles.halfRow : styles.fullRow;
+  const { hasLargeText } = useTheme();
+  const pairStyle = hasLargeText ? styles.fullRow : styles.halfRow;
   return (
     <Row wrap gap="xs" align="flex-start">
       <Row gap="xs" align="flex-start" style={pairStyle}>

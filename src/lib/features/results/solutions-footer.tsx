@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/src/lib/components/button';
 import { Row } from '@/src/lib/components/layout';
 import { ScreenFooter } from '@/src/lib/components/screen';
 import { navigateBack } from '@/src/lib/components/top-bar';
-
-/** Below this width, measured in font-scaled dp, the row has no room for the Previous label. */
-const MIN_LABELLED_WIDTH = 300;
+import { useTheme } from '@/src/lib/theme/theme';
 
 interface SolutionsFooterProps {
   index: number;
@@ -26,15 +23,15 @@ export function SolutionsFooter({
   onOpenJumpSheet,
 }: SolutionsFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { hasLargeText } = useTheme();
   const previousProps = { label: t('common.previous'), disabled: !onPrevious, onPress: onPrevious };
   return (
     <ScreenFooter>
       <Row gap="xs">
-        {width / fontScale >= MIN_LABELLED_WIDTH ? (
-          <Button fill variant="secondary" {...previousProps} />
-        ) : (
+        {hasLargeText ? (
           <IconButton icon="arrow-left" color="primary" {...previousProps} />
+        ) : (
+          <Button fill variant="secondary" {...previousProps} />
         )}
         <Button
           variant="text"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useGetProfileQuery } from '@/src/lib/api/api';
 import { Card } from '@/src/lib/components/card';
@@ -11,14 +11,10 @@ import { useTheme } from '@/src/lib/theme/theme';
 import { spacing } from '@/src/lib/theme/tokens';
 import type { PaywallReason } from './use-paywall';
 
-/** Below this width, measured in font-scaled dp, the text needs the whole card. */
-const MIN_ILLUSTRATED_WIDTH = 300;
-
 /** States what a subscription gives, with the current one's expiry or the reason for the visit. */
 export function PaywallHero({ reason }: { reason: PaywallReason | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { colors, hasLargeText } = useTheme();
   const { active, expiresAt } = useGetProfileQuery().data?.entitlement ?? {};
   const message = expiresAt
     ? t(active ? 'subscription.extendHint' : 'subscription.endedOn', {
@@ -29,16 +25,14 @@ export function PaywallHero({ reason }: { reason: PaywallReason | undefined }): 
   return (
     <Card style={[styles.card, { backgroundColor: colors.primary }]}>
       <Column fill>
-        <Heading variant="title" color="onPrimary">
+        <Heading variant={hasLargeText ? 'large' : 'title'} color="onPrimary">
           {t(active ? 'subscription.successTitle' : 'subscription.headline')}
         </Heading>
         <Text variant="small" color="onPrimary">
           {message}
         </Text>
       </Column>
-      {width / fontScale >= MIN_ILLUSTRATED_WIDTH && (
-        <Illustration name="bubbleGrid" width={88} color="onPrimary" />
-      )}
+      {!hasLargeText && <Illustration name="bubbleGrid" width={88} color="onPrimary" />}
     </Card>
   );
 }

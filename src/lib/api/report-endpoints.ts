@@ -1,1 +1,0 @@
-export { useListReportPagesInfiniteQuery } from './paged-endpoints';
