@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, isConnectivityError } from '../i18n/error-message';
+import { getErrorCode, getErrorMessage, isConnectivityError } from '../i18n/error-message';
 import { Banner } from './banner';
 import { EmptyState } from './empty-state';
 import { ScreenContent } from './screen';
 import { SkeletonList } from './skeleton';
+import { navigateBack } from './top-bar';
 
 const DEFAULT_SKELETON_HEIGHTS = [120, 72, 72, 72];
 
@@ -69,6 +70,17 @@ export function ErrorState({
   onRetry: () => unknown;
 }): ReactElement {
   const { t } = useTranslation();
+  if (getErrorCode(error) === 'not_found') {
+    return (
+      <ScreenContent>
+        <EmptyState
+          illustration="search"
+          title={t('errors.not_found')}
+          action={{ label: t('common.goBack'), onPress: navigateBack }}
+        />
+      </ScreenContent>
+    );
+  }
   const isOffline = isConnectivityError(error);
   return (
     <ScreenContent>

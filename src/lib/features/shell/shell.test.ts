@@ -49,6 +49,16 @@ test.each([
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
+test('a link to something that was removed offers a way back and no retry', async () => {
+  await launchApp('/live/unknown');
+  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).toBeNull();
+
+  await press('Go back');
+
+  expect(screen.getByText('Free mocks')).toBeOnTheScreen();
+});
+
 test('the chosen colour scheme also applies to what the system draws', async () => {
   const app = await launchApp();
 
