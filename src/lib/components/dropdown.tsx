@@ -4,10 +4,11 @@ import * as DropdownMenu from '@rn-primitives/dropdown-menu';
 import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/tokens';
 import type { Choice } from './choice-sheet';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Divider } from './layout';
 import { ModalScope } from './overlay';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface DropdownProps<Value> {
   /** The accessible name of the trigger, without the selected value. */
@@ -30,25 +31,21 @@ export function Dropdown<Value extends string>({
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const selectedLabel = choices.find((choice) => choice.value === value)?.label ?? label;
-  const ripple = { color: colors.ripple };
   return (
     <DropdownMenu.Root style={styles.shrink}>
-      <DropdownMenu.Trigger
-        role="button"
-        aria-label={`${label}: ${selectedLabel}`}
-        android_ripple={ripple}
-        style={styles.trigger}
-      >
-        <Text
-          variant="large"
-          bold
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
-          style={styles.shrink}
-        >
-          {selectedLabel}
-        </Text>
-        <Icon name="menu-down" />
+      <DropdownMenu.Trigger asChild>
+        <Touchable aria-label={`${label}: ${selectedLabel}`} style={styles.trigger}>
+          <Text
+            variant="large"
+            bold
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.shrink}
+          >
+            {selectedLabel}
+          </Text>
+          <Icon name="menu-down" />
+        </Touchable>
       </DropdownMenu.Trigger>
       <DropdownMenu.Portal>
         <DropdownMenu.Overlay accessible={false} style={StyleSheet.absoluteFill}>
@@ -66,39 +63,41 @@ export function Dropdown<Value extends string>({
             <ModalScope />
             <ScrollView>
               {choices.map((choice) => (
-                <DropdownMenu.Item
+                <MenuItem
                   key={choice.value}
-                  accessibilityState={{ selected: choice.value === value }}
-                  android_ripple={ripple}
+                  label={choice.label}
+                  isSelected={choice.value === value}
                   onPress={() => onChange(choice.value)}
-                  style={styles.item}
-                >
-                  <Text
-                    bold={choice.value === value}
-                    color={choice.value === value ? 'primary' : 'text'}
-                    style={styles.shrink}
-                  >
-                    {choice.label}
-                  </Text>
-                  {choice.value === value && <Icon name="check" size={20} color="primary" />}
-                </DropdownMenu.Item>
+                />
               ))}
               <Divider />
-              <DropdownMenu.Item
-                android_ripple={ripple}
-                onPress={action.onPress}
-                style={styles.item}
-              >
-                <Text color="textMuted" style={styles.shrink}>
-                  {action.label}
-                </Text>
-                <Icon name="chevron-right" size={20} color="textMuted" />
-              </DropdownMenu.Item>
+              <MenuItem {...action} icon="chevron-right" />
             </ScrollView>
           </DropdownMenu.Content>
         </DropdownMenu.Overlay>
       </DropdownMenu.Portal>
     </DropdownMenu.Root>
+  );
+}
+
+interface MenuItemProps {
+  label: string;
+  icon?: IconName;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+function MenuItem({ label, icon, isSelected = false, onPress }: MenuItemProps): ReactElement {
+  return (
+    <DropdownMenu.Item asChild onPress={onPress}>
+      <Touchable role="menuitem" accessibilityState={{ selected: isSelected }} style={styles.item}>
+        <Text bold={isSelected} color={isSelected ? 'primary' : 'text'} style={styles.shrink}>
+          {label}
+        </Text>
+        {isSelected && <Icon name="check" size={20} color="primary" />}
+        {icon && <Icon name={icon} size={20} color="textMuted" />}
+      </Touchable>
+    </DropdownMenu.Item>
   );
 }
 
@@ -110,6 +109,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingLeft: spacing.md,
+    borderRadius: radii.md,
   },
   menu: {
     width: 256,
