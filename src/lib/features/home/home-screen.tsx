@@ -23,7 +23,7 @@ export function HomeScreen(): ReactElement {
     <TabScreen>
       <QueryState
         query={{ ...profileQuery, refetch: refreshCards }}
-        skeletonHeights={[164, 104, 80, 32, 188]}
+        skeletonHeights={[164, 104, 80, 32, 192]}
       >
         {(profile) => (
           <ScreenContent onRefresh={refreshCards}>

@@ -28,7 +28,7 @@ export function RecentResults(): ReactElement {
         />
       </>
     ) : (
-      <Skeleton height={180} />
+      <Skeleton height={192} />
     );
   }
   const hasNoMock =

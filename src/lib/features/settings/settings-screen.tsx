@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactElement {
             action={{ label: t('common.retry'), onPress: () => void refetch() }}
           />
         )}
-        {!profile && !error && <Skeleton height={126} />}
+        {!profile && !error && <Skeleton height={130} />}
         {profile && (
           <ListGroup>
             <ProfileRow profile={profile} />
