@@ -17,6 +17,21 @@ const variants = {
 
 export type ButtonVariant = keyof typeof variants;
 
+interface ButtonColors {
+  foreground: ColorName;
+  background: ColorName | null;
+  border: ColorName | null;
+}
+
+/** A disabled label can be an instruction, so it turns grey and keeps its contrast. */
+function getDisabledColors({ background, border }: ButtonColors): ButtonColors {
+  return {
+    foreground: 'textMuted',
+    background: background && 'border',
+    border: border && 'border',
+  };
+}
+
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: ButtonVariant;
@@ -39,8 +54,10 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { foreground, background, border } = variants[variant];
   const isText = variant === 'text';
+  const { foreground, background, border } = disabled
+    ? getDisabledColors(variants[variant])
+    : variants[variant];
   return (
     <Touchable
       aria-label={label}
@@ -54,7 +71,6 @@ export function Button({
         },
         isText && styles.textButton,
         fill && styles.fill,
-        disabled && styles.disabled,
         style,
       ]}
       {...props}

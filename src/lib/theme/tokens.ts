@@ -55,7 +55,7 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radii = { md: 8, lg: 16, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
 export const FADE_DURATION_MS = 120;
