@@ -23,6 +23,7 @@ for (const [title, text, textStyle, boxStyle, expectedDefect] of [
   ['a mark above the line', 'र्कीं', 'line-height: 30px', '', 'is clipped'],
   ['a mark below the line', 'ट्टू', 'line-height: 32px', '', 'is clipped'],
   ['text taller than its box', 'Rank', '', 'height: 20px; overflow: hidden', 'is clipped'],
+  ['text wider than its parent', 'Rank', 'width: 99px', 'width: 40px', 'is clipped'],
   ['text beyond the screen', 'Rank', 'margin-left: 330px; width: 99px', '', 'runs off the screen'],
   ['a split word', 'Rank', 'width: 40px; overflow-wrap: anywhere', '', 'breaks across lines'],
 ]) {

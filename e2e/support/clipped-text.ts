@@ -25,17 +25,19 @@ function inspectWords(): string[] {
   }
 
   function findOverflow(ink: DOMRect, textElement: Element): string | undefined {
+    // On a phone, only a negative margin lets a text be wider than its parent.
+    const hasNegativeMargin = parseFloat(getComputedStyle(textElement).marginLeft) < 0;
+    const widthLimit = hasNegativeMargin ? null : textElement.parentElement;
     for (const { start, end, overflow } of AXES) {
       const exceeds = (box: DOMRect): boolean =>
         ink[start] < box[start] - TOLERANCE_PX || ink[end] > box[end] + TOLERANCE_PX;
       for (let element: Element | null = textElement; element; element = element.parentElement) {
         const style = getComputedStyle(element);
         if (['auto', 'scroll'].includes(style[overflow])) break;
-        // Android clips a text to its own bounds, whatever its `overflow`, and limits its width to
-        // that of its parent.
+        // Android clips a text to its own bounds, whatever its `overflow`.
         const isBoundary =
           element === textElement ||
-          (element === textElement.parentElement && start === 'left') ||
+          (element === widthLimit && start === 'left') ||
           style[overflow] !== 'visible' ||
           style.backgroundColor !== 'rgba(0, 0, 0, 0)';
         if (isBoundary && exceeds(element.getBoundingClientRect())) {
