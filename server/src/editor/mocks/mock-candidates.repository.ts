@@ -25,10 +25,14 @@ export function matchCandidates(mock: EditorMockRow, sources: QuestionSource[]):
       and(inArray(topics.chapterId, chapterIds), topicIds && inArray(topics.id, topicIds)),
     ),
   );
-  const isBlockingMock = mock.isReserved ? sql`true` : sql`mock_id = ${mock.id}`;
+  // `not in` hashes the mock's questions. With `not exists`, PostgreSQL estimates one row for a new
+  // mock and compares every candidate with each of its questions.
+  const isUnused = mock.isReserved
+    ? sql`not exists (select from mock_questions where question_id = questions.id)`
+    : sql`${questions.id} not in (select question_id from mock_questions where mock_id = ${mock.id})`;
   return sql`${isAvailable}
     and ${questions.topicId} in (select topics.id from topics where ${isInSources ?? sql`false`})
-    and not exists (select from mock_questions where question_id = questions.id and ${isBlockingMock})`;
+    and ${isUnused}`;
 }
 
 /** Returns a sample, fixed by `seed`, of the questions that may enter `mock`. */
