@@ -3,6 +3,7 @@ import type { EditorQuestion } from '@/src/lib/api/generated-endpoints';
 import { expectAccessible } from './support/accessibility';
 import { callApi, createUser } from './support/backend';
 import { expect, test } from './support/fixtures';
+import { selectChoice } from './support/import';
 import { getButton } from './support/player';
 
 async function fillField(page: Page, name: string, text: string): Promise<void> {
@@ -16,10 +17,8 @@ test('an editor writes a question, survives a concurrent edit, publishes it and 
   await signIn({ isEditor: true });
   await page.goto('/editor/questions');
   await getButton(page, 'New question').click();
-  for (const label of ['Subject', 'Chapter', 'Topic']) {
-    await getButton(page, `${label}: Choose`).click();
-    await page.getByRole('dialog').getByRole('radio').first().click();
-  }
+  await selectChoice(page, 'Subject', 'Maths');
+  await selectChoice(page, 'Chapter', 'Percentage');
   await page.getByRole('radio', { name: 'English' }).click();
   await getButton(page, 'Add a table').click();
   await fillField(page, 'Row 1, column 1', 'Quinces');

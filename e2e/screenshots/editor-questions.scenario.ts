@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/player';
 
 test('the question list', async ({ page, signIn, t, capture }) => {
-  await signIn({ isEditor: true });
+  await signIn({ isEditor: true, displayName: 'Editor' });
   await page.goto('/editor/questions?chapterId=percentage');
   await expect(getButton(page, t('editorQuestions.select'))).toBeVisible();
   await capture('editor-questions');
@@ -25,13 +25,14 @@ test('the question list', async ({ page, signIn, t, capture }) => {
   await getButton(page, t('editorQuestions.create')).click();
   await expect(getButton(page, t('editorQuestions.saveDraft'))).toBeVisible();
   await capture('editor-questions-new', { narrow: true });
+  await page.goto('/editor/questions/new');
   await getButton(page, t('editorQuestions.saveDraft')).click();
   await expect(page.getByText(t('editorQuestions.chooseTopic'))).toBeVisible();
   await capture('editor-questions-invalid');
 });
 
 test('the question form', async ({ page, signIn, t, capture }) => {
-  const editor = await signIn({ isEditor: true });
+  const editor = await signIn({ isEditor: true, displayName: 'Editor' });
   const { items } = await callApi<QuestionPage>(
     editor,
     'GET',

@@ -1,4 +1,5 @@
 import type { EditorLiveExam, EditorMock } from '@/src/lib/api/generated-endpoints';
+import { DAY_MS, getIstDayStartMs, HOUR_MS } from '@/src/lib/i18n/format';
 import { callApi, callControl, type TestUser } from '../support/backend';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/player';
@@ -6,7 +7,7 @@ import { getButton } from '../support/player';
 let editor: TestUser;
 
 test.beforeEach(async ({ signIn }) => {
-  editor = await signIn({ isEditor: true });
+  editor = await signIn({ isEditor: true, displayName: 'Editor' });
 });
 
 test('editor home and patterns', async ({ page, t, capture }) => {
@@ -114,7 +115,8 @@ test('empty lists', async ({ page, t, capture }) => {
 });
 
 test('editor live exams', async ({ page, t, capture }) => {
-  const startsAt = '2035-01-07T13:30:00.000Z';
+  const { now } = await callControl<{ now: string }>('POST', '/clock', {});
+  const startsAt = new Date(getIstDayStartMs(now) + 2 * DAY_MS + 19 * HOUR_MS).toISOString();
   const liveExam = await callControl<{ id: string }>('POST', '/live-exams', { startsAt });
   await page.goto('/editor/live');
   await expect(getButton(page, t('editorLive.reschedule')).first()).toBeVisible();

@@ -5,13 +5,13 @@ import { useGetEditorOverviewQuery, type EditorOverview } from '@/src/lib/api/ap
 import { Badge } from '@/src/lib/components/badge';
 import { Card } from '@/src/lib/components/card';
 import { IconTile, type IconName } from '@/src/lib/components/icon';
+import { Row } from '@/src/lib/components/layout';
 import { ListGroup, ListRow, SectionHeader } from '@/src/lib/components/list';
 import { QueryState } from '@/src/lib/components/query-state';
 import { Screen, ScreenContent } from '@/src/lib/components/screen';
 import { Statistic } from '@/src/lib/components/statistic';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { formatNumber } from '@/src/lib/i18n/format';
-import { WrappingRow } from './wrapping-row';
 
 const areaIcons = {
   reports: 'alert-circle-outline',
@@ -56,7 +56,7 @@ function OverviewCard({ overview }: { overview: EditorOverview }): ReactElement 
   const { t } = useTranslation();
   return (
     <Card>
-      <WrappingRow minItemWidth={60}>
+      <Row align="flex-start">
         <Statistic
           value={formatNumber(overview.publishedQuestionCount)}
           label={t('editor.overview.published')}
@@ -70,7 +70,7 @@ function OverviewCard({ overview }: { overview: EditorOverview }): ReactElement 
           value={formatNumber(overview.scheduledLiveExamCount)}
           label={t('editor.overview.live')}
         />
-      </WrappingRow>
+      </Row>
     </Card>
   );
 }

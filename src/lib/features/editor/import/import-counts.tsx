@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportReport } from '@/src/lib/api/api';
+import { Row } from '@/src/lib/components/layout';
 import { Statistic } from '@/src/lib/components/statistic';
 import { formatNumber } from '@/src/lib/i18n/format';
-import { WrappingRow } from '../wrapping-row';
 
 export function ImportCounts({ report }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation();
   return (
-    <WrappingRow minItemWidth={68}>
+    <Row align="flex-start">
       {(['createdCount', 'updatedCount', 'unchangedCount'] as const).map((key) => (
         <Statistic
           key={key}
@@ -16,6 +16,6 @@ export function ImportCounts({ report }: { report: ImportReport }): ReactElement
           label={t(`editorImport.counts.${key}`)}
         />
       ))}
-    </WrappingRow>
+    </Row>
   );
 }

@@ -3,12 +3,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/src/lib/components/empty-state';
 import { QueryState } from '@/src/lib/components/query-state';
-import { Screen, ScreenContent } from '@/src/lib/components/screen';
+import { Screen, ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { TopBar } from '@/src/lib/components/top-bar';
 import { getErrorCode } from '@/src/lib/i18n/error-message';
 import { DryRunView } from './dry-run-view';
 import { ImportCompletedView } from './import-completed-view';
 import { ImportProgressDialog } from './import-progress-dialog';
+import { PickFileButton } from './pick-file-button';
 import type { UploadedFile } from './use-file-upload';
 import { useImportCommit } from './use-import-commit';
 
@@ -27,9 +28,14 @@ export function ImportReviewScreen(): ReactElement {
             illustration="timer"
             title={t('editorImport.expiredTitle')}
             message={t('editorImport.expiredMessage')}
-            action={{ label: t('common.back'), onPress: () => router.dismissTo('/editor/import') }}
           />
         </ScreenContent>
+        <ScreenFooter>
+          <PickFileButton
+            label={t('editorImport.pickFile')}
+            onUpload={(params) => router.setParams(params)}
+          />
+        </ScreenFooter>
       </Screen>
     );
   }

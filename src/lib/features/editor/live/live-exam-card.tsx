@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { type EditorLiveExam, type LiveStatus } from '@/src/lib/api/api';
+import type { EditorLiveExam, LiveStatus } from '@/src/lib/api/api';
 import { useCancelLiveExamMutation } from '@/src/lib/api/editor-endpoints';
 import { Badge } from '@/src/lib/components/badge';
 import { Button } from '@/src/lib/components/button';
@@ -15,7 +15,6 @@ import { formatDateWithYear, formatNumber, formatTime } from '@/src/lib/i18n/for
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { spacing, type Tone } from '@/src/lib/theme/tokens';
 import { useEditorRequest } from '../use-editor-request';
-import { WrappingRow } from '../wrapping-row';
 
 const statusTones: Record<LiveStatus, Tone> = {
   scheduled: 'primary',
@@ -39,7 +38,7 @@ export function LiveExamCard({ exam }: { exam: EditorLiveExam }): ReactElement {
           {`${formatDateWithYear(t, exam.startsAt)}, ${formatTime(t, exam.startsAt)} – ${formatTime(t, exam.endsAt)} IST`}
         </Text>
         <Divider />
-        <WrappingRow minItemWidth={68}>
+        <Row align="flex-start">
           <Statistic
             value={formatNumber(exam.registeredCount)}
             label={t('editorLive.registered')}
@@ -49,7 +48,7 @@ export function LiveExamCard({ exam }: { exam: EditorLiveExam }): ReactElement {
             label={t('editorLive.onFreeQuota')}
           />
           <Statistic value={formatNumber(exam.participantCount)} label={t('editorLive.entered')} />
-        </WrappingRow>
+        </Row>
         {(exam.canCancel || exam.canReschedule) && (
           <Row wrap justify="flex-end" style={styles.actions}>
             {exam.canCancel && <CancelButton exam={exam} />}

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useListEditorLiveExamPagesInfiniteQuery } from '@/src/lib/api/editor-endpoints';
@@ -27,7 +27,7 @@ export function EditorLiveListScreen(): ReactElement {
               <EmptyState
                 illustration="timer"
                 title={t('editorLive.emptyTitle')}
-                message={t('editorLive.mockHint')}
+                message={t('editorLive.emptyMessage')}
               />
             }
           />

@@ -8,7 +8,7 @@ import { Text } from '@/src/lib/components/text';
 import { formatDateWithYear, formatDuration, formatTime, MINUTE_MS } from '@/src/lib/i18n/format';
 import { useServices } from '@/src/lib/services/services';
 import { getErrorDetails } from '../get-error-details';
-import { WrappingRow } from '../wrapping-row';
+import { FieldRow } from '../field-row';
 import type { LiveWindow } from './live-window';
 
 const WINDOW_ERROR_CODES = ['in_past', 'duration_fixed', 'too_short', 'too_long'] as const;
@@ -76,7 +76,7 @@ function DateTimeFields({ edge, valueMs, error, onChange }: DateTimeFieldsProps)
   const [openMode, setOpenMode] = useState<'date' | 'time'>();
   return (
     <Column gap="xs">
-      <WrappingRow minItemWidth={136}>
+      <FieldRow minFieldWidth={156}>
         <PickerField
           icon="calendar-outline"
           label={t(`editorLive.${edge}.date`)}
@@ -89,7 +89,7 @@ function DateTimeFields({ edge, valueMs, error, onChange }: DateTimeFieldsProps)
           valueText={formatTime(t, valueMs)}
           onPress={() => setOpenMode('time')}
         />
-      </WrappingRow>
+      </FieldRow>
       {error ? (
         <Text variant="small" color="danger" role="alert">
           {error}

@@ -1,10 +1,10 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { type EditorMock } from '@/src/lib/api/api';
+import type { EditorMock } from '@/src/lib/api/api';
 import { useFillMockMutation, useSetMockStatusMutation } from '@/src/lib/api/editor-endpoints';
 import { Button } from '@/src/lib/components/button';
-import { Row } from '@/src/lib/components/layout';
+import { ButtonRow } from '@/src/lib/components/button-row';
 import { ScreenFooter } from '@/src/lib/components/screen';
 import { useEditorRequest } from '../use-editor-request';
 
@@ -43,7 +43,7 @@ export function MockFooter({ mock }: { mock: EditorMock }): ReactElement {
   const isPublishPrimary = status === 'published' && !mock.isReserved;
   return (
     <ScreenFooter>
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           fill
           variant={isPublishPrimary ? 'primary' : 'secondary'}
@@ -62,7 +62,7 @@ export function MockFooter({ mock }: { mock: EditorMock }): ReactElement {
           label={t('editorMocks.schedule')}
           onPress={() => router.push({ pathname: '/editor/live/new', params: { mockId: id } })}
         />
-      </Row>
+      </ButtonRow>
     </ScreenFooter>
   );
 }

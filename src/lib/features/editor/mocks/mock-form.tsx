@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { Controller, FormProvider, useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useListExamsQuery, type CreateMockRequest } from '@/src/lib/api/api';
 import { Button } from '@/src/lib/components/button';
 import { ListGroup, SelectionRow } from '@/src/lib/components/list';
+import { QueryState } from '@/src/lib/components/query-state';
 import { ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { SelectField } from '@/src/lib/components/select-field';
 import { type FormExit, FormExitGuard } from '../form-exit-guard';
@@ -20,7 +21,6 @@ interface MockFormProps {
 
 export function MockForm({ defaultValues, isNew, onSave }: MockFormProps): ReactElement {
   const { t } = useTranslation();
-  const { data: exams } = useListExamsQuery();
   const form = useForm({ defaultValues });
   const { control, formState } = form;
   const [exit, setExit] = useState<FormExit>();
@@ -34,23 +34,7 @@ export function MockForm({ defaultValues, isNew, onSave }: MockFormProps): React
   return (
     <FormProvider {...form}>
       <ScreenContent>
-        {isNew && (
-          <Controller
-            control={control}
-            name="examId"
-            rules={{ required: t('editorQuestions.chooseOne') }}
-            render={({ field, fieldState }) => (
-              <SelectField
-                label={t('editorMocks.exam')}
-                placeholder={t('editor.choose')}
-                choices={exams?.items.map(({ id, name }) => ({ value: id, label: name })) ?? []}
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        )}
+        {isNew && <ExamField control={control} />}
         <TitleFields />
         <ListGroup>
           {(isNew ? (['isFree', 'isReserved'] as const) : (['isFree'] as const)).map((name) => (
@@ -80,5 +64,29 @@ export function MockForm({ defaultValues, isNew, onSave }: MockFormProps): React
       </ScreenFooter>
       <FormExitGuard hasChanges={formState.isDirty} exit={exit} />
     </FormProvider>
+  );
+}
+
+function ExamField({ control }: { control: Control<CreateMockRequest> }): ReactElement {
+  const { t } = useTranslation();
+  const examsQuery = useListExamsQuery();
+  const { field, fieldState } = useController({
+    control,
+    name: 'examId',
+    rules: { required: t('editorQuestions.chooseOne') },
+  });
+  return (
+    <QueryState query={examsQuery} skeletonHeights={[72]}>
+      {({ items }) => (
+        <SelectField
+          label={t('editorMocks.exam')}
+          placeholder={t('editor.choose')}
+          choices={items.map(({ id, name }) => ({ value: id, label: name }))}
+          value={field.value}
+          error={fieldState.error?.message}
+          onChange={field.onChange}
+        />
+      )}
+    </QueryState>
   );
 }

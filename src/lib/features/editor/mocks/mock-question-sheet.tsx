@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { type EditorMock } from '@/src/lib/api/api';
+import type { EditorMock } from '@/src/lib/api/api';
 import { useReplaceMockQuestionMutation } from '@/src/lib/api/editor-endpoints';
 import { ListRow } from '@/src/lib/components/list';
 import { Sheet } from '@/src/lib/components/sheet';

@@ -12,8 +12,8 @@ export function MockSummaryRow({
 }: PropsWithChildren<{ mock: EditorMockSummary }>): ReactElement {
   return (
     <Column gap="xs">
-      <Row>
-        <Column fill>{children}</Column>
+      <Row wrap justify="space-between">
+        {children}
         <ValueWithSuffix value={String(mock.questionCount)} suffix={`/ ${mock.expectedCount}`} />
       </Row>
       <MockBadges mock={mock} />

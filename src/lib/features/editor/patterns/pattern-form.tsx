@@ -1,5 +1,4 @@
-import { type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import type { ReactElement } from 'react';
 import { router } from 'expo-router';
 import { FormProvider, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { SectionHeader } from '@/src/lib/components/list';
 import { ScreenContent, ScreenFooter } from '@/src/lib/components/screen';
 import { useSnackbar } from '@/src/lib/components/snackbar';
 import { getErrorMessage } from '@/src/lib/i18n/error-message';
+import { useTheme } from '@/src/lib/theme/theme';
 import { AuditNote } from '../audit-note';
 import { ConflictDialog } from '../conflict-dialog';
 import { useRevisionedForm } from '../use-revisioned-form';
@@ -25,9 +25,6 @@ import { SectionCard } from './section-card';
 import { SourceCard } from './source-card';
 import { usePatternCheck } from './use-pattern-check';
 
-/** Above this scale, a fixed summary and the keyboard would leave no room for the fields. */
-const MAX_FIXED_SUMMARY_FONT_SCALE = 1.3;
-
 interface PatternFormProps {
   exam: EditorExam;
   fetchExam: () => Promise<EditorExam>;
@@ -36,7 +33,8 @@ interface PatternFormProps {
 export function PatternForm({ exam, fetchExam }: PatternFormProps): ReactElement {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const isSummaryFixed = useWindowDimensions().fontScale <= MAX_FIXED_SUMMARY_FONT_SCALE;
+  // With large text, a fixed summary and the keyboard would leave no room for the fields.
+  const isSummaryFixed = !useTheme().hasLargeText;
   const [updateExam, update] = useUpdateExamMutation();
 
   const sendValues = async (values: PatternValues, revision: number): Promise<EditorExam> => {

@@ -14,7 +14,6 @@ import { formatNumber } from '@/src/lib/i18n/format';
 import type { Language } from '@/src/lib/i18n/language';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { spacing, type ColorName } from '@/src/lib/theme/tokens';
-import { WrappingRow } from '../wrapping-row';
 import type { PatternCheck } from './use-pattern-check';
 
 const statusStyles = {
@@ -73,7 +72,7 @@ export function PatternSummary({ check, inset = false }: PatternSummaryProps): R
         style={[styles.card, inset && styles.inset]}
         onPress={warnings.length > 0 ? () => setIsDialogVisible(true) : undefined}
       >
-        <WrappingRow minItemWidth={68}>
+        <Row align="flex-start">
           <Statistic
             value={formatTotal(preview?.totals.questionCount)}
             label={t('editorPatterns.fields.questionCount')}
@@ -86,7 +85,7 @@ export function PatternSummary({ check, inset = false }: PatternSummaryProps): R
             value={formatTotal(preview?.totals.durationMin)}
             label={t('editorPatterns.minutes')}
           />
-        </WrappingRow>
+        </Row>
         <Divider />
         <Row gap="xs" justify="center">
           <Icon name={icon} size={18} color={color} />

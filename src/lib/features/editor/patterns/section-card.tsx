@@ -9,7 +9,7 @@ import { PickerField } from '@/src/lib/components/select-field';
 import { Text } from '@/src/lib/components/text';
 import { formatNumber } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
-import { WrappingRow } from '../wrapping-row';
+import { FieldRow } from '../field-row';
 import { ChapterSheet } from './chapter-sheet';
 import { PatternField } from './pattern-field';
 import { listChapterIds, toggleChapter, type PatternValues } from './pattern-form-values';
@@ -66,7 +66,7 @@ export function SectionCard({
             onPress={() => setIsOpened(!isExpanded)}
           />
         </Row>
-        <WrappingRow minItemWidth={76}>
+        <FieldRow minFieldWidth={76}>
           {(['questionCount', 'marksCorrect', 'marksWrong'] as const).map((field) => (
             <PatternField
               key={field}
@@ -79,7 +79,7 @@ export function SectionCard({
               error={hasError(field) ? t(`editorPatterns.errors.${field}`) : undefined}
             />
           ))}
-        </WrappingRow>
+        </FieldRow>
         {index > 0 && (
           <SegmentedControl
             fill

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { router } from 'expo-router';
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { SelectField } from '@/src/lib/components/select-field';
 import { Text } from '@/src/lib/components/text';
 import { getErrorMessage } from '@/src/lib/i18n/error-message';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/src/lib/i18n/language';
-import { WrappingRow } from '../wrapping-row';
+import { FieldRow } from '../field-row';
 import { useQuestionChoices, DEPENDENT_FIELDS } from './question-choices';
 import type { Classification, QuestionFormValues } from './question-form-values';
 
@@ -24,8 +24,16 @@ export function ClassificationFields({
 }): ReactElement {
   const { t } = useTranslation();
   const catalogQuery = useGetCatalogQuery();
-  const [subjectId, chapterId] = useWatch({ control, name: ['subjectId', 'chapterId'] });
+  const [subjectId, chapterId, topicId] = useWatch({
+    control,
+    name: ['subjectId', 'chapterId', 'topicId'],
+  });
   const choices = useQuestionChoices(subjectId, chapterId);
+  const onlyTopicId = choices.topicId.length === 1 ? choices.topicId[0]?.value : undefined;
+
+  useEffect(() => {
+    if (onlyTopicId && topicId === '') setValue('topicId', onlyTopicId, { shouldValidate: true });
+  }, [onlyTopicId, setValue, topicId]);
 
   const renderField = (name: keyof Classification): ReactElement => (
     <Controller
@@ -58,10 +66,10 @@ export function ClassificationFields({
           action={{ label: t('common.retry'), onPress: () => void catalogQuery.refetch() }}
         />
       )}
-      <WrappingRow minItemWidth={120}>
+      <FieldRow minFieldWidth={120}>
         {renderField('subjectId')}
         {renderField('level')}
-      </WrappingRow>
+      </FieldRow>
       {subjectId !== '' && renderField('chapterId')}
       {chapterId !== '' && renderField('topicId')}
       {catalogQuery.data && chapterId !== '' && choices.topicId.length === 0 && (

@@ -2,16 +2,16 @@ import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/src/lib/components/layout';
 
-/** Gives its children equal widths of at least `minItemWidth` times the font scale. */
-export function WrappingRow({
-  minItemWidth,
+/** Gives fields equal widths, and wraps them below `minFieldWidth` times the font scale. */
+export function FieldRow({
+  minFieldWidth,
   children,
-}: PropsWithChildren<{ minItemWidth: number }>): ReactElement {
+}: PropsWithChildren<{ minFieldWidth: number }>): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <Row wrap align="flex-start">
       {Children.map(children, (child) => (
-        <View style={[styles.item, { flexBasis: minItemWidth * fontScale }]}>{child}</View>
+        <View style={[styles.item, { flexBasis: minFieldWidth * fontScale }]}>{child}</View>
       ))}
     </Row>
   );
