@@ -115,6 +115,10 @@ test('live result from pending to ranked', async ({ page, signIn, t, capture }) 
   await expect(page.getByText(t('live.pending.score'))).toBeVisible();
   await capture('live-result-pending', { narrow: true });
 
+  await getButton(page, t('common.goHome')).click();
+  await expect(getButton(page, /RRB NTPC/).first()).toBeVisible();
+  await capture('live-home-rank-pending');
+
   await page.goto(`/live/${exam.id}`);
   await expect(getButton(page, t('live.viewResult'))).toBeVisible();
   await capture('live-lobby-finished');

@@ -8,7 +8,7 @@ export interface ScheduledExam {
   endsAt: string;
 }
 
-async function getServerTimeMs(): Promise<number> {
+export async function getServerTimeMs(): Promise<number> {
   return Date.parse((await callControl<{ now: string }>('POST', '/clock', {})).now);
 }
 

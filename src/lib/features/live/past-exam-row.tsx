@@ -9,6 +9,7 @@ import { Text } from '@/src/lib/components/text';
 import { useServerTimeSelector } from '@/src/lib/hooks/use-server-time';
 import { formatNumber, formatRelativeDate } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { useTheme } from '@/src/lib/theme/theme';
 import { useLiveAttempt } from './use-live-attempt';
 import { usePublicationRefresh } from './use-publication-refresh';
 
@@ -46,8 +47,9 @@ export function PastExamRow({ exam }: { exam: LiveExam }): ReactElement {
 
 function Rank({ rank }: { rank: number }): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   return (
-    <Column align="flex-end">
+    <Column align={hasLargeText ? 'flex-start' : 'flex-end'}>
       <Text variant="caption" color="textMuted">
         {t('live.rank')}
       </Text>

@@ -33,7 +33,7 @@ export function ExamMocksCard({ examName, mocks, isSelected }: ExamMocksCardProp
   return (
     <ListGroup>
       <Column gap="sm" style={styles.header}>
-        <Row wrap justify="space-between">
+        <Row wrap justify="space-between" style={styles.titleRow}>
           <Heading style={styles.title}>{examName ?? t('mocks.tab')}</Heading>
           <Text variant="small" color="textMuted">
             {progressLabel}
@@ -50,5 +50,6 @@ export function ExamMocksCard({ examName, mocks, isSelected }: ExamMocksCardProp
 
 const styles = StyleSheet.create({
   header: { padding: spacing.md },
+  titleRow: { rowGap: 0 },
   title: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { Icon } from '@/src/lib/components/icon';
 import { Column } from '@/src/lib/components/layout';
 import { ListRow } from '@/src/lib/components/list';
 import { useLanguage } from '@/src/lib/i18n/use-language';
+import { useTheme } from '@/src/lib/theme/theme';
 import { ScoreValue } from '../results/score-value';
 import { formatTestSize } from './format-test-size';
 
@@ -40,12 +41,13 @@ function StatusIcon({ mock, isNext }: MockRowProps): ReactElement {
 
 function StatusLabel({ mock, isNext }: MockRowProps): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const { openAttemptId, lastResult, isLocked } = mock;
   if (openAttemptId || isNext) {
     return <Badge tone="primary" label={t(openAttemptId ? 'mocks.inProgress' : 'mocks.upNext')} />;
   }
   return (
-    <Column align="flex-end">
+    <Column align={hasLargeText ? 'flex-start' : 'flex-end'}>
       {lastResult && <ScoreValue score={lastResult.score} maxScore={lastResult.maxScore} />}
       {isLocked && <Badge tone="warning" icon="lock-outline" label={t('mocks.locked')} />}
     </Column>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useListExamsQuery, useListMocksQuery, type MockSummary } from '@/src/lib/api/api';
 import { EmptyState } from '@/src/lib/components/empty-state';
@@ -73,7 +74,10 @@ function MockList({
           illustration="answerSheet"
           title={t('mocks.emptyTitle')}
           message={t('mocks.emptyMessage')}
-          action={{ label: t('common.retry'), onPress: refreshProps.onRefresh }}
+          action={{
+            label: t('mocks.practiseMeanwhile'),
+            onPress: () => router.navigate('/practice'),
+          }}
         />
       }
     />
