@@ -1,7 +1,8 @@
 import path from 'node:path';
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 import type { Language } from '@/src/lib/i18n/language';
+import { colorsByScheme, type ColorScheme } from '@/src/lib/theme/tokens';
 import en from '@/locales/en.json';
 import hi from '@/locales/hi.json';
 import { SCREENSHOT_DIRECTORY } from '../../scripts/output-directories';
@@ -25,6 +26,13 @@ interface AppFixtures {
    * Clipped text in any of them fails the test without stopping it.
    */
   capture: (name: string, options?: { narrow?: boolean }) => Promise<void>;
+}
+
+/** Resolves when the app has rendered in `colorScheme`, after which it colours the page's body. */
+async function switchColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  const channels = Buffer.from(colorsByScheme[colorScheme].background.slice(1), 'hex');
+  await expect(page.locator('body')).toHaveCSS('background-color', `rgb(${channels.join(', ')})`);
 }
 
 export const test = base.extend<AppOptions & AppFixtures>({
@@ -79,7 +87,7 @@ export const test = base.extend<AppOptions & AppFixtures>({
         expect.soft(await findClippedText(page), fileName).toEqual([]);
       };
       for (const colorScheme of ['dark', 'light'] as const) {
-        await page.emulateMedia({ colorScheme });
+        await switchColorScheme(page, colorScheme);
         await saveScreenshot(colorScheme);
       }
       const viewport = page.viewportSize();
