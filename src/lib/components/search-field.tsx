@@ -28,6 +28,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}
