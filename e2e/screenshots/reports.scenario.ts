@@ -38,6 +38,7 @@ test('reporting a question', async ({ page, signIn, t, capture, language }) => {
   });
   await page.goto(`/result/${attemptId}/solutions`);
   await getButton(page, t('reports.report')).click();
+  await expect(getButton(page, t('reports.send'))).toBeInViewport({ ratio: 1 });
   await getButton(page, t('reports.send')).click();
   await expect(page.getByText(t('reports.chooseReason'))).toBeVisible();
   await expect(getButton(page, t('reports.send'))).toBeInViewport({ ratio: 1 });

@@ -25,7 +25,7 @@ export function PaywallHero({ reason }: { reason: PaywallReason | undefined }): 
   return (
     <Card style={[styles.card, { backgroundColor: colors.primary }]}>
       <Column fill>
-        <Heading variant={hasLargeText ? 'large' : 'title'} color="onPrimary">
+        <Heading variant="title" maxFontSizeMultiplier={1.6} color="onPrimary">
           {t(active ? 'subscription.successTitle' : 'subscription.headline')}
         </Heading>
         <Text variant="small" color="onPrimary">
