@@ -65,6 +65,7 @@ test('an editor goes from a spreadsheet to a live exam that an aspirant enters',
       .first()
       .click();
     await getButton(page, 'Use this question').click();
+    await expect(page).toHaveURL(/\/editor\/mocks\/[^/]+$/);
     await expect(getButton(page, /^1 What is 1% of \d+ tamarinds/)).toBeVisible();
   });
 

@@ -35,7 +35,7 @@ export function CatalogChapterScreen(): ReactElement {
   const error =
     catalogQuery.error ?? (catalogQuery.isSuccess && !chapter ? { code: 'not_found' } : undefined);
   const header = (
-    <TopBar title={chapter?.title[language]}>
+    <TopBar title={chapter?.title[language] ?? t('editor.areas.catalog.title')}>
       {chapter && (
         <IconButton
           icon="pencil-outline"

@@ -17,7 +17,7 @@ export function MockDetailsScreen(): ReactElement {
   const [updateMock] = useUpdateMockMutation();
   return (
     <Screen header={<TopBar title={t('editorMocks.editDetails')} />}>
-      <QueryState query={mockQuery}>
+      <QueryState query={mockQuery} skeletonHeights={[72, 72, 64]}>
         {({ examId, title, isFree, isReserved }) => (
           <MockForm
             isNew={false}

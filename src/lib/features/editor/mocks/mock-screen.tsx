@@ -22,6 +22,7 @@ import { MockQuestionSheet } from './mock-question-sheet';
 import { MockSummaryRow } from './mock-summary-row';
 
 export function EditorMockScreen(): ReactElement {
+  const { t } = useTranslation();
   const language = useLanguage();
   const { mockId } = useLocalSearchParams<{ mockId: string }>();
   const mockQuery = useGetEditorMockQuery(mockId);
@@ -29,7 +30,7 @@ export function EditorMockScreen(): ReactElement {
   return (
     <Screen
       header={
-        <TopBar title={loadedMock?.title[language]}>
+        <TopBar title={loadedMock?.title[language] ?? t('editorLive.mock')}>
           {loadedMock && <MockMenu mock={loadedMock} />}
         </TopBar>
       }
