@@ -7,6 +7,7 @@ import {
 import { getResponseKeyPrefix } from '@/src/lib/api/base-query';
 import { selectUserId } from '@/src/lib/api/session-slice';
 import { getErrorCode } from '@/src/lib/i18n/error-message';
+import { HOUR_MS } from '@/src/lib/i18n/format';
 import type { AppThunk } from '@/src/lib/store/store-types';
 import {
   answersAcknowledged,
@@ -24,6 +25,8 @@ import {
 } from './local-attempt';
 
 const UNTRACKED = { track: false };
+/** A clock correction can add weeks to a visit, and the API rejects a `timeSpentMs` above int32. */
+const MAX_TIME_SPENT_MS = HOUR_MS;
 /** Refusals of a request's content. Any other error, such as a proxy's 403, is retried. */
 const REJECTION_CODES = ['invalid_request', 'question_not_in_attempt', 'timing_group_locked'];
 
@@ -32,7 +35,8 @@ function isRejection(error: unknown): boolean {
 }
 
 function createAnswerInput(answer: LocalAnswer): AnswerInput {
-  const { questionId, chosenIndex, markedForReview, clientSeq, answeredAt, timeSpentMs } = answer;
+  const { questionId, chosenIndex, markedForReview, clientSeq, answeredAt } = answer;
+  const timeSpentMs = Math.min(answer.timeSpentMs, MAX_TIME_SPENT_MS);
   return { questionId, chosenIndex, markedForReview, clientSeq, answeredAt, timeSpentMs };
 }
 

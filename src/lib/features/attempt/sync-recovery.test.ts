@@ -136,3 +136,16 @@ test('a section finished on a clock that ran ahead returns to the schedule of th
     15, 30, 45, 60,
   ]);
 });
+
+test('a clock correction of a month during a visit keeps the time spent valid for the API', async () => {
+  const { app, choose, dispatchNow } = await startAttempt();
+  dispatchNow(visitStarted, { questionId: 'q1', startTimeMs: Date.now() - 31 * 1440 * MINUTE_MS });
+
+  choose('q1', 1);
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(getServerAttempt(app).answers.get('q1')).toMatchObject({
+    chosenIndex: 1,
+    timeSpentMs: 3_600_000,
+  });
+});
