@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/lib/components/button';
 import { ButtonRow } from '@/src/lib/components/button-row';
-import { Row } from '@/src/lib/components/layout';
 import { Sheet } from '@/src/lib/components/sheet';
 import { Text } from '@/src/lib/components/text';
 import { useRemainingMs } from '@/src/lib/hooks/use-server-time';
 import { formatTimer } from '@/src/lib/i18n/format';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { useAppSelector } from '@/src/lib/store/hooks';
-import { spacing } from '@/src/lib/theme/tokens';
+import { MarkerLegend } from '../../questions/marker-legend';
 import {
   markerAppearances,
   NumberCell,
   NumberGrid,
-  NumberMarker,
   type MarkerAppearance,
 } from '../../questions/number-grid';
 import { selectAnswers } from '../attempts-slice';
@@ -59,6 +56,11 @@ export function PaletteSheet({
   const answers = useAppSelector((state) => selectAnswers(state, attemptId));
   const { section, firstIndex, questions } = position.sectionLayout;
   const counts = countStatuses(questions, answers);
+  const legendEntries = QUESTION_STATUSES.map((status) => ({
+    label: t(`attempt.status.${status}`),
+    count: counts[status],
+    appearance: appearances[status],
+  }));
 
   return (
     <Sheet
@@ -67,16 +69,7 @@ export function PaletteSheet({
       titleAccessory={groupEndMs !== undefined && <TimeLeft endTimeMs={groupEndMs} />}
       onClose={onClose}
     >
-      <View style={styles.legend}>
-        {QUESTION_STATUSES.map((status) => (
-          <Row key={status} accessible style={styles.legendItem}>
-            <NumberMarker small number={counts[status]} appearance={appearances[status]} />
-            <Text variant="small" maxFontSizeMultiplier={1.5} style={styles.legendLabel}>
-              {t(`attempt.status.${status}`)}
-            </Text>
-          </Row>
-        ))}
-      </View>
+      <MarkerLegend entries={legendEntries} />
       <NumberGrid>
         {questions.map((question, offset) => {
           const status = getQuestionStatus(answers?.[question.id]);
@@ -111,9 +104,3 @@ function TimeLeft({ endTimeMs }: { endTimeMs: number }): ReactElement {
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  legendItem: { width: '50%' },
-  legendLabel: { flex: 1 },
-});
