@@ -16,6 +16,7 @@ module.exports = {
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
   icon: getImagePath('icon.png'),
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -41,6 +42,7 @@ module.exports = {
     ['expo-router', { sitemap: false }],
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'hi'] }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-notifications', { icon: getImagePath('notification-icon.png'), color: BRAND_COLOR }],
     [
       'expo-splash-screen',

@@ -7,6 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { colorsByScheme, type Colors, type ColorScheme } from './tokens';
@@ -48,9 +49,11 @@ export function ThemeProvider({
     void setBackgroundColorAsync(theme.colors.background);
   }, [theme]);
 
+  const barContentStyle = scheme === 'dark' ? 'light' : 'dark';
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       {children}
     </ThemeContext>
   );
