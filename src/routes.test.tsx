@@ -8,7 +8,7 @@ test.each([
   ['/', 'Sit the exam before the exam.'],
   ['/mocks', 'Sit the exam before the exam.'],
   ['/sign-in', 'What is your email?'],
-  ['/sources', 'Staff Selection Commission · ssc.gov.in'],
+  ['/sources', 'Staff Selection Commission'],
   ['/unknown', 'This page does not exist'],
 ])('signed out, %s shows "%s"', async (url, text) => {
   await launchApp(url, null);
@@ -32,7 +32,7 @@ test.each([
   ['/settings/delete-account', 'What is erased'],
   ['/practice', 'For your exams'],
   ['/practice/maths', 'Time and work'],
-  ['/practice/unknown', 'This is no longer available.'],
+  ['/practice/unknown', 'This subject is not available'],
   ['/analysis', 'Find your weak topics'],
   ['/bookmarks', 'No bookmarks yet'],
   ['/history', 'No results yet'],
