@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { FakeApiError } from '@/dev/fake-api/fake-api-types';
 import {
   advanceTo,
   countRequests,
@@ -118,6 +119,37 @@ describe('result', () => {
     const initialCount = countRequests(app, 'GET /results');
     await advanceTo('20:02:09');
     expect(countRequests(app, 'GET /results')).toBe(initialCount + 1);
+  });
+
+  test('polls only the list of live exams from Home while the ranking is delayed', async () => {
+    const app = await submitEarly({ rankingDelayMs: 60_000 });
+    await press('Go to Home');
+    await advanceTo('20:29:59');
+    const initialCount = app.api.requests.length;
+    await advanceTo('20:30:09');
+    const routes = new Set(app.api.requests.slice(initialCount).map(({ route }) => route));
+    expect([...routes]).toEqual(['GET /live']);
+  });
+
+  test('refreshes the recent results on Home once when a delayed ranking is published', async () => {
+    const app = await submitEarly({ rankingDelayMs: 2000 });
+    await press('Go to Home');
+    await advanceTo('20:29:59');
+    const initialCount = countRequests(app, 'GET /results');
+    await advanceTo('20:30:09');
+    expect(countRequests(app, 'GET /results')).toBe(initialCount + 1);
+  });
+
+  test('waits for retryAfterSeconds before Home polls for the ranking again', async () => {
+    const app = await submitEarly();
+    await press('Go to Home');
+    await advanceTo('20:29:59');
+    const fetchSpy = jest.spyOn(app.api, 'fetch');
+    app.api.failure = Object.assign(new FakeApiError(429, 'rate_limited'), {
+      retryAfterSeconds: 30,
+    });
+    await advanceTo('20:30:09');
+    expect(fetchSpy).toHaveBeenCalledTimes(1);
   });
 
   test('shows the rank from 30 minutes after the end', async () => {

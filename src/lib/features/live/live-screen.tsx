@@ -19,9 +19,9 @@ const MAX_LIST_AGE_SECONDS = 30;
 
 export function LiveScreen(): ReactElement {
   const examsQuery = useListLiveExamsQuery();
-  const ponRefresh = api.usePrefetch('listLiveExams', { ifOlderThan: MAX_LIST_AGE_SECONDS });
+  const prefetchExams = api.usePrefetch('listLiveExams', { ifOlderThan: MAX_LIST_AGE_SECONDS });
   // A tab stays mounted, and editors change the schedule without any action by this user.
-  useFocusEffect(useCallback(() => void ponRefresh(), [ponRefresh]));
+  useFocusEffect(useCallback(() => void prefetchExams(), [prefetchExams]));
   return (
     <TabScreen>
       <QueryState query={examsQuery} skeletonHeights={[32, 168, 32, 168, 64]}>

@@ -11,20 +11,35 @@ export function isRankPending(exam: LiveExam): boolean {
   return exam.attempt !== null && exam.status !== 'ranked';
 }
 
-/** Refetches the user's results once when `exam` is scored, and from `rankingAt` until it is ranked. */
+/**
+ * Refetches the user's results once when `exam` is scored, and once when it is ranked. From
+ * `rankingAt` until then it polls only the list of exams, since every participant polls at once.
+ */
 export function usePublicationRefresh(exam: LiveExam): void {
   const dispatch = useAppDispatch();
   const [hasRequestedScore, setHasRequestedScore] = useState(false);
+
+  const requestScore = (): Promise<object> => {
+    setHasRequestedScore(true);
+    dispatch(api.util.invalidateTags(['Attempts']));
+    return Promise.resolve({});
+  };
+  const requestRank = async (): Promise<{ error?: unknown }> => {
+    const { data, error } = await dispatch(
+      api.endpoints.listLiveExams.initiate(undefined, { subscribe: false, forceRefetch: true }),
+    );
+    if (data?.items.some(({ id, status }) => id === exam.id && status === 'ranked')) {
+      dispatch(api.util.invalidateTags(['Attempts']));
+    }
+    return { error };
+  };
+
   const publicationTimeMs = hasRequestedScore
     ? Date.parse(exam.rankingAt)
     : Date.parse(exam.endsAt) + SCORE_DELAY_MS;
   useSpreadRequest({
     dueTimeMs: isRankPending(exam) ? publicationTimeMs : Infinity,
     spreadWindowMs: exam.spreadWindowMs,
-    sendRequest: () => {
-      setHasRequestedScore(true);
-      dispatch(api.util.invalidateTags(['Attempts']));
-      return Promise.resolve({});
-    },
+    sendRequest: hasRequestedScore ? requestRank : requestScore,
   });
 }
