@@ -1,3 +1,4 @@
+import { isTransientError } from './base-query';
 import { generatedApi } from './generated-endpoints';
 
 export * from './generated-endpoints';
@@ -38,7 +39,11 @@ export const api = generatedApi.enhanceEndpoints({
     listMocks: { providesTags: TEST_TAGS, extraOptions: PERSISTED },
     getMock: { providesTags: TEST_TAGS, extraOptions: PERSISTED },
 
-    startAttempt: { invalidatesTags: ['OpenAttempts'] },
+    startAttempt: {
+      // All participants retry a failed entry, and each refetch would add to the server's overload.
+      invalidatesTags: (_attempt, error, { kind }) =>
+        kind === 'live' && error && isTransientError(error) ? [] : ['OpenAttempts'],
+    },
     listOpenAttempts: { providesTags: ['Attempts', 'OpenAttempts'] },
     getPaper: { providesTags: ['Content'], extraOptions: { persistence: 'immutable' } },
 

@@ -5,6 +5,7 @@ import {
   type FetchArgs,
   type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query';
+import { isConnectivityError } from '../i18n/error-message';
 import { getUserKeyPrefix } from '../storage/json-storage';
 import { selectSession, tokenRejected } from './session-slice';
 import type { StoreDependencies } from './store-dependencies';
@@ -38,6 +39,11 @@ interface QueryState {
 }
 
 type SessionState = Parameters<typeof selectSession>[0];
+
+/** Returns true when a later repeat of the same request can succeed. */
+export function isTransientError(error: ApiError): boolean {
+  return isConnectivityError(error) || error.status === 429 || (error.status ?? 0) >= 500;
+}
 
 function createApiError(error: FetchBaseQueryError): ApiError {
   if (error.status === 'TIMEOUT_ERROR') {

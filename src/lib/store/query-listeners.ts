@@ -2,9 +2,9 @@ import { isFulfilled, isRejectedWithValue, type UnknownAction } from '@reduxjs/t
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { api } from '../api/api';
 import { getBackoffDelayMs } from '../api/backoff';
-import type { ApiError, ResponseMeta } from '../api/base-query';
+import { isTransientError, type ApiError, type ResponseMeta } from '../api/base-query';
 import { selectIsForeground, selectIsOnline } from '../api/device-slice';
-import { getRetryAfterMs, isConnectivityError } from '../i18n/error-message';
+import { getRetryAfterMs } from '../i18n/error-message';
 import type { AppThunk, RootState, StartListening } from './store-types';
 
 /** The `meta.arg` of the actions that RTK Query dispatches for a query. */
@@ -36,10 +36,6 @@ function repeatRequest(request: QueryRequest): AppThunk<Promise<unknown>> {
   const endpoint = Reflect.get(api.endpoints, endpointName) as UntypedEndpoint;
   const options = { subscribe: false, forceRefetch: true, direction, refetchCachedPages };
   return endpoint.initiate(originalArgs, options);
-}
-
-function isTransientError(error: ApiError): boolean {
-  return isConnectivityError(error) || error.status === 429 || (error.status ?? 0) >= 500;
 }
 
 /** Returns the error of a query that a screen shows and that a later request can resolve. */

@@ -75,6 +75,14 @@ describe('automatic entry', () => {
     expect(isPlayerOpen()).toBe(true);
   });
 
+  test('sends no read to an overloaded server between its retries', async () => {
+    const { app } = await waitInLobby();
+    const fetchSpy = jest.spyOn(app.api, 'fetch');
+    app.api.failure = new FakeApiError(503, 'service_unavailable');
+    await advanceTo('19:00:09');
+    expect(fetchSpy.mock.calls.filter(([request]) => request.method === 'GET').length).toBe(0);
+  });
+
   test('continues when the response to a successful start is lost', async () => {
     const { app } = await waitInLobby();
     const handleRequest = app.api.fetch.bind(app.api);

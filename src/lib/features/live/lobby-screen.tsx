@@ -46,7 +46,7 @@ function Lobby({
   const phase = useLivePhase(exam);
   const attempt = useLiveAttempt(exam);
   const [setup, setSetup] = useTestSetup();
-  // Entry continues in `EnteredView` when the response to a successful start is lost.
+  // Entry continues in `EnteredView` when a refetch reveals a start whose response was lost.
   const entry = useLiveEntry(exam, setup);
 
   if (attempt) {
