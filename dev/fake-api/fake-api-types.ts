@@ -1,5 +1,6 @@
 import type {
   Analysis,
+  CatalogEntry,
   AnswerInput,
   Attempt,
   EditorQuestion,
@@ -38,6 +39,8 @@ export interface FakeState {
   attempts: Map<string, FakeAttempt>;
   liveExams: Map<string, FakeLiveExam>;
   questions: Map<string, EditorQuestion>;
+  /** Chapters and topics that an editor created. `parentId` is the subject or the chapter. */
+  addedCatalogEntries: (CatalogEntry & { parentId: string })[];
   reports: Report[];
   analysis: Analysis;
   bookmarkTimesByQuestionId: Map<string, string>;

@@ -69,6 +69,7 @@ export class FakeApi {
     attempts: new Map(),
     liveExams: new Map(),
     questions: createFakeQuestions(),
+    addedCatalogEntries: [],
     reports: [],
     analysis: EMPTY_ANALYSIS,
     bookmarkTimesByQuestionId: new Map(),

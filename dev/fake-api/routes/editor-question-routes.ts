@@ -1,7 +1,11 @@
 import type {
   BulkStatusRequest,
   Catalog,
+  CatalogEntry,
+  CatalogTopic,
+  CreateChapterRequest,
   CreateQuestionRequest,
+  CreateTopicRequest,
   EditorQuestion,
   QuestionCount,
   QuestionDefect,
@@ -9,6 +13,7 @@ import type {
   QuestionStatus,
   QuestionStatusRequest,
   StatusChange,
+  TitleInput,
   UpdateQuestionRequest,
 } from '@/src/lib/api/generated-endpoints';
 import { createPage } from '../create-page';
@@ -96,16 +101,44 @@ function changeStatuses(state: FakeState, ids: string[], status: QuestionStatus)
   };
 }
 
+function createCatalog(state: FakeState): Catalog {
+  const { subjectId, chapterId, chapterTitle, topicId, topicTitle } = QUESTION_FIELDS;
+  const questionCount = state.questions.size;
+  const listAddedEntries = (parentId: string): CatalogTopic[] =>
+    state.addedCatalogEntries
+      .filter((entry) => entry.parentId === parentId)
+      .map(({ id, title }) => ({ id, title, questionCount: 0 }));
+  const topics = [
+    { id: topicId, title: topicTitle, questionCount },
+    ...listAddedEntries(chapterId),
+  ];
+  const chapters = [
+    { id: chapterId, title: chapterTitle, questionCount, topics },
+    ...listAddedEntries(subjectId).map((entry) => ({
+      ...entry,
+      topics: listAddedEntries(entry.id),
+    })),
+  ];
+  return {
+    subjects: [{ id: subjectId, title: { en: 'Maths', hi: 'गणित' }, questionCount, chapters }],
+  };
+}
+
+function addCatalogEntry(state: FakeState, parentId: string, title: TitleInput): CatalogEntry {
+  const entries = state.addedCatalogEntries;
+  const titles = [QUESTION_FIELDS.chapterTitle, ...entries.map((entry) => entry.title)];
+  if (titles.some(({ en }) => en === title.en)) throw new FakeApiError(409, 'duplicate_title');
+  const id = `entry-${entries.length + 1}`;
+  entries.push({ id, title, parentId });
+  return { id, title };
+}
+
 export const editorQuestionRoutes: Routes = {
-  'GET /editor/catalog': ({ state }): Catalog => {
-    const { subjectId, chapterId, chapterTitle, topicId, topicTitle } = QUESTION_FIELDS;
-    const questionCount = state.questions.size;
-    const topics = [{ id: topicId, title: topicTitle, questionCount }];
-    const chapters = [{ id: chapterId, title: chapterTitle, questionCount, topics }];
-    return {
-      subjects: [{ id: subjectId, title: { en: 'Maths', hi: 'गणित' }, questionCount, chapters }],
-    };
-  },
+  'GET /editor/catalog': ({ state }): Catalog => createCatalog(state),
+  'POST /editor/chapters': ({ state, body }: RouteContext<CreateChapterRequest>): CatalogEntry =>
+    addCatalogEntry(state, body.subjectId, body.title),
+  'POST /editor/topics': ({ state, body }: RouteContext<CreateTopicRequest>): CatalogEntry =>
+    addCatalogEntry(state, body.chapterId, body.title),
   'GET /editor/questions': ({ state, query }): QuestionPage =>
     createPage(
       searchQuestions(state, query),

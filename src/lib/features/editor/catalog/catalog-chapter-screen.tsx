@@ -21,6 +21,7 @@ import { TopBar } from '@/src/lib/components/top-bar';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { CatalogEntryRow } from './catalog-entry-row';
 import { TitleDialog } from './title-dialog';
+import { useRepeatableCreation } from './use-repeatable-creation';
 
 export function CatalogChapterScreen(): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +69,9 @@ export function CatalogChapterScreen(): ReactElement {
 function TopicList({ chapter }: { chapter: CatalogChapter }): ReactElement {
   const { t } = useTranslation();
   const [createTopic] = useCreateTopicMutation();
+  const addTopic = useRepeatableCreation(chapter.id, (title) =>
+    createTopic({ chapterId: chapter.id, title }).unwrap(),
+  );
   const [renameTopic] = useRenameTopicMutation();
   const [isAdding, setIsAdding] = useState(false);
   const [selectedTopic, setSelectedTopic] = useState<CatalogTopic>();
@@ -100,7 +104,7 @@ function TopicList({ chapter }: { chapter: CatalogChapter }): ReactElement {
       {isAdding && (
         <TitleDialog
           heading={t('editorCatalog.newTopic')}
-          onSave={(title) => createTopic({ chapterId: chapter.id, title }).unwrap()}
+          onSave={addTopic}
           onClose={() => setIsAdding(false)}
         />
       )}

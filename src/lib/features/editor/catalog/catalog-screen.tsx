@@ -17,6 +17,7 @@ import { useRefresh } from '@/src/lib/hooks/use-refresh';
 import { useLanguage } from '@/src/lib/i18n/use-language';
 import { CatalogEntryRow } from './catalog-entry-row';
 import { TitleDialog } from './title-dialog';
+import { useRepeatableCreation } from './use-repeatable-creation';
 
 function openChapter({ id }: { id: string }): void {
   router.push(`/editor/catalog/${id}`);
@@ -66,6 +67,9 @@ function ChapterList({
   const language = useLanguage();
   const refreshProps = useRefresh(onRefresh);
   const [createChapter] = useCreateChapterMutation();
+  const addChapter = useRepeatableCreation(subject.id, (title) =>
+    createChapter({ subjectId: subject.id, title }).unwrap(),
+  );
   const [isAdding, setIsAdding] = useState(false);
   return (
     <>
@@ -94,9 +98,7 @@ function ChapterList({
       {isAdding && (
         <TitleDialog
           heading={t('editorCatalog.newChapter', { subject: subject.title[language] })}
-          onSave={(title) =>
-            createChapter({ subjectId: subject.id, title }).unwrap().then(openChapter)
-          }
+          onSave={(title) => addChapter(title).then(openChapter)}
           onClose={() => setIsAdding(false)}
         />
       )}

@@ -28,3 +28,34 @@ test('Android Back does not discard a typed title', async () => {
   await pressAndroidBack();
   expect(screen.getByDisplayValue('Matrices')).toBeOnTheScreen();
 });
+
+test('saving a chapter again after a lost response opens that chapter', async () => {
+  const app = await typeEnglishTitle();
+  await typeText('Title in Hindi', 'आव्यूह');
+  app.api.failure = 'lostResponse';
+  await press('Save');
+  app.api.failure = null;
+  await press('Save');
+  expect(screen).toHavePathname('/editor/catalog/entry-1');
+});
+
+test('saving a topic again after a lost response closes the dialog', async () => {
+  const app = await launchApp('/editor/catalog/percentage', { isEditor: true });
+  await press('Add a topic');
+  await typeText('Title in English', 'Discount');
+  await typeText('Title in Hindi', 'छूट');
+  app.api.failure = 'lostResponse';
+  await press('Save');
+  app.api.failure = null;
+  await press('Save');
+  expect(screen.queryByLabelText('Title in English')).toBeNull();
+  expect(screen.getByText('Discount')).toBeOnTheScreen();
+});
+
+test('the titles of an existing chapter are refused', async () => {
+  await typeEnglishTitle();
+  await typeText('Title in English', 'Percentage');
+  await typeText('Title in Hindi', 'प्रतिशत');
+  await press('Save');
+  expect(screen.getByText('That name is already in use.')).toBeOnTheScreen();
+});
