@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { addMs, MINUTE_MS } from '../src/common/time.js';
 import { useEditor } from './support/editor.js';
 import { createChapter, createLiveExam } from './support/factories.js';
@@ -49,4 +50,22 @@ it('starts an attempt on a question while an edit of it is uncommitted', async (
       expect(keys).toEqual([{ questionId: question.id, correctIndex: 0 }]);
     },
   );
+});
+
+it('cancels an unfrozen open exam during an entry, without a deadlock', async () => {
+  const exam = await createLiveExam(server);
+  const users = [await server.createUser(), await server.createUser()];
+  for (const user of users) await user.call('POST', `/live/${exam.id}/register`);
+  const [lockedUser, entrant] = sortBy(users, ['userId']);
+
+  // The cancellation locks the users in id order, so it waits before it reaches `entrant`.
+  const { cancellation } = await server.database.transaction(async (transaction) => {
+    await transaction.execute(`select from users where id = '${lockedUser.userId}' for update`);
+    const request = editor.call('POST', `/editor/live/${exam.id}/cancel`);
+    await server.waitUntilQueryIsBlocked();
+    await entrant.startAttempt('live', exam.id);
+    return { cancellation: request };
+  });
+
+  expect(await cancellation).toMatchObject({ status: 'cancelled', participantCount: 0 });
 });

@@ -14,6 +14,8 @@ export interface EditContext {
   audit: { updatedBy: string; updatedAt: Date };
 }
 
+type Edit<Result> = (context: EditContext) => Promise<Result>;
+
 @Injectable()
 export class EditRunner {
   constructor(
@@ -22,11 +24,21 @@ export class EditRunner {
   ) {}
 
   /** Runs `edit` in a transaction, after every earlier edit has ended. */
-  run<Result>(editorId: string, edit: (context: EditContext) => Promise<Result>): Promise<Result> {
+  run<Result>(editorId: string, edit: Edit<Result>): Promise<Result> {
+    return this.runWithoutFreezing(editorId, async (context) => {
+      await freezeOpenedExams(context.transaction, context.now);
+      return edit(context);
+    });
+  }
+
+  /**
+   * For an edit that changes no paper and locks users. Freezing first would lock an exam before
+   * its users, and deadlock with entries, which lock in the opposite order.
+   */
+  runWithoutFreezing<Result>(editorId: string, edit: Edit<Result>): Promise<Result> {
     return this.database.transaction(async (transaction) => {
       await lockEdits(transaction);
       const now = this.clock.now();
-      await freezeOpenedExams(transaction, now);
       return edit({ transaction, editorId, now, audit: { updatedBy: editorId, updatedAt: now } });
     });
   }

@@ -111,7 +111,7 @@ export class LiveSchedulingService {
 
   /** Idempotent. Attempts are deleted, since a score would reveal keys of a paper that can run again. */
   async cancelLiveExam(editorId: string, liveExamId: string): Promise<EditorLiveExam> {
-    await this.editRunner.run(editorId, async ({ transaction, now, audit }) => {
+    await this.editRunner.runWithoutFreezing(editorId, async ({ transaction, now, audit }) => {
       await lockRefundedUsers(transaction, liveExamId);
       const liveExam = await lockLiveExam(transaction, liveExamId, 'update');
       if (liveExam.stage === 'cancelled') return;
