@@ -41,6 +41,32 @@ it('creates one mock for a repeated clientId', async () => {
   expect(items.map((mock) => mock.title.en)).toEqual(['Test mock', 'Second']);
 });
 
+it('applies the changed exam and reservation of a retried creation', async () => {
+  const [first, second] = [await createMock(server), await createMock(server)];
+  const request = { title: createTitle('Mock'), isFree: true, clientId: randomUUID() };
+  await editor.call('POST', '/editor/mocks', {
+    ...request,
+    examId: first.examId,
+    isReserved: false,
+  });
+
+  const fields = { examId: second.examId, isReserved: true };
+  const mock = await editor.call('POST', '/editor/mocks', { ...request, ...fields });
+
+  expect(mock).toMatchObject(fields);
+});
+
+it('leaves a filled mock unchanged by a repeated clientId', async () => {
+  const { examId } = await createMock(server);
+  const clientId = randomUUID();
+  const filled = await editor.createFilledMock(examId, { clientId });
+
+  const request = { examId, title: createTitle('Late'), isFree: false, isReserved: true, clientId };
+  const mock = await editor.call('POST', '/editor/mocks', request);
+
+  expect(mock).toEqual(filled);
+});
+
 describe('filling', () => {
   it("avoids the questions of the exam's other mocks", async () => {
     const first = await createMock(server, { spareCount: 10 });
@@ -57,6 +83,15 @@ describe('filling', () => {
     const second = await editor.createFilledMock(first.examId);
 
     expect(intersection(listQuestionIds(second), first.questionIds['section-0'])).toHaveLength(3);
+  });
+
+  it('finds the few repeats that complete a large section', async () => {
+    const first = await createMock(server, { sections: [{ questionCount: 5 }], spareCount: 95 });
+    await editor.editPattern(first.examId, ({ sections: [section] }) => {
+      section.questionCount = section.sources[0].questionCount = 100;
+    });
+
+    expect((await editor.createFilledMock(first.examId)).questionCount).toBe(100);
   });
 
   it('reserves the questions of a live mock, and runs short rather than share one', async () => {

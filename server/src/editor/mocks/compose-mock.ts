@@ -120,13 +120,12 @@ async function selectAdditions(
       sources: sources.filter((source) => allowsFullSources || source.questionCount > 0),
       questionCount,
       allowsRepeats,
+      excludedUnitIds: [...excluded, ...added].map(getUnitId),
       seed,
     });
-    const usedUnitIds = new Set([...excluded, ...added].map(getUnitId));
-    const pool = candidates.filter((candidate) => !usedUnitIds.has(getUnitId(candidate)));
     const pattern = { ...mock.pattern, sections: [{ ...section, questionCount, sources }] };
-    const ids = selectMockQuestions(pattern, pool, seed, held);
-    const candidatesById = keyBy(pool, (candidate) => candidate.id);
+    const ids = selectMockQuestions(pattern, candidates, seed, held);
+    const candidatesById = keyBy(candidates, (candidate) => candidate.id);
     added.push(...ids[section.id].map((id) => ({ ...candidatesById[id], sectionId: section.id })));
   }
   return added;

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Database, Executor } from '../../database/database.js';
 import { InjectDatabase } from '../../database/database.module.js';
@@ -75,12 +75,18 @@ export class EditorMocksService {
   createMock(editorId: string, request: CreateMockRequest): Promise<EditorMock> {
     return this.editRunner.run(editorId, async ({ transaction, audit }) => {
       await getEditorExam(transaction, request.examId);
-      const { clientId = randomUUID(), title, isFree } = request;
+      const { clientId = randomUUID(), ...fields } = request;
       const id = `mock-${clientId}`;
+      const values = { ...fields, ...audit };
+      // A retry can carry changed fields. They apply until the mock has questions.
       await transaction
         .insert(mockTests)
-        .values({ ...request, ...audit, id, status: 'draft' })
-        .onConflictDoUpdate({ target: mockTests.id, set: { title, isFree, ...audit } });
+        .values({ ...values, id, status: 'draft' })
+        .onConflictDoUpdate({
+          target: mockTests.id,
+          set: values,
+          setWhere: sql`not exists (select from mock_questions where mock_id = ${id})`,
+        });
       return loadMockView(transaction, id);
     });
   }

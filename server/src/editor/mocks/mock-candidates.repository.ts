@@ -15,6 +15,8 @@ export interface CandidateSample {
   questionCount: number;
   /** A repeat is in another mock of the exam or, for a reserved mock, has been in any test. */
   allowsRepeats: boolean;
+  /** Group ids, and ids of questions without a group, that must not enter the sample. */
+  excludedUnitIds: string[];
   seed: string;
 }
 
@@ -39,7 +41,7 @@ export function matchCandidates(mock: EditorMockRow, sources: QuestionSource[]):
 export function sampleCandidates(
   executor: Executor,
   mock: EditorMockRow,
-  { sources, questionCount, allowsRepeats, seed }: CandidateSample,
+  { sources, questionCount, allowsRepeats, excludedUnitIds, seed }: CandidateSample,
 ): Promise<MockCandidate[]> {
   const isInExamMock = sql`exists (
     select from mock_questions join mock_tests on mock_tests.id = mock_id
@@ -48,6 +50,7 @@ export function sampleCandidates(
   const isCandidate = and(
     matchCandidates(mock, sources),
     allowsRepeats ? undefined : not(isRepeat),
+    sql`coalesce(group_id, id) <> all(${sql.param(excludedUnitIds)})`,
   );
   const isSampled = sql`${questions.id} in (
     select id from (
