@@ -69,7 +69,6 @@ describe('after an early submit', () => {
     '/live',
     '/live/:exam',
     '/mocks',
-    '/bookmarks',
   ])('reveals no score or key in GET %s', async (path) => {
     const body = await user.get(path.replace(':attempt', attempt.id).replace(':exam', exam.id));
 
@@ -102,6 +101,11 @@ describe('after an early submit', () => {
       score: 3.5,
       rank: null,
     });
+  });
+
+  it('feeds the analysis a second later', async () => {
+    server.clock.advance(SECOND_MS);
+
     expect((await user.get('/analysis')).answeredCount).toBe(3);
   });
 

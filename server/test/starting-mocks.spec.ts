@@ -148,7 +148,7 @@ describe('paper', () => {
     expect(JSON.stringify(paper)).not.toMatch(/correctIndex|solution|Explanation/);
   });
 
-  it('is compressed once for a client that accepts gzip', async () => {
+  it('is compressed for a client that accepts gzip', async () => {
     const user = await server.createUser();
     const url = `/attempts/${(await user.startAttempt('mock', mock.id)).id}/paper`;
 

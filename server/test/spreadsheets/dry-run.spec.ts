@@ -34,13 +34,17 @@ it('counts every error and lists the first 500', async () => {
   expect(report.errors[0]).toEqual({ code: 'numeric_key', row: 2, column: 'answer', value: '2' });
 });
 
-it('lists unknown chapters and topics, and creates them on request', async () => {
+function uploadUnknownEntries() {
   const rows = [
     buildRow({ chapter: 'Surds', topic: 'Roots' }),
     buildRow({ chapter: ' surds', topic: 'ROOTS' }),
     buildRow({ chapter: editor.defaults.defaultChapterId, topic: 'Powers' }),
   ];
-  const url = await uploadFile(editor, buildCsv(rows));
+  return uploadFile(editor, buildCsv(rows));
+}
+
+it('lists unknown chapters and topics', async () => {
+  const url = await uploadUnknownEntries();
 
   expect(await editor.call('POST', `${url}/dry-run`, editor.defaults)).toMatchObject({
     unknownChapters: [{ name: 'Surds', rowCount: 2 }],
@@ -49,6 +53,11 @@ it('lists unknown chapters and topics, and creates them on request', async () =>
       { name: 'Powers', chapterId: editor.defaults.defaultChapterId, rowCount: 1 },
     ],
   });
+});
+
+it('creates unknown chapters and topics on request', async () => {
+  const url = await uploadUnknownEntries();
+
   expect(
     await editor.call('POST', `${url}/catalog-entries`, { ...editor.defaults, subjectId: 'maths' }),
   ).toMatchObject({

@@ -34,6 +34,13 @@ it('expires an upload after a day', async () => {
   server.clock.advance(DAY_MS);
 
   expect(await editor.getError('GET', url)).toBe('404 not_found');
+});
+
+it('deletes the file of an expired upload', async () => {
+  await uploadFile(editor, buildCsv([buildRow()]));
+  server.clock.advance(DAY_MS);
+
   await deleteExpiredImports(server.database, server.clock.now());
+
   expect(await server.query('select from question_import_chunks')).toEqual([]);
 });
