@@ -16,7 +16,7 @@ function parseTurn(turn) {
   return parseInt(turn) * (turn.includes('anticlockwise') ? 1 : -1);
 }
 
-function leadsTo(start, turns, end) {
+function isFinalDirection(start, turns, end) {
   const angle = turns.reduce((sum, turn) => sum + parseTurn(turn), toAngle(start));
   return (angle - toAngle(end)) % 360 === 0;
 }
@@ -40,10 +40,10 @@ function describesOffset(option, x, y) {
 }
 
 verifyKeysByPrefix(generator, {
-  facing: ({ start, turns }, option) => leadsTo(start, turns, option),
-  'initial-facing': ({ end, turns }, option) => leadsTo(option, turns, end),
+  facing: ({ start, turns }, option) => isFinalDirection(start, turns, option),
+  'initial-facing': ({ end, turns }, option) => isFinalDirection(option, turns, end),
   shadow: ({ isMorning, side }, option) =>
-    leadsTo(option, ['180° clockwise', side], isMorning ? 'west' : 'east'),
+    isFinalDirection(option, ['180° clockwise', side], isMorning ? 'west' : 'east'),
   'renamed-compass': ({ from, to, asked }, option) =>
     (toAngle(to) - toAngle(from) - toAngle(option) + toAngle(asked)) % 360 === 0,
   walk: ({ walks }, option) => {

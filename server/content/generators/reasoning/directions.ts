@@ -37,7 +37,7 @@ import {
 } from './support/turning-problems.js';
 
 /** What is asked: `axis` and `both` ask for distance and direction, `axis` along a cardinal one. */
-type Ask = 'axis' | 'direction' | 'distance' | 'both';
+type QuestionKind = 'axis' | 'direction' | 'distance' | 'both';
 
 /** A description of how to get from the point `from` to the point `to`. */
 interface Route {
@@ -185,14 +185,14 @@ function createPointRoute(legCount: number, isCoded = false): RouteFactory {
   };
 }
 
-function createQuestion(ask: Ask, { from, to }: Route): BilingualText {
-  if (ask === 'direction') {
+function createQuestion(questionKind: QuestionKind, { from, to }: Route): BilingualText {
+  if (questionKind === 'direction') {
     return {
       en: `In which direction is ${to.en} from ${from.en}?`,
       hi: `${to.hi}, ${from.hi} से किस दिशा में है?`,
     };
   }
-  if (ask === 'distance') {
+  if (questionKind === 'distance') {
     return {
       en: `What is the shortest distance between ${from.en} and ${to.en}?`,
       hi: `${from.hi} और ${to.hi} के बीच की न्यूनतम दूरी कितनी है?`,
@@ -206,14 +206,14 @@ function createQuestion(ask: Ask, { from, to }: Route): BilingualText {
 
 function createChoices(
   random: Random,
-  ask: Ask,
+  questionKind: QuestionKind,
   legs: Leg[],
 ): { answer: BilingualText; distractors: BilingualText[] } {
   const { east, north, distance, heading } = getDisplacement(legs);
-  if (ask === 'direction') return createDirectionChoices(heading);
+  if (questionKind === 'direction') return createDirectionChoices(heading);
   const mistakes = [Math.abs(east) + Math.abs(north), Math.max(Math.abs(east), Math.abs(north))];
   const wrongDistances = drawDistractors(random, distance, mistakes, { step: 1 });
-  if (ask === 'distance') {
+  if (questionKind === 'distance') {
     return { answer: formatMetres(distance), distractors: wrongDistances.map(formatMetres) };
   }
   const wrongHeading = heading + random.pick([HALF_TURN, RIGHT_TURN, -RIGHT_TURN]);
@@ -233,25 +233,25 @@ function hasRepeatedPoint(legs: Leg[]): boolean {
   return new Set(points).size < points.length;
 }
 
-function createRouteProblem(createRoute: RouteFactory, ask: Ask): Generate {
+function createRouteProblem(createRoute: RouteFactory, questionKind: QuestionKind): Generate {
   return (random) => {
     const route = createRoute(random);
     const { east, north, distance } = getDisplacement(route.legs);
     const isOnAxis = east === 0 || north === 0;
-    if (isOnAxis !== (ask === 'axis')) return;
-    if (ask !== 'direction' && !Number.isInteger(distance)) return;
+    if (isOnAxis !== (questionKind === 'axis')) return;
+    if (questionKind !== 'direction' && !Number.isInteger(distance)) return;
     if (hasRepeatedPoint(route.legs)) return;
-    const choices = createChoices(random, ask, route.legs);
+    const choices = createChoices(random, questionKind, route.legs);
     const squares = [north ** 2, east ** 2];
     const pythagorasStep = composeText`${{ en: 'Distance', hi: 'दूरी' }} = √(${Math.abs(north)}² + ${Math.abs(east)}²) = √${sum(squares)} = ${formatMetres(distance)}`;
     return {
       parameters: route.parameters,
-      stem: joinLines(route.text, createQuestion(ask, route)),
+      stem: joinLines(route.text, createQuestion(questionKind, route)),
       ...choices,
       solution: joinLines(
         route.derivation,
         explainDisplacement(route.legs),
-        ...(ask === 'distance' || ask === 'both' ? [pythagorasStep] : []),
+        ...(questionKind === 'distance' || questionKind === 'both' ? [pythagorasStep] : []),
         stateAnswer(choices.answer),
       ),
     };

@@ -37,7 +37,7 @@ import {
   formatPlacement,
   introducePuzzle,
   stateClue,
-  type Cast,
+  type EntityNames,
 } from './support/puzzle-text.js';
 
 const DERIVATION_HEADING = { en: 'How to find the arrangement:', hi: 'व्यवस्था ऐसे बनती है:' };
@@ -79,7 +79,7 @@ const MAX_SCHEDULE_SIZE = 7;
 interface PuzzleContext {
   random: Random;
   layout: Layout;
-  cast: Cast;
+  entityNames: EntityNames;
   settings: PuzzleSettings;
   puzzle: Puzzle;
 }
@@ -104,35 +104,35 @@ function listUnstatedClues(context: PuzzleContext, kind: ClueKind, isTrue = true
   );
 }
 
-function concludeClue({ layout, cast }: PuzzleContext, clue: Clue): BilingualText {
-  return composeText`${{ en: 'In this arrangement:', hi: 'इस व्यवस्था में' }} ${appendFullStop(stateClue(layout, cast, clue))}`;
+function concludeClue({ layout, entityNames }: PuzzleContext, clue: Clue): BilingualText {
+  return composeText`${{ en: 'In this arrangement:', hi: 'इस व्यवस्था में' }} ${appendFullStop(stateClue(layout, entityNames, clue))}`;
 }
 
 function askForPerson(context: PuzzleContext, kind: ClueKind): Question | undefined {
-  const { random, layout, cast } = context;
+  const { random, layout, entityNames } = context;
   const [clue] = listUnstatedClues(context, kind);
   if (!clue) return;
-  const location = describeLocation(layout, cast, clue);
+  const location = describeLocation(layout, entityNames, clue);
   const verb = layout.verbs.singular;
   return {
     stem: { en: `Who ${verb.en} ${location.en}?`, hi: `${location.hi} कौन ${verb.hi}?` },
-    answer: cast.labels[clue.subject],
-    distractors: random.shuffle(cast.labels.filter((_, person) => person !== clue.other)),
+    answer: entityNames.labels[clue.subject],
+    distractors: random.shuffle(entityNames.labels.filter((_, person) => person !== clue.other)),
     conclusion: concludeClue(context, clue),
   };
 }
 
 function askForCount(context: PuzzleContext): Question | undefined {
-  const { random, layout, cast, settings, puzzle } = context;
+  const { random, layout, entityNames, settings, puzzle } = context;
   const clue = listUnstatedClues(context, 'offset').find(({ other }) => other < settings.size);
   if (!clue) return;
-  const [first, second] = [cast.labels[clue.subject], cast.labels[clue.other]];
+  const [first, second] = [entityNames.labels[clue.subject], entityNames.labels[clue.other]];
   const count =
     (layout.isCircular ? getModulo(-clue.value, settings.size) : Math.abs(clue.value)) - 1;
   const step = layout.isCircular ? 1 : -Math.sign(clue.value);
   const personsBetween = createRange(1, count).map((index) => {
     const position = getModulo(puzzle.positions[clue.subject] + step * index, settings.size);
-    return cast.labels[puzzle.positions.indexOf(position)];
+    return entityNames.labels[puzzle.positions.indexOf(position)];
   });
   const sense = layout.isCircular
     ? { en: `, counting from the right of ${first}`, hi: `${first} के दाईं ओर से गिनने पर ` }
@@ -155,14 +155,14 @@ function askForCount(context: PuzzleContext): Question | undefined {
 }
 
 function askForTrueStatement(context: PuzzleContext): Question | undefined {
-  const { random, layout, cast, settings } = context;
+  const { random, layout, entityNames, settings } = context;
   const drawClue = (isTrue: boolean): Clue | undefined =>
     listUnstatedClues(context, random.pick<ClueKind>(['offset', 'gap']), isTrue).find(
       ({ other }) => other < settings.size,
     );
   const clues = [true, false, false, false].flatMap((isTrue) => drawClue(isTrue) ?? []);
   if (clues.length < 4) return;
-  const [answer, ...distractors] = clues.map((clue) => stateClue(layout, cast, clue));
+  const [answer, ...distractors] = clues.map((clue) => stateClue(layout, entityNames, clue));
   return {
     stem: { en: 'Which of the following is true?', hi: 'निम्नलिखित में से कौन-सा कथन सत्य है?' },
     answer,
@@ -172,7 +172,7 @@ function askForTrueStatement(context: PuzzleContext): Question | undefined {
 }
 
 function askForNeighbours(context: PuzzleContext): Question | undefined {
-  const { random, layout, cast, settings, puzzle } = context;
+  const { random, layout, entityNames, settings, puzzle } = context;
   const person = random.integer(0, settings.size - 1);
   const others = createRange(0, settings.size - 1).filter((other) => other !== person);
   const neighbours = others.filter((other) =>
@@ -180,8 +180,8 @@ function askForNeighbours(context: PuzzleContext): Question | undefined {
   );
   if (neighbours.length < 2) return;
   const formatPair = (pair: number[]): BilingualText =>
-    joinList(pair.map((item) => cast.labels[item]).sort());
-  const label = cast.labels[person];
+    joinList(pair.map((item) => entityNames.labels[item]).sort());
+  const label = entityNames.labels[person];
   const location = layout.describeAdjacency({ en: label, hi: label });
   const [answer, verb] = [formatPair(neighbours), layout.verbs.plural];
   return {
@@ -199,14 +199,14 @@ function askForNeighbours(context: PuzzleContext): Question | undefined {
 }
 
 function askForColour(context: PuzzleContext): Question | undefined {
-  const { random, cast, settings } = context;
+  const { random, entityNames, settings } = context;
   const [clue] = listUnstatedClues(context, 'same');
   if (!clue) return;
-  const label = cast.labels[clue.subject];
+  const label = entityNames.labels[clue.subject];
   return {
     stem: { en: `Which colour does ${label} like?`, hi: `${label} को कौन-सा रंग पसंद है?` },
-    answer: capitalizeText(cast.colours[clue.other - settings.size]),
-    distractors: random.shuffle(cast.colours.map(capitalizeText)),
+    answer: capitalizeText(entityNames.colours[clue.other - settings.size]),
+    distractors: random.shuffle(entityNames.colours.map(capitalizeText)),
     conclusion: concludeClue(context, clue),
   };
 }
@@ -229,11 +229,11 @@ function generatePuzzleSet(random: Random, layout: Layout, level: Level): Proble
   const settings = createSettings(layout, level);
   const puzzle = drawPuzzle(random, settings);
   if (!puzzle) return;
-  const cast = {
+  const entityNames = {
     labels: drawLabels(random, settings.size),
     colours: settings.hasAttributes ? COLOURS.slice(0, settings.size) : [],
   };
-  const context = { random, layout, cast, settings, puzzle };
+  const context = { random, layout, entityNames, settings, puzzle };
   const questions = [
     askForPerson(context, layout.isCircular ? 'offset' : 'at'),
     askForCount(context),
@@ -243,10 +243,10 @@ function generatePuzzleSet(random: Random, layout: Layout, level: Level): Proble
   ];
   if (!questions.every((question) => question !== undefined)) return;
 
-  const formatClue = (clue: Clue): BilingualText => stateClue(layout, cast, clue);
+  const formatClue = (clue: Clue): BilingualText => stateClue(layout, entityNames, clue);
   const clues = puzzle.steps.map(({ clue }) => composeText`• ${appendFullStop(formatClue(clue))}`);
   const passage = joinLines(
-    introducePuzzle(layout, cast),
+    introducePuzzle(layout, entityNames),
     ...(level === 'easy' ? clues : random.shuffle(clues)),
   );
   // The five solutions share the long derivation, so each starts with its own answer.
@@ -255,8 +255,8 @@ function generatePuzzleSet(random: Random, layout: Layout, level: Level): Proble
     hi: `अंतिम व्यवस्था, ${layout.readingOrder.hi}`,
   };
   const [placement] = puzzle.steps[puzzle.steps.length - 1].cases;
-  const arrangement = composeText`${label}:\n${formatPlacement(cast, placement)}`;
-  const derivation = explainPuzzle(puzzle, cast, layout.readingOrder, formatClue);
+  const arrangement = composeText`${label}:\n${formatPlacement(entityNames, placement)}`;
+  const derivation = explainPuzzle(puzzle, entityNames, layout.readingOrder, formatClue);
   return {
     stimulus: { passage },
     problems: questions.map(({ conclusion, ...question }) => ({

@@ -78,6 +78,6 @@ verifyKeysByPrefix(generator, {
   },
 });
 
-it('recognises a Fibonacci continuation as a rival rule', () => {
+it('recognises a Fibonacci continuation as a common series rule', () => {
   expect(fitsCommonSeriesRule([2, 3, 5, 8, 13, 21])).toBe(true);
 });

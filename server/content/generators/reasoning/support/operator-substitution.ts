@@ -114,8 +114,11 @@ export function createInterchange(kind: 'signs' | 'numbers'): Generate {
     const pairs = random.sample(kind === 'signs' ? OPERATOR_PAIRS : numberPairs, 4);
     const value = evaluateTokens(tokens);
     const shownTokens = swapTokens(tokens, pairs[0]);
-    const rivals = [shownTokens, ...pairs.slice(1).map((pair) => swapTokens(shownTokens, pair))];
-    if (rivals.some((rival) => evaluateTokens(rival) === value)) return;
+    const wrongExpressions = [
+      shownTokens,
+      ...pairs.slice(1).map((pair) => swapTokens(shownTokens, pair)),
+    ];
+    if (wrongExpressions.some((expression) => evaluateTokens(expression) === value)) return;
     const [answer, ...distractors] = pairs.map((pair) =>
       joinList(kind === 'signs' ? pair : pair.toSorted((a, b) => Number(a) - Number(b))),
     );
@@ -144,10 +147,10 @@ export function generateSignSequence(random: Random): Problem | undefined {
   const tokens = drawExpression(random, 4);
   if (!tokens) return;
   const value = evaluateTokens(tokens);
-  const rivals = random.sample(OPERATOR_PAIRS, 2).map((pair) => swapTokens(tokens, pair));
-  rivals.push(swapTokens(rivals[0], random.pick(OPERATOR_PAIRS)));
-  if (rivals.some((rival) => evaluateTokens(rival) === value)) return;
-  const [answer, ...distractors] = [tokens, ...rivals].map((candidate) =>
+  const wrongExpressions = random.sample(OPERATOR_PAIRS, 2).map((pair) => swapTokens(tokens, pair));
+  wrongExpressions.push(swapTokens(wrongExpressions[0], random.pick(OPERATOR_PAIRS)));
+  if (wrongExpressions.some((expression) => evaluateTokens(expression) === value)) return;
+  const [answer, ...distractors] = [tokens, ...wrongExpressions].map((candidate) =>
     candidate.filter((token) => OPERATORS.includes(token)).join(', '),
   );
   const expression = tokens.map((token) => (OPERATORS.includes(token) ? '*' : token)).join(' ');

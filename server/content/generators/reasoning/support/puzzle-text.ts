@@ -12,13 +12,13 @@ import type { Clue, Placement, Puzzle } from './arrangement-puzzle.js';
 import type { Layout } from './puzzle-layouts.js';
 
 /** The names of the entities: the persons, then their colours, if any. */
-export interface Cast {
+export interface EntityNames {
   labels: string[];
   colours: BilingualText[];
 }
 
 function getEntityName(
-  { labels, colours }: Cast,
+  { labels, colours }: EntityNames,
   entity: number,
   isOblique: boolean,
 ): BilingualText {
@@ -31,10 +31,14 @@ function getEntityName(
 }
 
 /** The adverbial phrase of a clue that has the form "subject, verb, phrase". */
-export function describeLocation(layout: Layout, cast: Cast, clue: Clue): BilingualText {
+export function describeLocation(
+  layout: Layout,
+  entityNames: EntityNames,
+  clue: Clue,
+): BilingualText {
   const { kind, value } = clue;
-  const size = cast.labels.length;
-  const other = getEntityName(cast, clue.other, true);
+  const size = entityNames.labels.length;
+  const other = getEntityName(entityNames, clue.other, true);
   if (kind === 'offset') return layout.describeOffset(value, other, size);
   if (kind === 'gap' || kind === 'apart') return layout.describeAdjacency(other);
   if (kind === 'parity') {
@@ -48,11 +52,13 @@ export function describeLocation(layout: Layout, cast: Cast, clue: Clue): Biling
 }
 
 /** The sentence without a full stop. */
-export function stateClue(layout: Layout, cast: Cast, clue: Clue): BilingualText {
+export function stateClue(layout: Layout, entityNames: EntityNames, clue: Clue): BilingualText {
   const { singular, plural, negative } = layout.verbs;
-  const [first, second] = [clue.subject, clue.other].map((item) => getEntityName(cast, item, true));
+  const [first, second] = [clue.subject, clue.other].map((item) =>
+    getEntityName(entityNames, item, true),
+  );
   if (clue.kind === 'same') {
-    const colour = cast.colours[clue.other - cast.labels.length];
+    const colour = entityNames.colours[clue.other - entityNames.labels.length];
     return { en: `${first.en} likes ${colour.en}`, hi: `${first.hi} को ${colour.hi} रंग पसंद है` };
   }
   if (clue.kind === 'gap' && clue.value > 0) {
@@ -70,9 +76,9 @@ export function stateClue(layout: Layout, cast: Cast, clue: Clue): BilingualText
       hi: `जितने व्यक्ति ${first.hi} ${lower.hi} ${plural.hi}, उतने ही ${second.hi} ${higher.hi} ${plural.hi}`,
     };
   }
-  const subject = getEntityName(cast, clue.subject, false);
+  const subject = getEntityName(entityNames, clue.subject, false);
   const verb = clue.kind === 'apart' ? negative : singular;
-  const location = describeLocation(layout, cast, clue);
+  const location = describeLocation(layout, entityNames, clue);
   const separator = clue.subject === clue.other ? '' : ',';
   return capitalizeText({
     en: `${subject.en} ${verb.en} ${location.en}`,
@@ -80,7 +86,7 @@ export function stateClue(layout: Layout, cast: Cast, clue: Clue): BilingualText
   });
 }
 
-export function introducePuzzle(layout: Layout, { labels, colours }: Cast): BilingualText {
+export function introducePuzzle(layout: Layout, { labels, colours }: EntityNames): BilingualText {
   const count = capitalizeText(formatCardinal(labels.length));
   const names = joinList(labels.toSorted());
   const setting = layout.describeSetting(labels.length);
@@ -96,7 +102,10 @@ export function introducePuzzle(layout: Layout, { labels, colours }: Cast): Bili
   }}`;
 }
 
-export function formatPlacement({ labels, colours }: Cast, placement: Placement): BilingualText {
+export function formatPlacement(
+  { labels, colours }: EntityNames,
+  placement: Placement,
+): BilingualText {
   const cells = labels.map((_, position) => {
     const label = labels[placement.slice(0, labels.length).indexOf(position)] ?? '_';
     const colour = colours[placement.slice(labels.length).indexOf(position)];
@@ -108,14 +117,14 @@ export function formatPlacement({ labels, colours }: Cast, placement: Placement)
 /** Each clue in solving order, followed by the cases that remain after it. */
 export function explainPuzzle(
   { steps }: Puzzle,
-  cast: Cast,
+  entityNames: EntityNames,
   readingOrder: BilingualText,
   formatClue: (clue: Clue) => BilingualText,
 ): BilingualText {
   const formatCases = (cases: Placement[]): BilingualText[] =>
     cases.map(
       (placement, index) =>
-        composeText`${index === 0 ? '→' : { en: 'or', hi: 'या' }} ${formatPlacement(cast, placement)}`,
+        composeText`${index === 0 ? '→' : { en: 'or', hi: 'या' }} ${formatPlacement(entityNames, placement)}`,
     );
   return joinLines(
     {

@@ -22,16 +22,17 @@ export function createSentenceCode(sentenceCount: number): Generate {
         sentence.includes(word) === isPresent ? [`(${index + 1})`] : [],
       );
     const word = random.pick(words);
-    const containing = getSentenceNumbers(word);
-    const lacking = getSentenceNumbers(word, false);
-    const rivals = words.filter((other) => other !== word);
+    const presentNumbers = getSentenceNumbers(word);
+    const absentNumbers = getSentenceNumbers(word, false);
+    const otherWords = words.filter((other) => other !== word);
     if (new Set(sentences.map(String)).size < sentenceCount) return;
-    if (rivals.some((other) => getSentenceNumbers(other).join() === containing.join())) return;
-    if (containing.length !== (sentenceCount > 3 ? 1 : 2)) return;
+    if (otherWords.some((other) => getSentenceNumbers(other).join() === presentNumbers.join()))
+      return;
+    if (presentNumbers.length !== (sentenceCount > 3 ? 1 : 2)) return;
 
     const codedSentences = sentences.map((sentence) => random.shuffle(sentence.map(getCode)));
     const neighbours = sentences.filter((sentence) => sentence.includes(word)).flat();
-    const [present, absent] = [joinList(containing), joinList(lacking)];
+    const [present, absent] = [joinList(presentNumbers), joinList(absentNumbers)];
     return {
       parameters: { sentences, codedSentences, word },
       stem: joinLines(

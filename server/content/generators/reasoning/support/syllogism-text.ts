@@ -45,11 +45,11 @@ export function explainEntailment(
   goal: Proposition,
 ): BilingualText {
   const { subject, predicate } = goal;
-  const support = statements.slice(Math.min(subject, predicate), Math.max(subject, predicate));
+  const premises = statements.slice(Math.min(subject, predicate), Math.max(subject, predicate));
   const formatStep = (premises: Proposition[], result: Proposition): BilingualText =>
     composeText`${quotePropositions(premises, nouns)} ⇒ ${quotePropositions([result], nouns)}`;
-  if (support.length < 3) return formatStep(support, goal);
-  for (const [first, second, third] of [support, support.toReversed()]) {
+  if (premises.length < 3) return formatStep(premises, goal);
+  for (const [first, second, third] of [premises, premises.toReversed()]) {
     const lemma = listPropositions(nouns.length, CONCLUSION_FORMS).find(
       (candidate) => isEntailed([first, second], candidate) && isEntailed([candidate, third], goal),
     );
@@ -60,7 +60,7 @@ export function explainEntailment(
       );
     }
   }
-  return formatStep(support, goal);
+  return formatStep(premises, goal);
 }
 
 export function explainCandidate(argument: Argument, candidate: Candidate): BilingualText {
