@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Stack } from 'expo-router';
+import { DeferredRefresh } from '@/src/lib/features/live/deferred-refresh';
 import { useLiveReminders } from '@/src/lib/features/live/use-live-reminders';
 import { useStackOptions } from '@/src/lib/features/shell/stack-options';
 
@@ -9,9 +10,12 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function SignedInLayout(): ReactElement {
   useLiveReminders();
   return (
-    <Stack screenOptions={useStackOptions()}>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="attempt/[attemptId]" options={{ gestureEnabled: false }} />
-    </Stack>
+    <>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="attempt/[attemptId]" options={{ gestureEnabled: false }} />
+      </Stack>
+      <DeferredRefresh />
+    </>
   );
 }

@@ -40,9 +40,10 @@ export const api = generatedApi.enhanceEndpoints({
     getMock: { providesTags: TEST_TAGS, extraOptions: PERSISTED },
 
     startAttempt: {
-      // All participants retry a failed entry, and each refetch would add to the server's overload.
+      // All participants of a live exam start at once, so only a refusal refetches immediately.
+      // See deferred-refresh-slice.ts.
       invalidatesTags: (_attempt, error, { kind }) =>
-        kind === 'live' && error && isTransientError(error) ? [] : ['OpenAttempts'],
+        kind === 'live' && (!error || isTransientError(error)) ? [] : ['OpenAttempts'],
     },
     listOpenAttempts: { providesTags: ['Attempts', 'OpenAttempts'] },
     getPaper: { providesTags: ['Content'], extraOptions: { persistence: 'immutable' } },

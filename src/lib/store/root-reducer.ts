@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from '../api/api';
+import { deferredRefreshSlice } from '../api/deferred-refresh-slice';
 import { deviceSlice } from '../api/device-slice';
 import { sessionSlice } from '../api/session-slice';
 import { attemptsSlice } from '../features/attempt/attempts-slice';
@@ -11,6 +12,7 @@ export const rootReducer = combineSlices(
   api,
   sessionSlice,
   deviceSlice,
+  deferredRefreshSlice,
   preferencesSlice,
   purchaseSlice,
   attemptsSlice,

@@ -5,6 +5,7 @@ import {
   type FinishTimingGroupRequest,
 } from '@/src/lib/api/api';
 import { getResponseKeyPrefix } from '@/src/lib/api/base-query';
+import { refreshDeferred } from '@/src/lib/api/deferred-refresh-slice';
 import { selectUserId } from '@/src/lib/api/session-slice';
 import { getErrorCode } from '@/src/lib/i18n/error-message';
 import { HOUR_MS } from '@/src/lib/i18n/format';
@@ -53,7 +54,8 @@ function removeAttempt(attemptId: string): AppThunk {
     if (userId !== undefined) {
       void readCache.removeByPrefix(getResponseKeyPrefix(userId, `/attempts/${attemptId}/`));
     }
-    dispatch(api.util.invalidateTags(['Attempts']));
+    const isLive = selectLocalAttempt(getState(), attemptId)?.header.kind === 'live';
+    dispatch(isLive ? refreshDeferred() : api.util.invalidateTags(['Attempts']));
     dispatch(attemptRemoved({ attemptId }));
   };
 }

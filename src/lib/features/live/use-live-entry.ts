@@ -18,7 +18,7 @@ export function useLiveEntry(exam: LiveExam, { language, sectionChoices }: TestS
       { kind: 'live', refId: exam.id, sectionChoices },
       { language, replace: true, spreadWindowMs: exam.spreadWindowMs, onError },
     );
-  // A failed start refetches `exam`, so a reschedule or a cancellation ends the retries.
+  // A refused start refetches `exam`, so a reschedule or a cancellation ends the retries.
   const isEnteringAutomatically = useAutomaticEntry(exam, async () => {
     let error: unknown;
     await requestEntry((startError) => (error = startError));

@@ -1,5 +1,5 @@
-import { useEffect, useRef } from 'react';
 import { api, type Result } from '@/src/lib/api/api';
+import { refreshDeferred } from '@/src/lib/api/deferred-refresh-slice';
 import { useAppDispatch } from '@/src/lib/store/hooks';
 import { useSpreadRequest } from './use-spread-request';
 
@@ -9,29 +9,20 @@ function getNextPublicationTimeMs(result: Result | undefined): number {
 }
 
 /** Refetches the result of a live attempt when its score, and then its rank, is published. */
-export function useLiveResultRefresh(
-  attemptId: string,
-  resultQuery: { currentData?: Result; refetch: () => Promise<{ error?: unknown }> },
-): void {
+export function useLiveResultRefresh(resultQuery: {
+  currentData?: Result;
+  refetch: () => Promise<{ error?: unknown }>;
+}): void {
   const dispatch = useAppDispatch();
   const { data: exams } = api.endpoints.listLiveExams.useQueryState();
-  const exam = exams?.items.find(({ attempt }) => attempt?.id === attemptId);
-  const hasRefetched = useRef(false);
+  const exam = exams?.items.find(({ id }) => id === resultQuery.currentData?.refId);
 
   useSpreadRequest({
     dueTimeMs: getNextPublicationTimeMs(resultQuery.currentData),
     spreadWindowMs: exam?.spreadWindowMs ?? 0,
     sendRequest: () => {
-      hasRefetched.current = true;
+      dispatch(refreshDeferred());
       return resultQuery.refetch();
     },
   });
-
-  // Other screens show the new figures too. They refetch on leaving, outside the peak of requests.
-  useEffect(
-    () => () => {
-      if (hasRefetched.current) dispatch(api.util.invalidateTags(['Attempts']));
-    },
-    [dispatch],
-  );
 }

@@ -37,7 +37,7 @@ function ResultLoader({ attemptId }: { attemptId: string }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const resultQuery = useGetResultQuery(attemptId);
-  useLiveResultRefresh(attemptId, resultQuery);
+  useLiveResultRefresh(resultQuery);
   const title = resultQuery.currentData
     ? formatAttemptTitle(t, language, resultQuery.currentData)
     : t('results.title');
