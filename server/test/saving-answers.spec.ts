@@ -21,6 +21,15 @@ function getTimeAt(offsetMs) {
   return addMs(START_TIME, offsetMs).toISOString();
 }
 
+it('leaves the saved answers out of an attempt with answers=none', async () => {
+  await user.saveOutcomes(attempt, 'cw');
+
+  expect(await user.get(`/attempts/${attempt.id}?answers=none`)).toMatchObject({
+    state: 'in_progress',
+    answers: [],
+  });
+});
+
 describe('ordering', () => {
   it('acceptance 5: stores a batch with its clientSeq values', async () => {
     await user.saveOutcomes(attempt, 'ccwcw');

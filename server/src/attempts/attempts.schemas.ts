@@ -12,6 +12,14 @@ export type AttemptKind = z.infer<typeof attemptKindSchema>;
 
 export const attemptStateSchema = z.enum(attemptStateEnum.enumValues).meta({ id: 'AttemptState' });
 
+export const attemptQuerySchema = z.object({
+  answers: z
+    .enum(['all', 'none'])
+    .default('all')
+    .describe('With none, answers is empty: enough to check the state at the deadline.'),
+});
+export type AttemptQuery = z.infer<typeof attemptQuerySchema>;
+
 export const startAttemptSchema = z
   .object({
     kind: attemptKindSchema,

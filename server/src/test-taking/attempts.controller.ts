@@ -1,12 +1,14 @@
 import { negotiate } from '@fastify/accept-negotiator';
-import { Body, Controller, Get, Post, Res } from '@nestjs/common';
+import { Body, Controller, Get, Post, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import {
+  attemptQuerySchema,
   attemptSchema,
   finishTimingGroupSchema,
   openAttemptListSchema,
   startAttemptSchema,
   submitAttemptSchema,
+  type AttemptQuery,
   type AttemptView,
   type FinishTimingGroupRequest,
   type OpenAttemptList,
@@ -41,8 +43,14 @@ export class AttemptsController {
 
   @Get(':id')
   @Responds(attemptSchema)
-  getAttempt(@CurrentUserId() userId: string, @UuidParam() id: string): Promise<AttemptView> {
-    return this.attemptsService.getAttempt(userId, id);
+  getAttempt(
+    @CurrentUserId() userId: string,
+    @UuidParam() id: string,
+    @Query({ schema: attemptQuerySchema }) query: AttemptQuery,
+  ): Promise<AttemptView> {
+    return query.answers === 'none'
+      ? this.attemptsService.getAttemptWithoutAnswers(userId, id)
+      : this.attemptsService.getAttempt(userId, id);
   }
 
   @Get(':id/paper')

@@ -60,12 +60,7 @@ export class AttemptsService {
   async startAttempt(session: Session, request: StartAttemptRequest): Promise<AttemptView> {
     const admittedId =
       request.kind === 'live' && (await this.entryBatcher.run({ session, request }));
-    if (admittedId) {
-      return this.createView(
-        await this.attemptLoader.getOwnAttempt(session.userId, admittedId),
-        [],
-      );
-    }
+    if (admittedId) return this.getAttemptWithoutAnswers(session.userId, admittedId);
 
     const now = this.clock.now();
     await scoreDueAttemptsOfUser(this.database, session.userId, now);
@@ -80,6 +75,10 @@ export class AttemptsService {
   async getAttempt(userId: string, attemptId: string): Promise<AttemptView> {
     const attempt = await this.attemptLoader.getOwnAttempt(userId, attemptId);
     return this.createView(attempt, await listSavedAnswers(this.database, attempt));
+  }
+
+  async getAttemptWithoutAnswers(userId: string, attemptId: string): Promise<AttemptView> {
+    return this.createView(await this.attemptLoader.getOwnAttempt(userId, attemptId), []);
   }
 
   async getPaper(userId: string, attemptId: string): Promise<EncodedPaper> {

@@ -377,7 +377,12 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/attempts` }),
     }),
     getAttempt: build.query<GetAttemptApiResponse, GetAttemptApiArg>({
-      query: (queryArg) => ({ url: `/attempts/${encodeURIComponent(String(queryArg))}` }),
+      query: (queryArg) => ({
+        url: `/attempts/${encodeURIComponent(String(queryArg.id))}`,
+        params: {
+          answers: queryArg.answers,
+        },
+      }),
     }),
     getPaper: build.query<GetPaperApiResponse, GetPaperApiArg>({
       query: (queryArg) => ({ url: `/attempts/${encodeURIComponent(String(queryArg))}/paper` }),
@@ -658,7 +663,11 @@ export type StartAttemptApiArg = StartAttemptRequest;
 export type ListOpenAttemptsApiResponse = /** status 200  */ OpenAttemptList;
 export type ListOpenAttemptsApiArg = void;
 export type GetAttemptApiResponse = /** status 200  */ Attempt;
-export type GetAttemptApiArg = string;
+export type GetAttemptApiArg = {
+  id: string;
+  /** With none, answers is empty: enough to check the state at the deadline. */
+  answers?: 'all' | 'none';
+};
 export type GetPaperApiResponse = /** status 200  */ Paper;
 export type GetPaperApiArg = string;
 export type FinishTimingGroupApiResponse = /** status 200  */ Attempt;

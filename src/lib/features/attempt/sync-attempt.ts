@@ -3,6 +3,7 @@ import {
   type AnswerInput,
   type Attempt,
   type FinishTimingGroupRequest,
+  type GetAttemptApiArg,
 } from '@/src/lib/api/api';
 import { getResponseKeyPrefix } from '@/src/lib/api/base-query';
 import { refreshDeferred } from '@/src/lib/api/deferred-refresh-slice';
@@ -41,10 +42,16 @@ function createAnswerInput(answer: LocalAnswer): AnswerInput {
   return { questionId, chosenIndex, markedForReview, clientSeq, answeredAt, timeSpentMs };
 }
 
-export function fetchAttempt(attemptId: string): AppThunk<Promise<Attempt>> {
+export function fetchAttempt(
+  attemptId: string,
+  answers?: GetAttemptApiArg['answers'],
+): AppThunk<Promise<Attempt>> {
   return (dispatch) =>
     dispatch(
-      api.endpoints.getAttempt.initiate(attemptId, { subscribe: false, forceRefetch: true }),
+      api.endpoints.getAttempt.initiate(
+        { id: attemptId, answers },
+        { subscribe: false, forceRefetch: true },
+      ),
     ).unwrap();
 }
 
@@ -118,7 +125,7 @@ function sendNextRequest(attempt: LocalAttempt): AppThunk<Promise<void>> {
       dispatch(removeAttempt(id));
     } else if (isAttemptFinished(attempt.progress, serverClock.getTimeMs())) {
       // Only the server ends an attempt at its deadline, so a wrong device clock cannot.
-      dispatch(attemptRefreshed(await dispatch(fetchAttempt(id))));
+      dispatch(attemptRefreshed(await dispatch(fetchAttempt(id, 'none'))));
     }
   };
 }
