@@ -57,6 +57,7 @@ function ActivationCodeForm({
         label={t('subscription.code')}
         hint={t('subscription.codeHint')}
         placeholder="XXXX-XXXX-XXXX-XXXX"
+        maxFontSizeMultiplier={1.5}
         maxLength={MAX_INPUT_LENGTH}
         autoFocus
         autoCapitalize="characters"
