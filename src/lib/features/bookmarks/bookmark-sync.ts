@@ -78,14 +78,13 @@ function selectSendableChange(state: RootState): BookmarkChange | undefined {
 }
 
 /** Sends one request at a time, so that an undo cannot reach the server before its removal. */
-async function runBookmarkSync({
-  dispatch,
-  getState,
-  take,
-}: ListenerEffectAPI<RootState, AppDispatch, StoreDependencies>): Promise<never> {
+async function runBookmarkSync(
+  listenerApi: ListenerEffectAPI<RootState, AppDispatch, StoreDependencies>,
+): Promise<never> {
+  const { dispatch, take } = listenerApi;
   let failureCount = 0;
   for (;;) {
-    const change = selectSendableChange(getState());
+    const change = selectSendableChange(listenerApi.getState());
     if (!change) {
       await take(isWakeAction);
       continue;
