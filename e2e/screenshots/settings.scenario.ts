@@ -76,6 +76,6 @@ test('settings while loading and offline', async ({ page, signIn, t, capture }) 
   await page.goto('/settings/delete-account');
   await page.getByRole('textbox').fill('DELETE');
   await getButton(page, t('settings.deletion.action')).click();
-  await expect(page.getByText(t('errors.network_error'))).toBeVisible();
+  await expect(page.getByRole('alert').getByText(t('errors.network_error'))).toBeVisible();
   await capture('settings-delete-failed');
 });

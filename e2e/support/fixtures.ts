@@ -86,10 +86,12 @@ export const test = base.extend<AppOptions & AppFixtures>({
         await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, fileName) });
         expect.soft(await findClippedText(page), fileName).toEqual([]);
       };
-      for (const colorScheme of ['dark', 'light'] as const) {
+      // The page starts light. A switch before the app has subscribed to it would be missed.
+      for (const colorScheme of ['light', 'dark'] as const) {
         await switchColorScheme(page, colorScheme);
         await saveScreenshot(colorScheme);
       }
+      await switchColorScheme(page, 'light');
       const viewport = page.viewportSize();
       if (narrow && viewport) {
         await page.setViewportSize(NARROW_VIEWPORT);
