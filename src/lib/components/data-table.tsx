@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { spacing, type ColorName } from '../theme/tokens';
+import { Column, Row } from './layout';
 import { Text } from './text';
 
 const LABEL_COLUMN_MIN_WIDTH = 72;
@@ -28,8 +29,38 @@ function getLabelColumnWidth(labels: string[]): number {
   return Math.max(LABEL_COLUMN_MIN_WIDTH, ...words.map((word) => word.length * LATIN_LETTER_WIDTH));
 }
 
-/** A table of figures. It scrolls horizontally when a large font makes it wider than its parent. */
-export function DataTable<Item>({ columns, items }: DataTableProps<Item>): ReactElement {
+/** A table of figures. At large text its columns would not fit, so each row becomes a block. */
+export function DataTable<Item>(props: DataTableProps<Item>): ReactElement {
+  return useTheme().hasLargeText ? <StackedTable {...props} /> : <GridTable {...props} />;
+}
+
+function StackedTable<Item>({ columns, items }: DataTableProps<Item>): ReactElement {
+  const [labelColumn, ...figureColumns] = columns;
+  return (
+    <Column gap="md">
+      {items.map((item, rowIndex) => (
+        <View key={rowIndex} accessible>
+          <Text variant="small" bold>
+            {labelColumn?.getValue(item)}
+          </Text>
+          <Row wrap style={styles.figures}>
+            {figureColumns.map(({ title, color, bold, getValue }) => (
+              <Text key={title} variant="caption" color="textMuted">
+                {title}{' '}
+                <Text variant="caption" color={color} bold={bold}>
+                  {getValue(item)}
+                </Text>
+              </Text>
+            ))}
+          </Row>
+        </View>
+      ))}
+    </Column>
+  );
+}
+
+/** It scrolls horizontally when it is wider than its parent. */
+function GridTable<Item>({ columns, items }: DataTableProps<Item>): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const cellStyles = columns.map(({ getValue, width = DEFAULT_COLUMN_WIDTH }, index) =>
@@ -93,6 +124,7 @@ export function DataTable<Item>({ columns, items }: DataTableProps<Item>): React
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginVertical: -spacing.xs },
+  figures: { columnGap: spacing.lg, rowGap: 0 },
   grow: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
 });
