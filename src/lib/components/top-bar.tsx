@@ -47,5 +47,5 @@ export function TopBar({
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 });
