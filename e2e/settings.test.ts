@@ -39,7 +39,7 @@ test('the name, target exams and language are saved to the profile', async ({ pa
   await page.goto('/settings');
 
   await getButton(page, /Add your name/).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('आशा यादव');
+  await page.getByRole('textbox', { name: 'Name' }).fill('अभ्यर्थी');
   await getButton(page, 'Save').click();
   await getButton(page, /Target exams/).click();
   await page.getByRole('checkbox', { name: /RRB NTPC/ }).click();
@@ -51,7 +51,7 @@ test('the name, target exams and language are saved to the profile', async ({ pa
 
   await expect(page.getByRole('heading', { name: 'सेटिंग्स' })).toBeVisible();
   expect(await callApi(user, 'GET', '/profile')).toMatchObject({
-    displayName: 'आशा यादव',
+    displayName: 'अभ्यर्थी',
     targetExamIds: ['ssc-cgl', 'rrb-ntpc'],
     language: 'hi',
   });

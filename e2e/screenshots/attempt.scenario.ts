@@ -38,7 +38,7 @@ test('player', async ({ page, context, signIn, t, capture }) => {
   await context.setOffline(true);
   await getOptions(page, t).nth(2).click();
   await expect(page.getByText(t('attempt.offline'))).toBeVisible();
-  await capture('attempt-offline', { narrow: true });
+  await capture('attempt-player-offline', { narrow: true });
 
   await getButton(page, t('attempt.palette')).click();
   await getButton(page, t('attempt.submitTest')).click();

@@ -7,15 +7,15 @@ test('settings', async ({ page, signIn, t, capture }) => {
   const openRow = (title: string): Promise<void> => getButton(page, new RegExp(title)).click();
   const goBack = (): Promise<void> => getButton(page, t('common.back')).click();
   await signIn({
-    email: `asha${randomInt(100_000)}@kasauti.test`,
-    displayName: 'आशा यादव',
+    email: `aspirant${randomInt(100_000)}@kasauti.test`,
+    displayName: 'अभ्यर्थी',
     targetExamIds: ['ssc-cgl', 'rrb-ntpc', 'up-police-constable'],
   });
   await page.goto('/settings');
   await expect(page.getByText('RRB NTPC')).toBeVisible();
   await capture('settings', { narrow: true });
 
-  await openRow('आशा यादव');
+  await openRow('अभ्यर्थी');
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('settings-name');
   await getButton(page, t('common.cancel')).click();

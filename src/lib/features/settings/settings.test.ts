@@ -21,22 +21,22 @@ test('a saved name appears in Settings', async () => {
   await press('Settings');
 
   await press(/Add your name/);
-  await typeText('Name', 'आशा यादव');
+  await typeText('Name', 'अभ्यर्थी');
   await press('Save');
 
-  expect(await screen.findByText('आशा यादव')).toBeOnTheScreen();
+  expect(await screen.findByText('अभ्यर्थी')).toBeOnTheScreen();
 });
 
 test('a name that could not be saved stays in its field', async () => {
   const app = await launchApp('/settings');
   await press(/Add your name/);
-  await typeText('Name', 'Asha');
+  await typeText('Name', 'Aspirant');
   app.api.failure = 'unreachable';
 
   await press('Save');
 
   expect(await screen.findByRole('button', { name: 'Save' })).toBeEnabled();
-  expect(screen.getByDisplayValue('Asha')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Aspirant')).toBeOnTheScreen();
 });
 
 test('the language changes the profile and the UI', async () => {
