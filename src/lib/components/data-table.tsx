@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { spacing, type ColorName } from '../theme/tokens';
-import { Column, Row } from './layout';
+import { Column } from './layout';
 import { Text } from './text';
 
 const LABEL_COLUMN_MIN_WIDTH = 72;
@@ -43,16 +43,16 @@ function StackedTable<Item>({ columns, items }: DataTableProps<Item>): ReactElem
           <Text variant="small" bold>
             {labelColumn?.getValue(item)}
           </Text>
-          <Row wrap style={styles.figures}>
+          <View style={styles.figures}>
             {figureColumns.map(({ title, color, bold, getValue }) => (
               <Text key={title} variant="caption" color="textMuted">
-                {title}{' '}
+                {`${title}: `}
                 <Text variant="caption" color={color} bold={bold}>
                   {getValue(item)}
                 </Text>
               </Text>
             ))}
-          </Row>
+          </View>
         </View>
       ))}
     </Column>
@@ -124,7 +124,7 @@ function GridTable<Item>({ columns, items }: DataTableProps<Item>): ReactElement
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginVertical: -spacing.xs },
-  figures: { columnGap: spacing.lg, rowGap: 0 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
   grow: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
 });
