@@ -94,10 +94,10 @@ export const test = base.extend<AppOptions & AppFixtures>({
       await switchColorScheme(page, 'light');
       const viewport = page.viewportSize();
       if (narrow && viewport) {
+        await runWithLargeText(page, () => saveScreenshot('large-text'));
         await page.setViewportSize(NARROW_VIEWPORT);
         await saveScreenshot('narrow');
         await page.setViewportSize(viewport);
-        await runWithLargeText(page, () => saveScreenshot('large-text'));
       }
     }),
 });
